@@ -1,0 +1,41 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { endOfDay } from 'date-fns/endOfDay';
+import { formatISO } from 'date-fns/formatISO';
+
+const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+
+/** The local calendar date, YYYY-MM-DD, of a Date or epoch milliseconds. */
+export function toCalendarDate(time) {
+  return formatISO(time, { representation: 'date' });
+}
+
+/** The Date at `hour` local time on `calendarDate`. */
+export function toLocalDate(calendarDate, hour = 12) {
+  const [year, month, day] = calendarDate.split('-').map(Number);
+  return new Date(year, month - 1, day, hour);
+}
+
+export function isCalendarDate(text) {
+  return (
+    CALENDAR_DATE_PATTERN.test(text) &&
+    toCalendarDate(toLocalDate(text)) === text
+  );
+}
+
+export function addCalendarDays(calendarDate, dayCount) {
+  return toCalendarDate(addDays(toLocalDate(calendarDate), dayCount));
+}
+
+export function countCalendarDays(startDate, endDate) {
+  return differenceInCalendarDays(toLocalDate(endDate), toLocalDate(startDate));
+}
+
+/** The last instant of `dueDate` in the device's time zone, as a Date. */
+export function getDueAt(dueDate) {
+  return endOfDay(toLocalDate(dueDate));
+}
+
+export function isOverdue(dueDate, today) {
+  return dueDate < today;
+}

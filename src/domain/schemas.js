@@ -1,0 +1,130 @@
+import { boolean, number, object, string } from 'yup';
+import {
+  MAX_ASSET_TAG_LENGTH,
+  MAX_LOAN_DAYS,
+  MAX_LONG_TEXT_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_TEXT_LENGTH,
+} from '../config/limits';
+import { formatNumber } from '../utils/text';
+import { AppError } from './AppError';
+import { CONDITIONS } from './conditions';
+import { isCalendarDate } from './dueDates';
+import { trimCode } from './textKeys';
+
+function findTextProblem(text, maxLength) {
+  // Limits count code points; `length` counts UTF-16 units and is never lower.
+  if (text.length > maxLength && [...text].length > maxLength) {
+    return `can be at most ${formatNumber(maxLength)} characters.`;
+  }
+  // The iOS bridge truncates a string at NUL.
+  return text.includes('\0') ? "has a character that can't be saved." : null;
+}
+
+/** Trimmed text; a missing value becomes the empty string. */
+function createTextSchema(label, maxLength = MAX_TEXT_LENGTH) {
+  return string()
+    .default('')
+    .transform(value => (value ?? '').trim())
+    .test('text', (value, { createError }) => {
+      const problem = findTextProblem(value, maxLength);
+      return !problem || createError({ message: `${label} ${problem}` });
+    });
+}
+
+export const itemSchema = object({
+  name: createTextSchema('Name', MAX_NAME_LENGTH).required('Name is required.'),
+  assetTag: createTextSchema('Asset tag', MAX_ASSET_TAG_LENGTH)
+    .transform(trimCode)
+    .required('Asset tag is required.'),
+  category: createTextSchema('Category'),
+  homeLocation: createTextSchema('Home location'),
+  serial: createTextSchema('Serial number'),
+  notes: createTextSchema('Notes', MAX_LONG_TEXT_LENGTH),
+});
+
+export const ITEM_FIELDS = Object.keys(itemSchema.fields);
+
+/** Validation needs `context.today`. */
+export const dueDateSchema = object({
+  dueDate: string()
+    .required('Choose a due date.')
+    .test(
+      'due-date',
+      'Choose today or a later date as the due date.',
+      (value, { options }) =>
+        isCalendarDate(value) && value >= options.context.today,
+    ),
+});
+
+export const locationSchema = object({
+  locationText: createTextSchema('Location'),
+});
+
+export const checkoutSchema = object({
+  borrower: createTextSchema('Borrower').required('Enter the borrower.'),
+  purpose: createTextSchema('Purpose', MAX_LONG_TEXT_LENGTH),
+})
+  .concat(dueDateSchema)
+  .concat(locationSchema);
+
+export const returnRowSchema = object({
+  condition: string().required().oneOf(CONDITIONS, 'Choose a condition.'),
+  note: createTextSchema('Note', MAX_LONG_TEXT_LENGTH),
+});
+
+const pngSchema = string()
+  .nullable()
+  .default(null)
+  .matches(/^iVBORw0KGgo[A-Za-z0-9+/]*={0,2}$/, {
+    message: "The signature couldn't be read. Clear it and sign again.",
+    excludeEmptyString: true,
+  });
+
+export const signOffSchema = object({
+  approverName: createTextSchema('Approver name').required(
+    "Enter the approver's name.",
+  ),
+  signaturePng: pngSchema.required('A signature is required to approve.'),
+  borrowerSignaturePng: pngSchema,
+});
+
+function createIntegerSchema(minimum, maximum, message) {
+  return number()
+    .typeError(message)
+    .integer(message)
+    .min(minimum, message)
+    .max(maximum, message);
+}
+
+export const settingsSchema = object({
+  defaultLoanDays: createIntegerSchema(
+    1,
+    MAX_LOAN_DAYS,
+    `Enter a whole number of days from 1 to ${MAX_LOAN_DAYS}.`,
+  ).default(7),
+  reminderHour: createIntegerSchema(0, 23, 'Choose a whole hour.').default(9),
+  haptics: boolean().default(true),
+});
+
+/** Returns the cast `values`, or throws an AppError that names the field. */
+export function parseValues(schema, values, context) {
+  try {
+    return schema.validateSync(values, {
+      abortEarly: false,
+      stripUnknown: true,
+      disableStackTrace: true,
+      context,
+    });
+  } catch (error) {
+    if (error.name !== 'ValidationError') {
+      throw error;
+    }
+    const [{ path, type }] = error.inner;
+    throw new AppError(
+      `Validation failed: field=${path} rule=${type}`,
+      [...new Set(error.errors)].join(' '),
+      { field: path },
+    );
+  }
+}

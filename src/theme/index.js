@@ -1,0 +1,83 @@
+export const colors = {
+  primary: '#233E55',
+  primaryGloss: '#4A6378',
+  primaryShade: '#1B3144',
+  onPrimary: '#FFFFFF',
+  titleRow: '#5D768B',
+  page: '#F6F8FA',
+  card: '#FFFFFF',
+  border: '#E5E7EB',
+  fieldBorder: '#C9CFD6',
+  tint: '#ECF1F7',
+  secondaryShade: '#EBF5F4',
+  text: '#242424',
+  secondaryText: '#595A5C',
+  placeholder: '#6B7280',
+  danger: '#A2191F',
+  dangerGloss: '#BE3A40',
+  badge: '#D21F26',
+  viewfinder: '#1F2933',
+  scrim: 'rgba(15, 26, 36, 0.55)',
+};
+
+/** Text and background pairs of chips and notices. */
+export const tones = {
+  success: { text: '#14722F', background: '#ECFDF5' },
+  warning: { text: '#B54708', background: '#FFF7ED' },
+  info: { text: '#145DA0', background: '#EBF2FF' },
+  danger: { text: colors.danger, background: '#F8D2D4' },
+  neutral: { text: colors.secondaryText, background: '#F3F4F6' },
+};
+
+// One family a weight: Android synthesizes or ignores `fontWeight` on a bundled font.
+export const fonts = {
+  regular: 'Mulish-Regular',
+  semiBold: 'Mulish-SemiBold',
+  bold: 'Mulish-Bold',
+};
+
+export const typography = {
+  brand: { fontFamily: fonts.bold, fontSize: 19, lineHeight: 26 },
+  heading: { fontFamily: fonts.bold, fontSize: 17, lineHeight: 22 },
+  title: { fontFamily: fonts.bold, fontSize: 15, lineHeight: 20 },
+  strong: { fontFamily: fonts.bold, fontSize: 14, lineHeight: 19 },
+  body: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
+  detail: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
+  detailStrong: { fontFamily: fonts.bold, fontSize: 13, lineHeight: 18 },
+  label: { fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 16 },
+  chip: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16 },
+};
+
+export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
+
+export const radii = { small: 8, field: 10, card: 12, sheet: 16, pill: 24 };
+
+export const sizes = {
+  border: 1,
+  underline: 3,
+  touchTarget: 44,
+  button: 48,
+  headerRow: 50,
+  floatingButton: 60,
+  actionCard: 78,
+  smallIcon: 14,
+  icon: 18,
+  largeIcon: 24,
+  featureIcon: 30,
+  viewfinder: 150,
+  largeViewfinder: 300,
+  checklist: 240,
+  signaturePad: 160,
+  column: 130,
+  dialog: 360,
+  menu: 220,
+  content: 720,
+};
+
+export const shadows = {
+  card: '0 1px 3px rgba(16, 24, 40, 0.08)',
+  bar: '0 -2px 8px rgba(16, 24, 40, 0.08)',
+  floating: '0 4px 12px rgba(16, 24, 40, 0.25)',
+};
+
+export const opacities = { pressed: 0.65, disabled: 0.45 };

@@ -1,0 +1,18 @@
+const numberFormat = new Intl.NumberFormat('en');
+
+export function formatNumber(value) {
+  return numberFormat.format(value);
+}
+
+/** `formatCount(2, 'item')` returns "2 items". */
+export function formatCount(count, singular, plural = `${singular}s`) {
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
+/** Shortens `text` to `maxLength` code points, ending with an ellipsis. */
+export function truncateText(text, maxLength) {
+  const codePoints = [...text.slice(0, 2 * maxLength + 1)];
+  return codePoints.length > maxLength
+    ? `${codePoints.slice(0, maxLength - 1).join('')}…`
+    : text;
+}
