@@ -1,0 +1,56 @@
+import {
+  MAX_IMPORT_BYTES,
+  MAX_IMPORT_MEGABYTES,
+  MAX_IMPORT_ROW_COUNT,
+} from '../../config/limits';
+import { AppError } from '../../domain/AppError';
+import { formatNumber } from '../../utils/text';
+
+const ZIP_SIGNATURE = 'PK\x03\x04';
+const SPLIT_REMEDY = 'Split it into smaller files and import each one.';
+
+export const SAVE_AS_CSV_REMEDY =
+  'Open it in your spreadsheet app and save it as CSV UTF-8.';
+
+export function assertReadableFile({ name, size, text }) {
+  if (text === null || size > MAX_IMPORT_BYTES) {
+    throw new AppError(
+      `File too large: name=${name} size=${size} maxBytes=${MAX_IMPORT_BYTES}`,
+      `This file is larger than ${MAX_IMPORT_MEGABYTES} MB. ${SPLIT_REMEDY}`,
+    );
+  }
+  if (text.startsWith(ZIP_SIGNATURE)) {
+    throw new AppError(
+      `File is a ZIP container: name=${name}`,
+      `This file is a workbook (such as .xlsx) or an archive, not CSV or JSON. ${SAVE_AS_CSV_REMEDY}`,
+    );
+  }
+  if (text.includes('\uFFFD') || text.includes('\0')) {
+    const remedy = /\.json$/i.test(name)
+      ? 'Open it in a text editor and save it as UTF-8.'
+      : SAVE_AS_CSV_REMEDY;
+    throw new AppError(
+      `Text contains U+FFFD or NUL: name=${name}`,
+      `This file isn't UTF-8 text, so some characters can't be read. ${remedy}`,
+    );
+  }
+}
+
+export function assertRowLimit(rowCount) {
+  if (rowCount > MAX_IMPORT_ROW_COUNT) {
+    const limit = formatNumber(MAX_IMPORT_ROW_COUNT);
+    throw new AppError(
+      `Too many rows: rowCount>=${rowCount} maxRowCount=${MAX_IMPORT_ROW_COUNT}`,
+      `This file has more than ${limit} rows. ${SPLIT_REMEDY}`,
+    );
+  }
+}
+
+export function assertHasRows(rows) {
+  if (rows.length === 0) {
+    throw new AppError(
+      'File has no data: rowCount=0',
+      'This file has no items in it. Choose a file that lists a name and an asset tag for each item.',
+    );
+  }
+}

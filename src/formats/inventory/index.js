@@ -1,0 +1,3 @@
+export { parseInventoryFile } from './parseFile';
+export { validateInventoryRows } from './validateRows';
+export { createInventoryWriter, JSON_ARRAY_FORMAT } from './writers';

@@ -1,0 +1,85 @@
+import { AppError } from '../../domain/AppError';
+import { toFilledRows } from './cells';
+import { toHeaderKey } from './columns';
+import { assertRowLimit } from './fileChecks';
+
+// A CSV file can also start with a bracket: "[Name],[Asset Tag]".
+const JSON_START_PATTERN = /^\s*(?:\{|\[\s*(?:[{["\]/]|null|\d+\s*,|$))/;
+
+const LIST_REMEDY =
+  'It needs one list of items, like [{"name": "Laptop", "assetTag": "LAP-0142"}].';
+
+export function isJsonText(text) {
+  return JSON_START_PATTERN.test(text);
+}
+
+function isRecord(value) {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+function parseJson(text) {
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    throw new AppError(
+      `Invalid JSON: ${error.message}`,
+      "This file isn't valid JSON. Look for a comment, or a missing or extra comma, quote or bracket, or export the file again.",
+    );
+  }
+}
+
+/** Accepts an array, or an object that wraps one: {"items": [...]}. */
+function findRecords(document) {
+  const lists = Array.isArray(document)
+    ? [document]
+    : Object.values(document).filter(
+        value => Array.isArray(value) && value.some(isRecord),
+      );
+  if (lists.length !== 1) {
+    throw new AppError(
+      `Expected one array of objects: arrayCount=${lists.length}`,
+      `This JSON file has ${
+        lists.length ? 'several lists' : 'no items'
+      } in it. ${LIST_REMEDY}`,
+    );
+  }
+  const [records] = lists;
+  assertRowLimit(records.length);
+  const index = records.findIndex(value => value !== null && !isRecord(value));
+  if (index !== -1) {
+    throw new AppError(
+      `Array element is not an object: index=${index}`,
+      `Entry ${index + 1} of this JSON file isn't an item. ${LIST_REMEDY}`,
+    );
+  }
+  return records;
+}
+
+export function readJson(text) {
+  const headerCells = [];
+  const indexByProperty = new Map();
+  const indexByHeaderKey = new Map();
+
+  // "assetTag" and "Asset Tag" share a column unless one record has both.
+  function getColumnIndex(property, record) {
+    if (!indexByProperty.has(property)) {
+      const headerKey = toHeaderKey(property);
+      let index = indexByHeaderKey.get(headerKey);
+      if (index === undefined || headerCells[index] in record) {
+        index = headerCells.push(property) - 1;
+        indexByHeaderKey.set(headerKey, index);
+      }
+      indexByProperty.set(property, index);
+    }
+    return indexByProperty.get(property);
+  }
+
+  const cellArrays = findRecords(parseJson(text)).map(record => {
+    const cells = [];
+    for (const property of Object.keys(record ?? {})) {
+      cells[getColumnIndex(property, record)] = record[property];
+    }
+    return cells;
+  });
+  return { format: 'json', headerCells, rows: toFilledRows(cellArrays, 1) };
+}
