@@ -3,6 +3,8 @@ import { ITEM_FIELDS } from '../../domain/schemas';
 /** The columns that an export adds after ITEM_FIELDS. */
 export const BACKUP_FIELDS = ['status', 'borrower', 'checkedOutAt', 'dueAt'];
 
+export const REQUIRED_FIELDS = ['name', 'assetTag'];
+
 export const FIELD_LABELS = {
   name: 'Name',
   assetTag: 'Asset tag',

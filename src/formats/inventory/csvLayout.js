@@ -1,8 +1,12 @@
 import Papa from 'papaparse';
 import { AppError } from '../../domain/AppError';
 import { getFilledWidth, isFilledCell, toFilledRows } from './cells';
-import { mapItemColumns } from './columns';
-import { assertHasRows, SAVE_AS_CSV_REMEDY } from './fileChecks';
+import { mapItemColumns, REQUIRED_FIELDS } from './columns';
+import {
+  assertHasRows,
+  assertValidQuotes,
+  SAVE_AS_CSV_REMEDY,
+} from './fileChecks';
 
 // In descending priority: a comma is the likeliest to be part of a value.
 const DELIMITERS = ['\t', ';', ',', '|'];
@@ -12,11 +16,23 @@ const SAMPLE_LINE_COUNT = 500;
 const MAX_ALIAS_CELL_LENGTH = 40;
 const MIN_COLUMN_COUNT = 2;
 
-function countAliases(cells) {
+function findMatchedFields(cells) {
   const mapping = mapItemColumns(
-    cells.filter(cell => cell.trim().length <= MAX_ALIAS_CELL_LENGTH),
+    cells.filter(
+      cell => isFilledCell(cell) && cell.trim().length <= MAX_ALIAS_CELL_LENGTH,
+    ),
   );
-  return Object.values(mapping).filter(index => index !== null).length;
+  return Object.keys(mapping).filter(field => mapping[field] !== null);
+}
+
+/**
+ * A point for each matched field and another for each required one. One match
+ * scores nothing, because a value such as "Equipment" can equal an alias.
+ */
+function scoreHeader(cells) {
+  const fields = findMatchedFields(cells);
+  const required = fields.filter(field => REQUIRED_FIELDS.includes(field));
+  return fields.length < MIN_COLUMN_COUNT ? 0 : fields.length + required.length;
 }
 
 function getMedian(numbers) {
@@ -35,22 +51,23 @@ function findFirstWideRow(rows) {
   });
 }
 
-function evaluateDelimiter(sample, delimiter) {
-  const { data } = Papa.parse(sample, {
+function parseSample(text, delimiter, lineCount) {
+  return Papa.parse(text.slice(0, SAMPLE_LENGTH), {
     delimiter,
     newline: '\n',
-    preview: SAMPLE_LINE_COUNT,
+    preview: lineCount,
   });
+}
+
+function evaluateDelimiter(text, delimiter) {
+  const { data } = parseSample(text, delimiter, SAMPLE_LINE_COUNT);
   const rows = toFilledRows(data, 1).slice(0, SAMPLE_ROW_COUNT);
   assertHasRows(rows);
 
-  // One alias is no evidence of a header: "Equipment" is also a category.
-  const aliasCounts = rows
-    .map(({ cells }) => countAliases(cells))
-    .map(count => (count < MIN_COLUMN_COUNT ? 0 : count));
-  const aliasCount = Math.max(...aliasCounts);
-  const headerRow = aliasCount
-    ? rows[aliasCounts.indexOf(aliasCount)]
+  const scores = rows.map(({ cells }) => scoreHeader(cells));
+  const score = Math.max(...scores);
+  const headerRow = score
+    ? rows[scores.indexOf(score)]
     : findFirstWideRow(rows);
   if (!headerRow) {
     return null;
@@ -59,7 +76,7 @@ function evaluateDelimiter(sample, delimiter) {
   const alignedRowCount = sampleRows.filter(
     ({ cells }) => cells.length === headerRow.cells.length,
   ).length;
-  return { delimiter, headerRow, sampleRows, aliasCount, alignedRowCount };
+  return { delimiter, headerRow, sampleRows, score, alignedRowCount };
 }
 
 /** "LAP-0142" and "CAM-0007" both give "A-0000". */
@@ -73,7 +90,7 @@ function toCharacterClasses(text) {
 /** True if `cells` has no alias, and a code shaped like the one below it. */
 function isDataRow(cells, nextCells = []) {
   return (
-    countAliases(cells) === 0 &&
+    findMatchedFields(cells).length === 0 &&
     cells.some(
       (cell, index) =>
         /\d/.test(cell) &&
@@ -87,16 +104,14 @@ function isDataRow(cells, nextCells = []) {
  * header defeats papaparse's own delimiter detection. `text` has LF endings.
  */
 export function detectCsvLayout(text) {
-  const sample = text.slice(0, SAMPLE_LENGTH);
   const [layout] = DELIMITERS.map(delimiter =>
-    evaluateDelimiter(sample, delimiter),
+    evaluateDelimiter(text, delimiter),
   )
     .filter(Boolean)
-    .sort(
-      (a, b) =>
-        b.aliasCount - a.aliasCount || b.alignedRowCount - a.alignedRowCount,
-    );
+    .sort((a, b) => b.score - a.score || b.alignedRowCount - a.alignedRowCount);
   if (!layout) {
+    // An unclosed quote in or above the header also leaves a single column.
+    assertValidQuotes(parseSample(text, ',', SAMPLE_ROW_COUNT), 1);
     throw new AppError(
       `No delimiter found: candidates=${JSON.stringify(DELIMITERS)}`,
       `This file has only one column, and the name and the asset tag each need their own. ${SAVE_AS_CSV_REMEDY}`,

@@ -1,26 +1,13 @@
 import Papa from 'papaparse';
-import { AppError } from '../../domain/AppError';
 import { yieldToEventLoop } from '../../utils/async';
 import { getFilledWidth, toFilledRows } from './cells';
 import { detectCsvLayout } from './csvLayout';
-import { assertRowLimit } from './fileChecks';
+import { assertRowLimit, assertValidQuotes } from './fileChecks';
 
 const CHUNK_LENGTH = 32 * 1024;
 
 // Excel reads a first line of "sep=;" as an option and does not number it.
 const SEPARATOR_LINE_PATTERN = /^sep=.\n/i;
-
-function assertValidQuotes({ data, errors }, firstRowNumber) {
-  // An error past `data` is in a partial row, which the next chunk parses again.
-  const error = errors.find(({ row }) => row < data.length);
-  if (error) {
-    const rowNumber = firstRowNumber + error.row;
-    throw new AppError(
-      `Invalid CSV: code=${error.code} rowNumber=${rowNumber}`,
-      `A cell in row ${rowNumber} starts with a quote (") that isn't closed at the end of the cell. Close or remove that quote, and write a quote inside a cell twice ("").`,
-    );
-  }
-}
 
 /** Calls `onRows` with each chunk's non-blank rows; a throw stops parsing. */
 function parseInChunks(text, delimiter, onRows) {
@@ -62,18 +49,22 @@ function isRepeatedHeader(cells, headerCells) {
   );
 }
 
+function hasLeadingSpace(cells) {
+  return cells.some(cell => /^ +\S/.test(cell));
+}
+
 /**
- * True if an unquoted delimiter has split one of the row's values. Surplus cells
- * that are blank are only trailing delimiters, unless a cell starts with a space
- * that the header's cells lack, as the second half of "Laptop, 14in" does.
+ * True if an unquoted delimiter has split a value, as in: Laptop, 14in,LAP-1.
+ * That takes two signs. One alone is a trailing delimiter, a column without a
+ * header or a stray space.
  */
-function hasSurplusCells(cells, headerCells) {
-  const hasLeadingSpace = cell => /^ +\S/.test(cell);
-  return (
-    cells.length > headerCells.length &&
-    (getFilledWidth(cells) > getFilledWidth(headerCells) ||
-      (cells.some(hasLeadingSpace) && !headerCells.some(hasLeadingSpace)))
-  );
+function hasSplitValue(cells, headerCells) {
+  const signs = [
+    cells.length > headerCells.length,
+    getFilledWidth(cells) > getFilledWidth(headerCells),
+    hasLeadingSpace(cells) && !hasLeadingSpace(headerCells),
+  ];
+  return signs.filter(Boolean).length >= 2;
 }
 
 export async function readCsv(fileText) {
@@ -86,6 +77,7 @@ export async function readCsv(fileText) {
   const layout = detectCsvLayout(text);
   const rows = [];
   let headerCells;
+  let columnCount;
 
   await parseInChunks(
     removeSpacesBeforeQuotes(text, layout),
@@ -94,13 +86,19 @@ export async function readCsv(fileText) {
       for (const { rowNumber, cells } of chunkRows) {
         if (rowNumber <= layout.headerRow.rowNumber) {
           headerCells = cells;
+          columnCount = getFilledWidth(cells);
         } else if (!isRepeatedHeader(cells, headerCells)) {
-          const isMisaligned = hasSurplusCells(cells, headerCells);
+          const isMisaligned = hasSplitValue(cells, headerCells);
           rows.push({ rowNumber, cells, isMisaligned });
+          columnCount = Math.max(columnCount, getFilledWidth(cells));
         }
       }
       assertRowLimit(rows.length);
     },
   );
-  return { format: 'csv', headerCells, rows };
+  return {
+    format: 'csv',
+    headerCells: headerCells.slice(0, columnCount),
+    rows,
+  };
 }

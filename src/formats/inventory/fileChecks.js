@@ -36,6 +36,19 @@ export function assertReadableFile({ name, size, text }) {
   }
 }
 
+/** Checks a papaparse result whose first row is `firstRowNumber`. */
+export function assertValidQuotes({ data, errors }, firstRowNumber) {
+  // An error past `data` is in a partial row, which the next chunk parses again.
+  const error = errors.find(({ row }) => row < data.length);
+  if (error) {
+    const rowNumber = firstRowNumber + error.row;
+    throw new AppError(
+      `Invalid CSV: code=${error.code} rowNumber=${rowNumber}`,
+      `A cell in row ${rowNumber} starts with a quote (") that isn't closed at the end of the cell. Close or remove that quote, and write a quote inside a cell twice ("").`,
+    );
+  }
+}
+
 export function assertRowLimit(rowCount) {
   if (rowCount > MAX_IMPORT_ROW_COUNT) {
     const limit = formatNumber(MAX_IMPORT_ROW_COUNT);

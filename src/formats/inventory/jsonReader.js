@@ -6,11 +6,18 @@ import { assertRowLimit } from './fileChecks';
 // A CSV file can also start with a bracket: "[Name],[Asset Tag]".
 const JSON_START_PATTERN = /^\s*(?:\{|\[\s*(?:[{["\]/]|null|\d+\s*,|$))/;
 
+// Finds JSON below a comment or a heading. CSV would have doubled the quotes.
+const OBJECT_LINE_PATTERN = /^[ \t[]*\{\s*"\w[^"\n]*"\s*:/m;
+const SAMPLE_LENGTH = 1024;
+
 const LIST_REMEDY =
-  'It needs one list of items, like [{"name": "Laptop", "assetTag": "LAP-0142"}].';
+  'It needs one list, like [{"name": "Laptop", "assetTag": "LAP-0142"}].';
 
 export function isJsonText(text) {
-  return JSON_START_PATTERN.test(text);
+  return (
+    JSON_START_PATTERN.test(text) ||
+    OBJECT_LINE_PATTERN.test(text.slice(0, SAMPLE_LENGTH))
+  );
 }
 
 function isRecord(value) {
@@ -23,7 +30,7 @@ function parseJson(text) {
   } catch (error) {
     throw new AppError(
       `Invalid JSON: ${error.message}`,
-      "This file isn't valid JSON. Look for a comment, or a missing or extra comma, quote or bracket, or export the file again.",
+      "This file isn't valid JSON. Remove any comments or text around the list, and look for a missing or extra comma, quote or bracket.",
     );
   }
 }
@@ -39,8 +46,8 @@ function findRecords(document) {
     throw new AppError(
       `Expected one array of objects: arrayCount=${lists.length}`,
       `This JSON file has ${
-        lists.length ? 'several lists' : 'no items'
-      } in it. ${LIST_REMEDY}`,
+        lists.length ? 'several lists' : 'no list of items'
+      }. ${LIST_REMEDY}`,
     );
   }
   const [records] = lists;

@@ -5,10 +5,10 @@ import { splitIntoChunks } from '../../utils/arrays';
 import { yieldToEventLoop } from '../../utils/async';
 import { parseBackupState } from './backupState';
 import { createCellError, readFields } from './cells';
-import { BACKUP_FIELDS, FIELD_LABELS } from './columns';
+import { BACKUP_FIELDS, FIELD_LABELS, REQUIRED_FIELDS } from './columns';
 
 const CHUNK_ROW_COUNT = 50;
-const REQUIRED_FIELDS = ['name', 'assetTag'];
+const TOTAL_LABEL_PATTERN = /^(?:grand |sub)?total(?: items)?:?$/i;
 
 function assertRequiredColumns({ headers }, columnMapping) {
   const missingFields = REQUIRED_FIELDS.filter(
@@ -26,15 +26,26 @@ function assertRequiredColumns({ headers }, columnMapping) {
   }
 }
 
+function isTotalRow({ name, assetTag }) {
+  return TOTAL_LABEL_PATTERN.test(name) && /^\d+$/.test(assetTag);
+}
+
 function parseRow(table, { rowNumber, cells, isMisaligned }, columnMapping) {
   if (isMisaligned) {
     throw new AppError(
       `Too many cells: rowNumber=${rowNumber} cellCount=${cells.length}`,
-      `This row has ${cells.length} cells, but the header has ${table.headers.length}. Put quotes around any text that holds a comma or a semicolon, or add the missing header.`,
+      'This row has more cells than the header. Put quotes around any text that holds a comma or a semicolon, or add the missing header.',
     );
   }
   const values = readFields(table, cells, ITEM_FIELDS, columnMapping);
   const item = parseValues(itemSchema, values);
+  if (!table.isBackup && isTotalRow(item)) {
+    throw createCellError(
+      'name',
+      item.name,
+      'marks a total, not an item. If it is an item, give it a fuller name.',
+    );
+  }
   const state = table.isBackup
     ? parseBackupState(
         readFields(table, cells, BACKUP_FIELDS, table.backupMapping),
