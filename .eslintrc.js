@@ -80,6 +80,7 @@ module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
   env: { es2022: true },
+  globals: { TextEncoder: 'readonly' },
   ignorePatterns: ['dist', 'coverage', 'vendor', '!.*.js'],
   rules: { 'no-undef': 'error' },
   overrides: [

@@ -4,8 +4,6 @@ export const CONDITION_LABELS = {
   missing_part: 'Missing part',
 };
 
-export const CONDITIONS = Object.keys(CONDITION_LABELS);
-
 /** Shown on an item until a later check-in records OK. */
 export const CONDITION_WARNINGS = {
   damaged: 'Returned damaged',

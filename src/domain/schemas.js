@@ -8,7 +8,6 @@ import {
 } from '../config/limits';
 import { formatNumber } from '../utils/text';
 import { AppError } from './AppError';
-import { CONDITIONS } from './conditions';
 import { isCalendarDate } from './dueDates';
 import { trimCode } from './textKeys';
 
@@ -68,8 +67,7 @@ export const checkoutSchema = object({
   .concat(dueDateSchema)
   .concat(locationSchema);
 
-export const returnRowSchema = object({
-  condition: string().required().oneOf(CONDITIONS, 'Choose a condition.'),
+export const returnNoteSchema = object({
   note: createTextSchema('Note', MAX_LONG_TEXT_LENGTH),
 });
 

@@ -5,3 +5,7 @@ export function splitIntoChunks(values, chunkSize) {
   }
   return chunks;
 }
+
+export function getIds(records) {
+  return records.map(record => record.id);
+}

@@ -2,3 +2,13 @@
 export function yieldToEventLoop() {
   return new Promise(resolve => setTimeout(resolve, 0));
 }
+
+/** Awaits `task` and returns whether it succeeded, discarding its error. */
+export async function attemptTask(task) {
+  try {
+    await task();
+    return true;
+  } catch {
+    return false;
+  }
+}

@@ -16,3 +16,15 @@ export function truncateText(text, maxLength) {
     ? `${codePoints.slice(0, maxLength - 1).join('')}…`
     : text;
 }
+
+const MAX_LISTED_COUNT = 5;
+
+/** Joins phrases as "A, B and C", and counts those past MAX_LISTED_COUNT. */
+export function formatList(phrases) {
+  const listed = phrases.slice(0, MAX_LISTED_COUNT);
+  if (phrases.length > listed.length) {
+    listed.push(`${formatNumber(phrases.length - listed.length)} more`);
+  }
+  const last = listed.pop();
+  return listed.length > 0 ? `${listed.join(', ')} and ${last}` : last;
+}

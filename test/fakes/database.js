@@ -13,9 +13,10 @@ function selectRows(connection, sql, parameters) {
   const statement = connection.prepare(sql);
   try {
     statement.bind(parameters);
-    const columnNames = statement.getColumnNames();
+    let columnNames;
     const rows = [];
     while (statement.step()) {
+      columnNames ??= statement.getColumnNames();
       const values = statement.get();
       const row = {};
       for (let index = 0; index < values.length; index += 1) {

@@ -1,0 +1,148 @@
+import { MAX_CART_ITEM_COUNT } from '../config/limits';
+import {
+  countCartRows,
+  hasCartRow,
+  insertCartRows,
+  updateCartRows,
+} from '../db/carts';
+import { selectRemainingItemIds } from '../db/loans';
+import { AppError } from '../domain/AppError';
+import {
+  CART_FULL_MESSAGE,
+  getScanOutcome,
+  SCAN_OUTCOME_HAPTICS,
+} from '../domain/carts';
+import { attemptTask } from '../utils/async';
+import { playHaptic } from './haptics';
+import { requireItem } from './itemTransitions';
+import { endLoans } from './loans';
+import { resolveScannedCode } from './scanning';
+import { removeItemsFromSheet } from './sheetTransitions';
+import { getTimestamp } from './time';
+
+/**
+ * Inserts `items` with the position at hand, or adds it when it arrives. That
+ * update is queued before a commit that waits for the same request; if it
+ * fails, the rows stay without coordinates.
+ */
+async function insertWithPosition(context, execute, cartType, items) {
+  const { database, locationTracker } = context;
+  const freshPosition = locationTracker.getFreshPosition();
+  const rows = items.map(item => ({ ...item, ...freshPosition }));
+  await insertCartRows(execute, cartType, rows);
+  if (!freshPosition) {
+    const itemIds = items.map(item => item.id);
+    locationTracker.requestPosition().then(
+      position =>
+        position &&
+        attemptTask(() =>
+          database.runTransaction(executeUpdate =>
+            updateCartRows(executeUpdate, cartType, itemIds, {
+              lat: position.lat,
+              lng: position.lng,
+            }),
+          ),
+        ),
+    );
+  }
+}
+
+async function addResolvedItem(context, execute, cartType, item) {
+  if (!item) {
+    return 'unknown';
+  }
+  const outcome = getScanOutcome({
+    cartType,
+    item,
+    isInCart: await hasCartRow(execute, cartType, item.id),
+    isCartFull: (await countCartRows(execute, cartType)) >= MAX_CART_ITEM_COUNT,
+  });
+  if (outcome === 'added') {
+    await insertWithPosition(context, execute, cartType, [item]);
+  }
+  return outcome;
+}
+
+/**
+ * Adds the item that `resolveItem(execute)` finds, and returns that result with
+ * its `outcome`: `added`, `duplicate`, `unavailable`, `full` or `unknown`.
+ */
+async function runAddition(context, cartType, resolveItem) {
+  let hapticType = 'error';
+  try {
+    const result = await context.database.runTransaction(async execute => {
+      const resolution = await resolveItem(execute);
+      const { item } = resolution;
+      const outcome = await addResolvedItem(context, execute, cartType, item);
+      return { ...resolution, outcome };
+    });
+    hapticType = SCAN_OUTCOME_HAPTICS[result.outcome];
+    return result;
+  } finally {
+    playHaptic(context, hapticType);
+  }
+}
+
+/** Adds `itemId` after `prepareItem(execute, item)` in the same transaction. */
+function addPreparedItem(context, { cartType, itemId }, prepareItem) {
+  return runAddition(context, cartType, async execute => {
+    await prepareItem?.(execute, await requireItem(execute, itemId));
+    return { item: await requireItem(execute, itemId) };
+  });
+}
+
+export async function scanIntoCart(context, { cartType, code }) {
+  const result = await runAddition(context, cartType, execute =>
+    resolveScannedCode(execute, code),
+  );
+  if (result.outcome === 'unavailable') {
+    // "Check in and add" may follow, and records where this scan was made.
+    context.locationTracker.requestPosition();
+  }
+  return result;
+}
+
+export function addItemToCart(context, { cartType, itemId }) {
+  return addPreparedItem(context, { cartType, itemId });
+}
+
+/** Records the return, in the condition that the item went out in, and adds it. */
+export async function checkInAndAdd(context, { cartType, itemId }) {
+  const { locationTracker } = context;
+  await locationTracker.waitForRequest();
+  return addPreparedItem(context, { cartType, itemId }, (execute, item) =>
+    endLoans(execute, {
+      items: [{ ...item, ...locationTracker.getFreshPosition() }],
+      timestamp: getTimestamp(context),
+    }),
+  );
+}
+
+export function takeOffSheetAndAdd(context, { cartType, itemId, sheetId }) {
+  return addPreparedItem(context, { cartType, itemId }, execute =>
+    removeItemsFromSheet(execute, {
+      sheetId,
+      itemIds: [itemId],
+      timestamp: getTimestamp(context),
+    }),
+  );
+}
+
+/** Adds as many of the borrower's other loans as the return list can hold. */
+export async function addRemainingLoans(context, borrower) {
+  await context.database.runTransaction(async execute => {
+    const rowCount = await countCartRows(execute, 'check_in');
+    if (rowCount >= MAX_CART_ITEM_COUNT) {
+      throw new AppError(
+        `Cart is full: rowCount=${rowCount}`,
+        CART_FULL_MESSAGE,
+      );
+    }
+    const itemIds = await selectRemainingItemIds(execute, borrower);
+    const items = itemIds
+      .slice(rowCount - MAX_CART_ITEM_COUNT)
+      .map(id => ({ id }));
+    await insertWithPosition(context, execute, 'check_in', items);
+  });
+  playHaptic(context, 'tick');
+}

@@ -1,0 +1,22 @@
+export const SHEET_NUMBER = `CASE WHEN sheets.sequence IS NOT NULL
+  THEN printf('SH-%04d', sheets.sequence) END`;
+
+/** An item with its active loan and its sheet, as lists and scans show it. */
+export const ITEM_VIEW_COLUMNS = `items.id AS id, items.name AS name,
+  items.asset_tag AS assetTag, items.home_location AS homeLocation,
+  items.status AS status, items.condition AS condition,
+  items.sort_key AS sortKey, loans.due_date AS dueDate,
+  checkouts.borrower AS borrower, checkouts.location_text AS loanLocationText,
+  sheets.id AS sheetId, ${SHEET_NUMBER} AS sheetNumber,
+  sheets.state AS sheetState, sheets.borrower AS sheetBorrower`;
+
+const ITEMS_WITH_LOANS = `items
+  LEFT JOIN active_loans loans ON loans.item_id = items.id`;
+
+/** Follows a FROM clause that has `items` and `loans`. */
+export const ITEM_VIEW_JOINS = `
+  LEFT JOIN item_transactions checkouts ON checkouts.id = loans.transaction_id
+  LEFT JOIN sheet_assignments assignments ON assignments.item_id = items.id
+  LEFT JOIN approval_sheets sheets ON sheets.id = assignments.sheet_id`;
+
+export const ITEM_VIEW_TABLES = `${ITEMS_WITH_LOANS} ${ITEM_VIEW_JOINS}`;

@@ -1,0 +1,75 @@
+import { toComparisonKey } from '../domain/textKeys';
+import { insertItemTransactions } from './itemTransactions';
+import { executeWhereIn, executeWithValues } from './statements';
+
+/** Stores `checkouts`, which are item transactions with a `checkoutId`. */
+export async function insertLoans(execute, checkouts) {
+  await insertItemTransactions(execute, 'check_out', checkouts);
+  await executeWithValues(
+    execute,
+    checkouts.map(checkout => ({
+      item_id: checkout.item.id,
+      transaction_id: checkout.id,
+      checkout_id: checkout.checkoutId,
+      borrower_key: toComparisonKey(checkout.borrower),
+      due_date: checkout.dueDate,
+    })),
+    (columnList, values) => `INSERT INTO active_loans
+        (item_id, transaction_id, checkout_id, borrower_key, due_date, sort_key)
+      WITH loans ${columnList} AS (${values})
+      SELECT loans.*, (SELECT sort_key FROM items WHERE id = loans.item_id)
+      FROM loans`,
+  );
+}
+
+export function deleteLoans(execute, itemIds) {
+  return executeWhereIn(
+    execute,
+    'DELETE FROM active_loans WHERE item_id IN',
+    itemIds,
+  );
+}
+
+/** Updates the loan of `item`, or every active loan of its check-out. */
+export async function updateLoanDueDates(
+  execute,
+  { item, isWholeCheckout, dueDate },
+) {
+  const [column, value] = isWholeCheckout
+    ? ['checkout_id', item.checkoutId]
+    : ['item_id', item.id];
+  await execute(`UPDATE active_loans SET due_date = ? WHERE ${column} = ?`, [
+    dueDate,
+    value,
+  ]);
+  await execute(
+    `UPDATE item_transactions SET due_date = ? WHERE id IN
+      (SELECT transaction_id FROM active_loans WHERE ${column} = ?)`,
+    [dueDate, value],
+  );
+}
+
+const RETURN_LIST_ITEM_IDS = `SELECT item_id FROM cart_items
+  WHERE cart_type = 'check_in'`;
+
+/** For each borrower on the return list, how many loans are not on it. */
+export function countRemainingLoans(execute) {
+  return execute(
+    `SELECT borrowers.name AS borrower, COUNT(*) AS loanCount
+      FROM borrowers CROSS JOIN active_loans loans USING (borrower_key)
+      WHERE borrowers.borrower_key IN (SELECT borrower_key FROM active_loans
+          WHERE item_id IN (${RETURN_LIST_ITEM_IDS}))
+        AND loans.item_id NOT IN (${RETURN_LIST_ITEM_IDS})
+      GROUP BY borrowers.borrower_key`,
+  );
+}
+
+export async function selectRemainingItemIds(execute, borrower) {
+  const rows = await execute(
+    `SELECT item_id AS itemId FROM active_loans
+      WHERE borrower_key = ? AND item_id NOT IN (${RETURN_LIST_ITEM_IDS})
+      ORDER BY sort_key DESC`,
+    [toComparisonKey(borrower)],
+  );
+  return rows.map(row => row.itemId);
+}

@@ -1,0 +1,73 @@
+import { ITEM_VIEW_COLUMNS, ITEM_VIEW_TABLES } from './itemView';
+import { executeWhereIn, insertRows } from './statements';
+
+/** Replaces the sheet's rows with copies of `items`, and assigns those to it. */
+export async function replaceSheetItems(execute, sheetId, items) {
+  await execute('DELETE FROM sheet_items WHERE sheet_id = ?', [sheetId]);
+  await insertRows(
+    execute,
+    'sheet_items',
+    items.map(item => ({
+      sheet_id: sheetId,
+      item_id: item.id,
+      item_name: item.name,
+      asset_tag: item.assetTag,
+      lat: item.lat,
+      lng: item.lng,
+    })),
+  );
+  await insertRows(
+    execute,
+    'sheet_assignments',
+    items.map(item => ({ item_id: item.id, sheet_id: sheetId })),
+  );
+}
+
+export function deleteSheetItems(execute, sheetId, itemIds) {
+  return executeWhereIn(
+    execute,
+    'DELETE FROM sheet_items WHERE sheet_id = ? AND item_id IN',
+    itemIds,
+    [sheetId],
+  );
+}
+
+/** Frees the items for other sheets and keeps their rows on this one. */
+export function deleteAssignments(execute, itemIds) {
+  return executeWhereIn(
+    execute,
+    'DELETE FROM sheet_assignments WHERE item_id IN',
+    itemIds,
+  );
+}
+
+/** A Map from each of `sheetIds` to its own copies of its items, in order. */
+export async function selectSheetItems(execute, sheetIds) {
+  const rows = await executeWhereIn(
+    execute,
+    `SELECT sequence, sheet_items.sheet_id AS sheetId,
+        sheet_items.item_id AS id, item_name AS name, asset_tag AS assetTag,
+        assignments.item_id IS NOT NULL AS isAssigned
+      FROM sheet_items LEFT JOIN sheet_assignments assignments
+        USING (sheet_id, item_id)
+      WHERE sheet_items.sheet_id IN`,
+    sheetIds,
+  );
+  const rowsBySheetId = new Map(sheetIds.map(sheetId => [sheetId, []]));
+  rows
+    .sort((left, right) => left.sequence - right.sequence)
+    .forEach(row => rowsBySheetId.get(row.sheetId).push(row));
+  return rowsBySheetId;
+}
+
+/** Current views of the items assigned to the sheet, with their scan positions. */
+export function selectAssignedItems(execute, sheetId) {
+  return execute(
+    `SELECT ${ITEM_VIEW_COLUMNS}, sheet_items.lat AS lat, sheet_items.lng AS lng
+      FROM sheet_items CROSS JOIN ${ITEM_VIEW_TABLES}
+      WHERE sheet_items.sheet_id = ? AND items.id = sheet_items.item_id
+        AND assignments.sheet_id = sheet_items.sheet_id
+      ORDER BY sheet_items.sequence`,
+    [sheetId],
+  );
+}

@@ -1,0 +1,5 @@
+import uuid from 'react-native-uuid';
+
+export function createId() {
+  return uuid.v4();
+}

@@ -1,0 +1,84 @@
+import { approveSheet } from '../../src/api/approvals';
+import { scanIntoCart } from '../../src/api/cartAdditions';
+import { createContext } from '../../src/api/context';
+import { createDraftSheet, submitSheet } from '../../src/api/draftSheets';
+import { importItems } from '../../src/api/inventoryImport';
+import { checkInItems, checkOutItems } from '../../src/api/loans';
+import { createFakeServices, FAKE_SIGNATURE_PNG } from '../fakes/services';
+
+export const DEFAULT_DETAILS = {
+  borrower: 'Field team B',
+  dueDate: '2027-01-14',
+};
+
+export const SIGN_OFF = {
+  approverName: 'Site supervisor',
+  signaturePng: FAKE_SIGNATURE_PNG,
+};
+
+/** A context on fakes, whose clock starts at 10:00 on 2027-01-07. */
+export function createTestContext(options) {
+  return createContext(createFakeServices(options));
+}
+
+/** `createTags(2)` returns LAP-0001 and LAP-0002. */
+export function createTags(count) {
+  return Array.from(
+    { length: count },
+    (_, index) => `LAP-${String(index + 1).padStart(4, '0')}`,
+  );
+}
+
+/** Each entry is an item's fields, or a tag for an item named "Item TAG". */
+export function seedItems(context, entries) {
+  const items = entries.map(entry => ({
+    status: 'available',
+    ...(typeof entry === 'string'
+      ? { name: `Item ${entry}`, assetTag: entry }
+      : entry),
+  }));
+  return importItems(context, { items, duplicatePolicy: 'skip' });
+}
+
+export function queryRows({ services }, sql, parameters) {
+  return services.databaseFile.query(sql, parameters);
+}
+
+/** The item's row in the `items` table. */
+export function getItemRow(context, assetTag) {
+  return queryRows(context, 'SELECT * FROM items WHERE asset_tag = ?', [
+    assetTag,
+  ])[0];
+}
+
+export async function scanTags(context, cartType, assetTags) {
+  for (const code of assetTags) {
+    await scanIntoCart(context, { cartType, code });
+  }
+}
+
+export async function checkOutTags(context, assetTags, details) {
+  await scanTags(context, 'check_out', assetTags);
+  return checkOutItems(context, { ...DEFAULT_DETAILS, ...details });
+}
+
+export async function checkInTags(context, assetTags) {
+  await scanTags(context, 'check_in', assetTags);
+  return checkInItems(context);
+}
+
+/** Creates a `draft`, `pending` or `approved` sheet and returns its id. */
+export async function seedSheet(context, state, assetTags, details) {
+  await scanTags(context, 'check_out', assetTags);
+  const sheetId = await createDraftSheet(context, {
+    ...DEFAULT_DETAILS,
+    ...details,
+  });
+  if (state !== 'draft') {
+    await submitSheet(context, sheetId);
+  }
+  if (state === 'approved') {
+    await approveSheet(context, { sheetId, values: SIGN_OFF });
+  }
+  return sheetId;
+}
