@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand">#233E55</color>
+</resources>
