@@ -1,9 +1,50 @@
-/**
- * @format
- */
-
 import { AppRegistry } from 'react-native';
 import App from './App';
 import { name as appName } from './app.json';
+import { appState } from './src/device/appState';
+import { clock } from './src/device/clock';
+import { openDatabase } from './src/device/database';
+import {
+  archiveDatabase,
+  deleteDatabaseArchives,
+} from './src/device/databaseArchives';
+import { DateTimePicker } from './src/device/DateTimePicker';
+import { filePicker } from './src/device/filePicker';
+import { files } from './src/device/files';
+import { haptics } from './src/device/haptics';
+import { location } from './src/device/location';
+import { registerNotificationHandlers } from './src/device/notificationPresses';
+import { notifications } from './src/device/notifications';
+import { pdf } from './src/device/pdf';
+import { permissions } from './src/device/permissions';
+import { Scanner } from './src/device/Scanner';
+import { settingsStorage } from './src/device/settingsStorage';
+import { share } from './src/device/share';
+import { SignaturePad } from './src/device/SignaturePad';
 
-AppRegistry.registerComponent(appName, () => App);
+const services = {
+  openDatabase,
+  archiveDatabase,
+  deleteDatabaseArchives,
+  settingsStorage,
+  clock,
+  appState,
+  permissions,
+  location,
+  notifications,
+  haptics,
+  files,
+  filePicker,
+  share,
+  pdf,
+  Scanner,
+  SignaturePad,
+  DateTimePicker,
+};
+
+function PhoneApp() {
+  return <App services={services} />;
+}
+
+registerNotificationHandlers();
+AppRegistry.registerComponent(appName, () => PhoneApp);
