@@ -1,0 +1,21 @@
+.scanner {
+  position: absolute;
+  inset: 0;
+  background: var(--colors-viewfinder);
+}
+
+.scanner video {
+  display: block;
+  width: 100%;
+  height: 100%;
+  object-fit: cover;
+}
+
+.scanner p {
+  position: absolute;
+  inset: auto 0 var(--spacing-xs);
+  margin: 0;
+  color: var(--colors-fieldBorder);
+  font: var(--typography-label);
+  text-align: center;
+}

@@ -1,0 +1,57 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { subscribeToEmittedScans } from './emittedScans';
+import { scanWebcam } from './webcam';
+import './Scanner.css';
+
+// These leave the Scanner mounted, because `emitScan` needs no webcam.
+const HINTS_BY_ERROR_NAME = {
+  NotFoundError: 'No webcam found',
+  NotAllowedError: 'Webcam blocked by the browser',
+};
+
+export function Scanner({ isTorchOn, onRead, onError }) {
+  const videoRef = useRef(null);
+  const [track, setTrack] = useState(null);
+  const [hint, setHint] = useState(null);
+
+  const handleRead = useEffectEvent(code => onRead(code));
+  const handleError = useEffectEvent(error => {
+    if (error.name in HINTS_BY_ERROR_NAME) {
+      setHint(HINTS_BY_ERROR_NAME[error.name]);
+    } else {
+      onError(error);
+    }
+  });
+
+  useEffect(() => subscribeToEmittedScans(code => handleRead(code)), []);
+
+  useEffect(() => {
+    const controller = new AbortController();
+    scanWebcam({
+      video: videoRef.current,
+      signal: controller.signal,
+      onStart: setTrack,
+      onRead: code => handleRead(code),
+    }).catch(error => {
+      if (!controller.signal.aborted) {
+        handleError(error);
+      }
+    });
+    return () => controller.abort();
+  }, []);
+
+  useEffect(() => {
+    if (track?.getCapabilities().torch) {
+      track
+        .applyConstraints({ advanced: [{ torch: isTorchOn }] })
+        .catch(error => handleError(error));
+    }
+  }, [track, isTorchOn]);
+
+  return (
+    <div className="scanner">
+      <video ref={videoRef} aria-hidden muted playsInline />
+      {hint && <p>{hint}</p>}
+    </div>
+  );
+}

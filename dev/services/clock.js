@@ -1,0 +1,64 @@
+import { createPersistentStore } from '../utils/valueStore';
+
+// setTimeout overflows at 24.8 days and pauses while the computer sleeps.
+const MAX_TIMEOUT_MS = 60000;
+
+/** The system time plus a persistent offset: it keeps running once moved. */
+export function createClock() {
+  const offsetStore = createPersistentStore('clockOffsetMs', 0);
+  const timers = new Set();
+  let timeoutId;
+
+  const getTime = () => Date.now() + offsetStore.getValue();
+  const sortTimers = () =>
+    [...timers].sort((left, right) => left.time - right.time);
+
+  function resetTimeout() {
+    clearTimeout(timeoutId);
+    const [nextTimer] = sortTimers();
+    if (nextTimer) {
+      const delayMs = Math.max(nextTimer.time - getTime(), 0);
+      timeoutId = setTimeout(
+        runDueCallbacks,
+        Math.min(delayMs, MAX_TIMEOUT_MS),
+      );
+    }
+  }
+
+  function runDueCallbacks() {
+    try {
+      for (const timer of sortTimers()) {
+        if (timer.time <= getTime() && timers.delete(timer)) {
+          timer.callback();
+        }
+      }
+    } finally {
+      resetTimeout();
+    }
+  }
+
+  return {
+    offsetStore,
+    getTime,
+    runDueCallbacks,
+
+    scheduleCallback(time, callback) {
+      const timer = { time, callback };
+      timers.add(timer);
+      resetTimeout();
+      return () => {
+        timers.delete(timer);
+      };
+    },
+
+    /** `time` is epoch milliseconds, a Date or an ISO 8601 string. */
+    setTime(time) {
+      const offsetMs = new Date(time).getTime() - Date.now();
+      if (Number.isNaN(offsetMs)) {
+        throw new Error(`Invalid time: time=${time}`);
+      }
+      offsetStore.setValue(offsetMs);
+      runDueCallbacks();
+    },
+  };
+}
