@@ -1,0 +1,34 @@
+const { defineConfig } = require('@playwright/test');
+const { getLaunchOptions } = require('./test/browser/support/chromium');
+
+const port = Number(process.env.LENDTAG_TEST_PORT ?? 4183);
+const baseURL = `http://127.0.0.1:${port}`;
+
+// One build directory a port, relative to dev/, so that runs can overlap.
+const viteFlags = `--config dev/vite.config.mjs --outDir ../node_modules/.cache/preview-${port}`;
+
+module.exports = defineConfig({
+  testDir: 'test/browser',
+  testMatch: '**/*.spec.js',
+  outputDir: `test-results/${port}`,
+  forbidOnly: Boolean(process.env.CI),
+  fullyParallel: true,
+  workers: 2,
+  timeout: 90000,
+  expect: { timeout: 15000 },
+  reporter: 'list',
+  use: {
+    baseURL,
+    launchOptions: getLaunchOptions(),
+    viewport: { width: 390, height: 800 },
+    locale: 'en-GB',
+    permissions: ['camera', 'geolocation'],
+    geolocation: { latitude: 52.5163, longitude: 13.3777 },
+    screenshot: 'only-on-failure',
+  },
+  webServer: {
+    command: `npx vite build ${viteFlags} && npx vite preview ${viteFlags} --port ${port} --strictPort`,
+    url: baseURL,
+    timeout: 180000,
+  },
+});
