@@ -1,5 +1,57 @@
-import { Text } from 'react-native';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { DialogProvider } from './src/components/dialogs/DialogProvider';
+import { ErrorBoundary } from './src/components/ErrorBoundary';
+import { ToastHost } from './src/components/ToastHost';
+import { RuntimeContext } from './src/hooks/useRuntime';
+import { useStartup } from './src/hooks/useStartup';
+import { AppNavigator } from './src/navigation/AppNavigator';
+import {
+  RenderErrorScreen,
+  StartupScreen,
+} from './src/screens/Startup/StartupScreen';
 
-export default function App() {
-  return <Text>LendTag</Text>;
+function AppContent({ services }) {
+  const { runtime, errorType, retryStartup, replaceDatabase } =
+    useStartup(services);
+  if (!runtime) {
+    return (
+      <DialogProvider services={services}>
+        <StartupScreen
+          errorType={errorType}
+          onRetry={retryStartup}
+          onReplaceDatabase={replaceDatabase}
+        />
+      </DialogProvider>
+    );
+  }
+  return (
+    <ErrorBoundary Fallback={RenderErrorScreen}>
+      <RuntimeContext value={runtime}>
+        <Provider store={runtime.store}>
+          <DialogProvider services={services}>
+            <AppNavigator />
+          </DialogProvider>
+          <ToastHost />
+        </Provider>
+      </RuntimeContext>
+    </ErrorBoundary>
+  );
+}
+
+/** `services` is the app's only route to the device; see docs/services.md. */
+export default function App({ services }) {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar barStyle="light-content" />
+        <AppContent services={services} />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
 }

@@ -11,3 +11,11 @@ export class AppError extends Error {
     this.details = details;
   }
 }
+
+/** Any error other than an AppError comes from storage and was rolled back. */
+export function getUserMessage(error) {
+  return (
+    error.userMessage ??
+    "That couldn't be saved, so nothing was changed. Check the phone's free storage and try again."
+  );
+}

@@ -126,3 +126,13 @@ export function parseValues(schema, values, context) {
     );
   }
 }
+
+/** The message for invalid `values`, or undefined. */
+export function findValidationMessage(schema, values) {
+  try {
+    parseValues(schema, values);
+    return undefined;
+  } catch (error) {
+    return error.userMessage;
+  }
+}

@@ -1,7 +1,5 @@
 export const colors = {
   primary: '#233E55',
-  primaryGloss: '#4A6378',
-  primaryShade: '#1B3144',
   onPrimary: '#FFFFFF',
   titleRow: '#5D768B',
   page: '#F6F8FA',
@@ -9,15 +7,19 @@ export const colors = {
   border: '#E5E7EB',
   fieldBorder: '#C9CFD6',
   tint: '#ECF1F7',
-  secondaryShade: '#EBF5F4',
   text: '#242424',
   secondaryText: '#595A5C',
   placeholder: '#6B7280',
   danger: '#A2191F',
-  dangerGloss: '#BE3A40',
   badge: '#D21F26',
   viewfinder: '#1F2933',
   scrim: 'rgba(15, 26, 36, 0.55)',
+};
+
+export const gradients = {
+  primary: ['#4A6378', colors.primary, '#1B3144'],
+  secondary: [colors.card, '#EBF5F4'],
+  danger: ['#BE3A40', colors.danger, '#8A1419'],
 };
 
 /** Text and background pairs of chips and notices. */
@@ -66,9 +68,13 @@ export const sizes = {
   featureIcon: 30,
   viewfinder: 150,
   largeViewfinder: 300,
-  checklist: 240,
+  checklist: 196,
   signaturePad: 160,
-  column: 130,
+  textArea: 140,
+  column: 128,
+  wideColumn: 150,
+  narrowColumn: 110,
+  progressBar: 8,
   dialog: 360,
   menu: 220,
   content: 720,

@@ -28,3 +28,12 @@ export function formatList(phrases) {
   const last = listed.pop();
   return listed.length > 0 ? `${listed.join(', ')} and ${last}` : last;
 }
+
+/** Joins the truthy `details` with middle dots. */
+export function joinDetails(details) {
+  return details.filter(Boolean).join(' · ');
+}
+
+export function capitalizeText(text) {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

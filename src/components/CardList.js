@@ -1,0 +1,108 @@
+import { memo, useCallback } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { colors, radii, sizes, spacing } from '../theme';
+import { AppText } from './AppText';
+import { CardTitle } from './Card';
+import { layoutStyles, SplitRow, Stack } from './layout';
+
+function RowFrame({ children }) {
+  return (
+    <View style={styles.sides}>
+      <View style={styles.row}>{children}</View>
+    </View>
+  );
+}
+
+const MemoizedRow = memo(function MemoizedRow({ RowComponent, row, rowProps }) {
+  return (
+    <RowFrame>
+      <RowComponent row={row} {...rowProps} />
+    </RowFrame>
+  );
+});
+
+/**
+ * A scrolling page: `header`, a card of virtualized `rows`, then `footer`. A row
+ * re-renders only when it or `rowProps` changes identity.
+ */
+export function CardList({
+  header,
+  title,
+  titleAction,
+  rows,
+  RowComponent,
+  rowProps,
+  emptyText,
+  footer,
+  ...listProps
+}) {
+  const renderRow = useCallback(
+    ({ item }) => (
+      <MemoizedRow RowComponent={RowComponent} row={item} rowProps={rowProps} />
+    ),
+    [RowComponent, rowProps],
+  );
+
+  return (
+    <FlatList
+      data={rows}
+      renderItem={renderRow}
+      windowSize={3}
+      keyboardShouldPersistTaps="handled"
+      // Android's camera stops decoding for good once clipping detaches it.
+      removeClippedSubviews={false}
+      contentContainerStyle={[layoutStyles.content, layoutStyles.page]}
+      ListHeaderComponent={
+        <Stack>
+          {header}
+          <SplitRow style={[styles.sides, styles.top]}>
+            <CardTitle>{title}</CardTitle>
+            {titleAction}
+          </SplitRow>
+        </Stack>
+      }
+      ListEmptyComponent={
+        <RowFrame>
+          <AppText color="secondary">{emptyText}</AppText>
+        </RowFrame>
+      }
+      ListFooterComponent={
+        <Stack>
+          <View style={[styles.sides, styles.bottom]} />
+          {footer}
+        </Stack>
+      }
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  sides: {
+    paddingHorizontal: spacing.md,
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    borderLeftWidth: sizes.border,
+    borderRightWidth: sizes.border,
+  },
+  top: {
+    minHeight: sizes.touchTarget + sizes.border,
+    borderTopWidth: sizes.border,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  row: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+    borderColor: colors.border,
+    borderTopWidth: sizes.border,
+  },
+  bottom: {
+    height: radii.card,
+    marginTop: -spacing.xs,
+    borderBottomWidth: sizes.border,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+});

@@ -1,0 +1,51 @@
+import { StyleSheet } from 'react-native';
+import { radii, sizes, spacing } from '../theme';
+import { AppText } from './AppText';
+import { TextButton } from './buttons';
+import { toneBackgrounds } from './chips';
+import { Icon } from './Icon';
+import { Row, SplitRow } from './layout';
+
+export const TONE_ICONS = {
+  success: 'Check',
+  warning: 'TriangleAlert',
+  danger: 'CircleAlert',
+  info: 'Info',
+  neutral: 'Info',
+};
+
+/** A tinted message. `actions` are `{ label, onPress }`; falsy ones are skipped. */
+export function Notice({ tone, icon, message, actions = [], isBusy, role }) {
+  return (
+    <SplitRow
+      canWrap
+      role={role}
+      style={[styles.notice, toneBackgrounds[tone]]}
+    >
+      <Row style={styles.message}>
+        <Icon name={icon ?? TONE_ICONS[tone]} color={tone} />
+        <AppText variant="detailStrong" color={tone}>
+          {message}
+        </AppText>
+      </Row>
+      {actions.filter(Boolean).map(action => (
+        <TextButton
+          key={action.label}
+          color={tone}
+          isUnderlined
+          disabled={isBusy}
+          {...action}
+        />
+      ))}
+    </SplitRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: spacing.md, borderRadius: radii.field },
+  message: {
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
+  },
+});

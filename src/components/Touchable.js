@@ -1,0 +1,29 @@
+import { Pressable, StyleSheet } from 'react-native';
+import { opacities, sizes } from '../theme';
+
+/** A control of at least the minimum touch size that dims while pressed. */
+export function Touchable({ role = 'button', disabled, style, ...props }) {
+  return (
+    <Pressable
+      role={role}
+      disabled={disabled}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    justifyContent: 'center',
+  },
+  pressed: { opacity: opacities.pressed },
+  disabled: { opacity: opacities.disabled },
+});

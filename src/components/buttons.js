@@ -1,0 +1,104 @@
+import { Children } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors, radii, sizes, spacing } from '../theme';
+import { AppText } from './AppText';
+import { Gradient } from './Gradient';
+import { Icon } from './Icon';
+import { Column, Columns } from './layout';
+import { Touchable } from './Touchable';
+
+/** A pill. `variant` is `primary`, `secondary` or `danger`. */
+export function Button({
+  label,
+  variant = 'primary',
+  icon,
+  isCompact,
+  ...props
+}) {
+  const isOutlined = variant === 'secondary';
+  const color = isOutlined ? 'primary' : 'onPrimary';
+  return (
+    <Touchable style={[styles.pill, isOutlined && styles.outline]} {...props}>
+      <Gradient name={variant} />
+      {icon && <Icon name={icon} color={color} />}
+      <AppText
+        variant={isCompact ? 'detailStrong' : 'title'}
+        color={color}
+        style={styles.pillLabel}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** Buttons of equal width, which stack when the text is large. */
+export function ButtonRow({ children }) {
+  return (
+    <Columns>
+      {Children.map(
+        children,
+        child =>
+          child && <Column minWidth={sizes.narrowColumn}>{child}</Column>,
+      )}
+    </Columns>
+  );
+}
+
+export function IconButton({ label, icon, color, size, style, ...props }) {
+  return (
+    <Touchable aria-label={label} style={[styles.icon, style]} {...props}>
+      <Icon name={icon} color={color} size={size} />
+    </Touchable>
+  );
+}
+
+export function TextButton({
+  label,
+  color = 'primary',
+  icon,
+  isUnderlined,
+  ...props
+}) {
+  return (
+    <Touchable style={styles.text} {...props}>
+      <AppText
+        variant="detailStrong"
+        color={color}
+        style={isUnderlined && styles.underline}
+      >
+        {label}
+      </AppText>
+      {icon && <Icon name={icon} color={color} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.pill,
+    overflow: 'hidden',
+    backgroundColor: colors.primary,
+  },
+  outline: {
+    borderWidth: sizes.border,
+    borderColor: colors.primary,
+    backgroundColor: colors.card,
+  },
+  pillLabel: { textAlign: 'center' },
+  icon: { alignItems: 'center' },
+  text: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    maxWidth: '100%',
+  },
+  underline: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,84 @@
+import { useCallback, useMemo, useRef } from 'react';
+import { View } from 'react-native';
+import { useDialogs } from '../../hooks/useDialogs';
+import { useOperations } from '../../hooks/useRuntime';
+import { getIds } from '../../utils/arrays';
+import { formatCount } from '../../utils/text';
+import { showErrorToast } from '../../utils/toasts';
+import { TextButton } from '../buttons';
+import { CardList } from '../CardList';
+import { ItemPicker } from './ItemPicker';
+
+/** The body of a cart screen: `summary`, the picker, `notices`, then the rows. */
+export function CartList({
+  cartType,
+  title,
+  rows,
+  summary,
+  notices,
+  ...listProps
+}) {
+  const { removeCartItems } = useOperations();
+  const { confirmAction } = useDialogs();
+  const listRef = useRef(null);
+  const pickerOffset = useRef(0);
+  const newestFirstRows = useMemo(() => rows.toReversed(), [rows]);
+  const countLabel = formatCount(rows.length, 'item');
+
+  const removeItems = useCallback(
+    itemIds => removeCartItems({ cartType, itemIds }).catch(showErrorToast),
+    [removeCartItems, cartType],
+  );
+  const rowProps = useMemo(
+    () => ({ cartType, onRemove: itemId => removeItems([itemId]) }),
+    [cartType, removeItems],
+  );
+  const scrollToPicker = useCallback(
+    () => listRef.current.scrollToOffset({ offset: pickerOffset.current }),
+    [],
+  );
+
+  async function removeAllItems() {
+    const isConfirmed = await confirmAction({
+      title: `Remove ${countLabel}?`,
+      message: 'This empties the list. No status or loan changes.',
+      confirmLabel: 'Remove',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      removeItems(getIds(rows));
+    }
+  }
+
+  return (
+    <CardList
+      ref={listRef}
+      header={
+        <>
+          {summary}
+          <View
+            onLayout={event => {
+              pickerOffset.current = event.nativeEvent.layout.y;
+            }}
+          >
+            <ItemPicker
+              cartType={cartType}
+              onSearchKeyboardShow={scrollToPicker}
+            />
+          </View>
+          {notices}
+        </>
+      }
+      title={`${title} · ${countLabel}`}
+      titleAction={
+        rows.length > 1 && (
+          <TextButton label="Clear all" onPress={removeAllItems} />
+        )
+      }
+      rows={newestFirstRows}
+      rowProps={rowProps}
+      emptyText="Items that you scan or pick appear here."
+      {...listProps}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import { useCartDetailsQuery, useCartRowsQuery } from '../../store/queries';
+import { hasResult, QueryFallback } from '../EmptyState';
+import { Screen } from '../Screen';
+
+/** Renders `Content` with the cart's `rows` and `storedDetails` once both load. */
+export function CartLoader({ cartType, title, Content, ...contentProps }) {
+  const rowsQuery = useCartRowsQuery(cartType);
+  const detailsQuery = useCartDetailsQuery(cartType);
+  const pendingQuery = [rowsQuery, detailsQuery].find(
+    query => !hasResult(query),
+  );
+  return (
+    <Screen title={title}>
+      {pendingQuery ? (
+        <QueryFallback query={pendingQuery} />
+      ) : (
+        <Content
+          cartType={cartType}
+          rows={rowsQuery.data}
+          storedDetails={detailsQuery.data}
+          {...contentProps}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import { StyleSheet, View } from 'react-native';
+import { CONDITION_WARNINGS } from '../domain/conditions';
+import { STATUS_LABELS } from '../domain/itemStatus';
+import { SHEET_STATE_LABELS } from '../domain/sheetState';
+import { radii, spacing, tones } from '../theme';
+import { mapValues } from '../utils/objects';
+import { AppText } from './AppText';
+
+export const STATUS_TONES = {
+  available: 'success',
+  pending: 'warning',
+  checked_out: 'info',
+  overdue: 'danger',
+  retired: 'neutral',
+};
+
+export const CONDITION_TONES = {
+  ok: 'success',
+  damaged: 'warning',
+  missing_part: 'warning',
+};
+
+const SHEET_STATE_TONES = {
+  draft: 'neutral',
+  pending: 'warning',
+  approved: 'success',
+  rejected: 'danger',
+  fulfilled: 'info',
+};
+
+export function Chip({ label, tone }) {
+  return (
+    <View style={[styles.chip, toneBackgrounds[tone]]}>
+      <AppText variant="chip" color={tone}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+export function StatusChip({ status }) {
+  return <Chip label={STATUS_LABELS[status]} tone={STATUS_TONES[status]} />;
+}
+
+export function SheetStateChip({ state }) {
+  return (
+    <Chip label={SHEET_STATE_LABELS[state]} tone={SHEET_STATE_TONES[state]} />
+  );
+}
+
+/** Renders nothing for an item that was last returned OK. */
+export function ConditionWarningChip({ condition }) {
+  const label = CONDITION_WARNINGS[condition];
+  return label ? <Chip label={label} tone="warning" /> : null;
+}
+
+export const toneBackgrounds = StyleSheet.create(
+  mapValues(tones, tone => ({ backgroundColor: tone.background })),
+);
+
+const styles = StyleSheet.create({
+  chip: {
+    maxWidth: '100%',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xxs,
+    borderRadius: radii.small,
+  },
+});

@@ -1,0 +1,138 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { colors, radii, sizes, spacing, typography } from '../theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+export function FieldError({ message }) {
+  useAnnouncement(message, message);
+  return message ? (
+    <AppText role="alert" variant="label" color="danger">
+      {message}
+    </AppText>
+  ) : null;
+}
+
+function FieldFrame({ label, errorMessage, children }) {
+  return (
+    <View style={styles.frame}>
+      {label && (
+        <AppText variant="label" color="secondary">
+          {label}
+        </AppText>
+      )}
+      {children}
+      <FieldError message={errorMessage} />
+    </View>
+  );
+}
+
+/** `accessory` is a control inside the field's trailing edge. */
+export function TextField({
+  label,
+  isLabelHidden,
+  icon,
+  accessory,
+  errorMessage,
+  ...inputProps
+}) {
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <FieldFrame label={!isLabelHidden && label} errorMessage={errorMessage}>
+      <View
+        style={[
+          styles.box,
+          isFocused && styles.focused,
+          errorMessage && styles.invalid,
+        ]}
+      >
+        {icon && <Icon name={icon} color="secondary" />}
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.placeholder}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={styles.input}
+          {...inputProps}
+        />
+        {accessory}
+      </View>
+    </FieldFrame>
+  );
+}
+
+/** For tags, serials and searches, which the keyboard must not rewrite. */
+export const VERBATIM_INPUT_PROPS = {
+  autoCapitalize: 'none',
+  autoComplete: 'off',
+  autoCorrect: false,
+};
+
+/** A TextField bound to the field `name` of a react-hook-form `control`. */
+export function FormTextField({ control, name, ...props }) {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <TextField
+      ref={field.ref}
+      value={field.value}
+      onChangeText={field.onChange}
+      errorMessage={fieldState.error?.message}
+      {...props}
+    />
+  );
+}
+
+/** Looks like a field, and opens a dialog to change its `value`. */
+export function PickerField({ label, value, icon, errorMessage, onPress }) {
+  return (
+    <FieldFrame label={label} errorMessage={errorMessage}>
+      <Touchable
+        aria-label={`${label}: ${value}`}
+        onPress={onPress}
+        style={[styles.box, styles.picker, errorMessage && styles.invalid]}
+      >
+        {icon && <Icon name={icon} color="text" />}
+        <AppText variant="strong" numberOfLines={2} style={styles.pickerValue}>
+          {value}
+        </AppText>
+        {!icon && <Icon name="ChevronDown" color="secondary" />}
+      </Touchable>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { gap: spacing.xs },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget + 2 * sizes.border,
+    paddingLeft: spacing.md,
+    backgroundColor: colors.card,
+    borderColor: colors.fieldBorder,
+    borderWidth: sizes.border,
+    borderRadius: radii.field,
+  },
+  focused: { borderColor: colors.primary },
+  invalid: { borderColor: colors.danger },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    maxHeight: sizes.textArea,
+    paddingLeft: 0,
+    paddingRight: spacing.xs,
+    paddingVertical: spacing.md,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  picker: { paddingRight: spacing.sm },
+  pickerValue: { flexGrow: 1 },
+});

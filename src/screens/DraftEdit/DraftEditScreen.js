@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { ActionBar } from '../../components/ActionBar';
+import { Button } from '../../components/buttons';
+import { CartList } from '../../components/cart/CartList';
+import { CartLoader } from '../../components/cart/CartLoader';
+import { CartRow } from '../../components/cart/CartRow';
+import { LoanDetailsCard } from '../../components/cart/LoanDetailsCard';
+import { checkoutSchema } from '../../domain/schemas';
+import { useCartAction } from '../../hooks/useCartAction';
+import { useCartForm } from '../../hooks/useCartForm';
+import { useOperations } from '../../hooks/useRuntime';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { getIds } from '../../utils/arrays';
+import { showToast } from '../../utils/toasts';
+
+function DraftEditContent({ cartType, rows, storedDetails, sheetId }) {
+  const { updateDraftSheet } = useOperations();
+  const form = useCartForm(cartType, checkoutSchema, storedDetails);
+  const { createHandler, isRunning, barProps } = useCartAction({
+    cartType,
+    rows,
+    form,
+  });
+  const itemIdList = getIds(rows).join();
+  const [savedItemIdList] = useState(itemIdList);
+  const exitScreen = useUnsavedChangesGuard(
+    form.formState.isDirty || itemIdList !== savedItemIdList,
+  );
+
+  async function saveDraft(values) {
+    await updateDraftSheet({ sheetId, values });
+    showToast('Draft saved.');
+    exitScreen();
+  }
+
+  return (
+    <>
+      <CartList
+        cartType={cartType}
+        title="Items"
+        rows={rows}
+        RowComponent={CartRow}
+        summary={<LoanDetailsCard cartType={cartType} control={form.control} />}
+      />
+      <ActionBar {...barProps}>
+        <Button
+          label="Save draft"
+          disabled={isRunning}
+          onPress={createHandler(saveDraft)}
+        />
+      </ActionBar>
+    </>
+  );
+}
+
+/** Edits the draft that `loadDraftIntoCart` has copied into the `draft` cart. */
+export function DraftEditScreen({ route }) {
+  const { sheetId, number } = route.params;
+  return (
+    <CartLoader
+      cartType="draft"
+      title={`Edit ${number}`}
+      Content={DraftEditContent}
+      sheetId={sheetId}
+    />
+  );
+}

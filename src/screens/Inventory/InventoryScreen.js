@@ -1,0 +1,126 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { hasResult, QueryFallback } from '../../components/EmptyState';
+import { layoutStyles, Stack } from '../../components/layout';
+import { Screen, ScrollBody } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { ROUTES } from '../../config/routes';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { usePagedRows } from '../../hooks/usePagedRows';
+import { selectToday } from '../../store/deviceSlice';
+import { useItemCountsQuery, useItemsInfiniteQuery } from '../../store/queries';
+import { sizes, spacing } from '../../theme';
+import { ActionCards } from './ActionCards';
+import { EmptyInventory, EmptyResults } from './EmptyInventory';
+import { FilterTabs } from './FilterTabs';
+import { ItemCard } from './ItemCard';
+import { OverdueBanner } from './OverdueBanner';
+import { ScanButton } from './ScanButton';
+
+export function InventoryScreen({ navigation, route }) {
+  const [filter, setFilter] = useState('all');
+  const [search, setSearch] = useState('');
+  const today = useSelector(selectToday);
+  const query = useItemsInfiniteQuery({ filter, search });
+  const countsQuery = useItemCountsQuery();
+  const counts = countsQuery.data;
+  const { rows, loadNextPage } = usePagedRows(query);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+
+  const showWholeFilter = useCallback(nextFilter => {
+    setFilter(nextFilter);
+    setSearch('');
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, []);
+
+  useEffect(() => {
+    if (route.params) {
+      showWholeFilter(route.params.filter);
+    }
+  }, [route.params, showWholeFilter]);
+
+  const openItem = useCallback(
+    itemId => navigation.navigate(ROUTES.itemEdit, { itemId }),
+    [navigation],
+  );
+  const renderItem = useCallback(
+    ({ item }) => <ItemCard item={item} today={today} onOpen={openItem} />,
+    [today, openItem],
+  );
+
+  if (!hasResult(countsQuery) || counts.all === 0) {
+    return (
+      <Screen isTab>
+        <ScrollBody>
+          {hasResult(countsQuery) ? (
+            <EmptyInventory />
+          ) : (
+            <QueryFallback query={countsQuery} />
+          )}
+        </ScrollBody>
+      </Screen>
+    );
+  }
+
+  const header = (
+    <>
+      {!isKeyboardVisible && <ActionCards />}
+      <Stack style={[layoutStyles.content, styles.controls]}>
+        <OverdueBanner
+          counts={counts}
+          onPress={() => showWholeFilter('overdue')}
+        />
+        <FilterTabs
+          counts={counts}
+          selectedFilter={filter}
+          onChange={setFilter}
+        />
+        <SearchField
+          query={query}
+          placeholder="Search name, tag or borrower"
+          value={search}
+          onChangeText={setSearch}
+        />
+      </Stack>
+    </>
+  );
+
+  return (
+    <Screen isTab>
+      <FlatList
+        ref={listRef}
+        data={rows}
+        renderItem={renderItem}
+        windowSize={3}
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={1}
+        keyboardShouldPersistTaps="handled"
+        // Clipping would detach the focused search field on Android.
+        removeClippedSubviews={false}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          hasResult(query) ? (
+            <EmptyResults
+              filter={filter}
+              search={search}
+              onShowAll={() => setFilter('all')}
+            />
+          ) : (
+            <QueryFallback query={query} />
+          )
+        }
+      />
+      {!isKeyboardVisible && <ScanButton />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingTop: spacing.md, paddingBottom: spacing.sm },
+  list: { paddingBottom: sizes.floatingButton + spacing.xl },
+});

@@ -1,0 +1,34 @@
+import { useSelector } from 'react-redux';
+import { Notice } from '../../components/Notice';
+import { Touchable } from '../../components/Touchable';
+import { selectReminderProblem } from '../../store/deviceSlice';
+import { formatCount } from '../../utils/text';
+
+const PROBLEM_MESSAGES = {
+  denied: 'Reminders are off.',
+  failed: 'Reminders could not be set.',
+};
+
+/** Stands in for notifications while they are denied or cannot be scheduled. */
+export function OverdueBanner({ counts, onPress }) {
+  const problem = useSelector(selectReminderProblem);
+  if (!problem || (problem === 'denied' && counts.checked_out === 0)) {
+    return null;
+  }
+  const sentences = [
+    counts.overdue > 0
+      ? `${formatCount(counts.overdue, 'item')} overdue.`
+      : 'Nothing overdue.',
+    counts.dueToday > 0 && `${formatCount(counts.dueToday, 'item')} due today.`,
+    PROBLEM_MESSAGES[problem],
+  ];
+  return (
+    <Touchable onPress={onPress}>
+      <Notice
+        tone={counts.overdue > 0 ? 'danger' : 'warning'}
+        icon="BellOff"
+        message={sentences.filter(Boolean).join(' ')}
+      />
+    </Touchable>
+  );
+}

@@ -1,0 +1,43 @@
+import { useSelector } from 'react-redux';
+import { Button } from '../../components/buttons';
+import { Card } from '../../components/Card';
+import { Chip } from '../../components/chips';
+import { RowSummary } from '../../components/RowSummary';
+import { useOperations } from '../../hooks/useRuntime';
+import { selectPermissions } from '../../store/deviceSlice';
+import { showErrorToast } from '../../utils/toasts';
+
+const PERMISSIONS = [
+  { name: 'camera', title: 'Camera', purpose: 'Scans labels' },
+  { name: 'location', title: 'Location', purpose: 'Records where you scan' },
+  {
+    name: 'notifications',
+    title: 'Notifications',
+    purpose: 'Reminds you of loans',
+  },
+];
+
+const STATUS_CHIPS = {
+  granted: { label: 'Allowed', tone: 'success' },
+  denied: { label: 'Denied', tone: 'danger' },
+  undetermined: { label: 'Not asked yet', tone: 'neutral' },
+};
+
+export function PermissionsCard() {
+  const { openSystemSettings } = useOperations();
+  const statuses = useSelector(selectPermissions);
+  return (
+    <Card title="Permissions">
+      {PERMISSIONS.map(({ name, title, purpose }) => (
+        <RowSummary key={name} title={title} details={[purpose]}>
+          <Chip {...STATUS_CHIPS[statuses[name]]} />
+        </RowSummary>
+      ))}
+      <Button
+        label="Open system settings"
+        variant="secondary"
+        onPress={() => openSystemSettings().catch(showErrorToast)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,76 @@
+import { useController } from 'react-hook-form';
+import { useSelector } from 'react-redux';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Checkbox } from '../../components/Checkbox';
+import { FormTextField, PickerField } from '../../components/fields';
+import { Column, Columns } from '../../components/layout';
+import { RowSummary } from '../../components/RowSummary';
+import { Touchable } from '../../components/Touchable';
+import { formatTime } from '../../domain/dateLabels';
+import { toLocalDate } from '../../domain/dueDates';
+import { useDialogs } from '../../hooks/useDialogs';
+import { selectToday } from '../../store/deviceSlice';
+
+function ReminderTimeField({ control }) {
+  const { field } = useController({ control, name: 'reminderHour' });
+  const { pickHour } = useDialogs();
+  const today = useSelector(selectToday);
+
+  async function changeHour() {
+    field.onChange(
+      (await pickHour('Reminder time', field.value)) ?? field.value,
+    );
+  }
+
+  return (
+    <PickerField
+      label="Reminder time"
+      icon="Clock"
+      value={formatTime(toLocalDate(today, field.value))}
+      onPress={changeHour}
+    />
+  );
+}
+
+function HapticsSwitch({ control }) {
+  const { field } = useController({ control, name: 'haptics' });
+  return (
+    <Touchable
+      role="switch"
+      aria-label="Haptics"
+      aria-checked={field.value}
+      onPress={() => field.onChange(!field.value)}
+    >
+      <RowSummary
+        title="Haptics"
+        details={[field.value ? 'On' : 'Off', 'A buzz for each scan']}
+        accessory={<Checkbox isChecked={field.value} />}
+      />
+    </Touchable>
+  );
+}
+
+export function PreferencesCard({ control }) {
+  return (
+    <Card title="Loans and reminders">
+      <Columns>
+        <Column>
+          <FormTextField
+            control={control}
+            name="defaultLoanDays"
+            label="Default loan days"
+            inputMode="numeric"
+          />
+        </Column>
+        <Column>
+          <ReminderTimeField control={control} />
+        </Column>
+      </Columns>
+      <AppText variant="detail" color="secondary">
+        Reminders come on the hour, once a day at most.
+      </AppText>
+      <HapticsSwitch control={control} />
+    </Card>
+  );
+}

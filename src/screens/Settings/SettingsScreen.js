@@ -1,0 +1,90 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+import { useSelector } from 'react-redux';
+import { ActionBar } from '../../components/ActionBar';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/buttons';
+import { Card } from '../../components/Card';
+import { Screen, ScrollBody } from '../../components/Screen';
+import { settingsSchema } from '../../domain/schemas';
+import { useAction } from '../../hooks/useAction';
+import { useDialogs } from '../../hooks/useDialogs';
+import { useOperations } from '../../hooks/useRuntime';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { selectSettings } from '../../store/deviceSlice';
+import { openInventory } from '../../utils/routing';
+import { showToast } from '../../utils/toasts';
+import { PermissionsCard } from './PermissionsCard';
+import { PreferencesCard } from './PreferencesCard';
+
+const FIRST_CONFIRMATION = {
+  title: 'Delete all data?',
+  message:
+    'Every item, loan, sheet, signature and setting on this phone will be deleted. Export the inventory first if you may need it.',
+  confirmLabel: 'Continue',
+  isDestructive: true,
+};
+
+// The buttons swap sides, so a double tap on Continue cannot delete.
+const SECOND_CONFIRMATION = {
+  title: "This can't be undone",
+  message: 'LendTag keeps no other copy. Delete everything now?',
+  confirmLabel: 'Delete everything',
+  isDestructive: true,
+  isConfirmFirst: true,
+};
+
+export function SettingsScreen() {
+  const operations = useOperations();
+  const { confirmAction } = useDialogs();
+  const action = useAction();
+  const settings = useSelector(selectSettings);
+  const form = useForm({
+    values: { ...settings, defaultLoanDays: String(settings.defaultLoanDays) },
+    resolver: yupResolver(settingsSchema),
+  });
+  const exitScreen = useUnsavedChangesGuard(form.formState.isDirty);
+
+  async function saveSettings(values) {
+    await operations.updateSettings(values);
+    showToast('Settings saved.');
+    exitScreen();
+  }
+
+  async function deleteAllData() {
+    if (
+      (await confirmAction(FIRST_CONFIRMATION)) &&
+      (await confirmAction(SECOND_CONFIRMATION))
+    ) {
+      await operations.deleteAllData();
+      showToast('All data deleted.');
+      exitScreen(openInventory);
+    }
+  }
+
+  return (
+    <Screen title="Settings">
+      <ScrollBody>
+        <PreferencesCard control={form.control} />
+        <PermissionsCard />
+        <Card title="Your data">
+          <AppText>
+            Everything stays on this phone until you share an export.
+          </AppText>
+          <Button
+            label="Delete all data"
+            variant="danger"
+            disabled={action.isRunning}
+            onPress={() => action.runTask(deleteAllData)}
+          />
+        </Card>
+      </ScrollBody>
+      <ActionBar action={action}>
+        <Button
+          label="Save"
+          onPress={() => action.runTask(form.handleSubmit(saveSettings))}
+        />
+      </ActionBar>
+    </Screen>
+  );
+}

@@ -1,0 +1,144 @@
+import { Image, StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { ActionBar } from '../../components/ActionBar';
+import { Button, ButtonRow } from '../../components/buttons';
+import { Card, LabeledValue } from '../../components/Card';
+import { Columns } from '../../components/layout';
+import { SheetProgress } from '../../components/SheetProgress';
+import { formatDateTime, formatWeekdayDate } from '../../domain/dateLabels';
+import { isOverdue } from '../../domain/dueDates';
+import { describeCheckout } from '../../domain/loanLabels';
+import { canApplySheetAction } from '../../domain/sheetState';
+import { useAction } from '../../hooks/useAction';
+import { useDialogs } from '../../hooks/useDialogs';
+import { useOperations } from '../../hooks/useRuntime';
+import { selectDefaultDueDate, selectToday } from '../../store/deviceSlice';
+import { sizes } from '../../theme';
+import { capitalizeText } from '../../utils/text';
+import { showToast } from '../../utils/toasts';
+import { SheetBody } from './SheetBody';
+
+function SignatureImage({ label, png }) {
+  return (
+    png && (
+      <LabeledValue label={label}>
+        <Image
+          aria-label={label}
+          alt={label}
+          source={{ uri: `data:image/png;base64,${png}` }}
+          resizeMode="contain"
+          style={styles.signature}
+        />
+      </LabeledValue>
+    )
+  );
+}
+
+function ApprovalCard({ sheet, today }) {
+  return (
+    <Card>
+      <Columns>
+        <LabeledValue label="Approved by" value={sheet.approverName} />
+        <LabeledValue
+          label="Signed"
+          value={capitalizeText(formatDateTime(sheet.signedAt, today))}
+        />
+      </Columns>
+      <Columns>
+        <SignatureImage label="Signature" png={sheet.signaturePng} />
+        <SignatureImage
+          label="Borrower's signature"
+          png={sheet.borrowerSignaturePng}
+        />
+      </Columns>
+    </Card>
+  );
+}
+
+/** An approved or fulfilled sheet, which is read-only. */
+export function SignedSheet({ sheet }) {
+  const operations = useOperations();
+  const { confirmAction, pickDueDate } = useDialogs();
+  const action = useAction();
+  const today = useSelector(selectToday);
+  const defaultDueDate = useSelector(selectDefaultDueDate);
+  const canFulfill = canApplySheetAction('fulfill', sheet);
+
+  async function chooseDueDate() {
+    if (!isOverdue(sheet.dueDate, today)) {
+      return sheet.dueDate;
+    }
+    const isConfirmed = await confirmAction({
+      title: 'The due date has passed',
+      message: `${sheet.number} was due ${formatWeekdayDate(
+        sheet.dueDate,
+      )}. Choose a new date for the loan. The signed sheet stays as it is.`,
+      confirmLabel: 'Choose date',
+    });
+    return isConfirmed && pickDueDate(defaultDueDate);
+  }
+
+  async function fulfillSheet() {
+    const dueDate = await chooseDueDate();
+    if (dueDate) {
+      const result = await operations.fulfillSheet({
+        sheetId: sheet.id,
+        dueDate,
+      });
+      const tone = result.skippedItems.length > 0 ? 'warning' : 'success';
+      showToast(describeCheckout(result, today), tone);
+    }
+  }
+
+  async function releaseItems() {
+    const isConfirmed = await confirmAction({
+      title: 'Release the items?',
+      message: `They become available to others, and ${sheet.number} can no longer be checked out. It stays signed.`,
+      confirmLabel: 'Release',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await operations.releaseSheet(sheet.id);
+      showToast(`The items of ${sheet.number} are released.`);
+    }
+  }
+
+  const sharePdf = () => operations.shareSheetPdf(sheet.id);
+
+  return (
+    <>
+      <SheetBody
+        sheet={sheet}
+        summaryFooter={<SheetProgress sheet={sheet} />}
+        footer={<ApprovalCard sheet={sheet} today={today} />}
+      />
+      <ActionBar action={action}>
+        {canFulfill && (
+          <Button
+            label="Check out items"
+            onPress={() => action.runTask(fulfillSheet)}
+          />
+        )}
+        <ButtonRow>
+          {canFulfill && (
+            <Button
+              label="Release items"
+              variant="secondary"
+              onPress={() => action.runTask(releaseItems)}
+            />
+          )}
+          <Button
+            label="Generate PDF"
+            variant={canFulfill ? 'secondary' : 'primary'}
+            disabled={action.isRunning}
+            onPress={() => action.runTask(sharePdf)}
+          />
+        </ButtonRow>
+      </ActionBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  signature: { width: '100%', height: sizes.signaturePad / 2 },
+});

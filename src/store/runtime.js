@@ -1,0 +1,97 @@
+import { configureStore } from '@reduxjs/toolkit';
+import { createContext } from '../api/context';
+import { getItemCounts } from '../api/itemLists';
+import { refreshPermissions } from '../api/permissions';
+import { reconcileReminders } from '../api/reminders';
+import { getToday } from '../api/time';
+import { getDueAt } from '../domain/dueDates';
+import { attemptTask } from '../utils/async';
+import { deviceSlice, updateDeviceState } from './deviceSlice';
+import { rereadRecords, updateReminders } from './effects';
+import { bindOperations } from './operations';
+import { queries } from './queries';
+import { scanResultsSlice } from './scanResultsSlice';
+
+export { getDatabaseErrorType } from '../api/context';
+
+function createStore(context) {
+  return configureStore({
+    reducer: {
+      device: deviceSlice.reducer,
+      scanResults: scanResultsSlice.reducer,
+      queries: queries.reducer,
+    },
+    preloadedState: { device: { ...context.state, today: getToday(context) } },
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: context },
+        // These development checks walk every cached row on each scan.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(queries.middleware),
+    // The default holds each query result back for an animation frame.
+    enhancers: getDefaultEnhancers =>
+      getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
+  });
+}
+
+/** Calls `listener` at each local midnight and return to the foreground. */
+function subscribeToRefresh(context, listener) {
+  const { appState, clock } = context.services;
+  let cancelTimer;
+
+  function scheduleMidnight() {
+    const midnight = getDueAt(getToday(context)).getTime() + 1;
+    cancelTimer = clock.scheduleCallback(midnight, handleRefresh);
+  }
+
+  function handleRefresh() {
+    cancelTimer();
+    scheduleMidnight();
+    listener();
+  }
+
+  scheduleMidnight();
+  const unsubscribe = appState.subscribeToForeground(handleRefresh);
+  return () => {
+    cancelTimer();
+    unsubscribe();
+  };
+}
+
+/** Also asks for notifications if the app closed before that was answered. */
+async function restoreReminders(context) {
+  await reconcileReminders(context);
+  if (context.state.permissions.notifications === 'undetermined') {
+    await attemptTask(async () => {
+      const { checked_out: loanCount } = await getItemCounts(context);
+      await updateReminders({ context, result: { loanCount } });
+    });
+  }
+}
+
+/** Opens the database and builds the store and the operations over it. */
+export async function startRuntime(services, onCorruption) {
+  const context = await createContext(services, onCorruption);
+  const store = createStore(context);
+  const { dispatch } = store;
+  context.onStateChange = state => dispatch(updateDeviceState(state));
+
+  const unsubscribe = subscribeToRefresh(context, () => {
+    dispatch(updateDeviceState({ today: getToday(context) }));
+    rereadRecords({ dispatch });
+    refreshPermissions(context);
+    reconcileReminders(context);
+  });
+
+  return {
+    services,
+    store,
+    operations: bindOperations(context, dispatch),
+    restoreReminders: () => restoreReminders(context),
+    stop() {
+      unsubscribe();
+      return context.database.close();
+    },
+  };
+}

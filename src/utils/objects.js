@@ -1,0 +1,5 @@
+export function mapValues(object, mapValue) {
+  return Object.fromEntries(
+    Object.entries(object).map(([key, value]) => [key, mapValue(value)]),
+  );
+}
