@@ -2,9 +2,15 @@ import { PAGE_SIZE } from '../config/limits';
 import { ITEM_VIEW_COLUMNS, ITEM_VIEW_JOINS } from './itemView';
 import { toCountsByName } from './statements';
 
-// instr() has no wildcards, so a term is always literal.
+// instr() has no wildcards, so a term is always literal. The NULL test saves
+// a function call on most rows.
 const TERM_CONDITION = `(instr(items.search_text, ?)
-  OR instr(items.borrower_search_text, ?))`;
+  OR (items.borrower_search_text IS NOT NULL
+    AND instr(items.borrower_search_text, ?)))`;
+
+// Joining by sort_key lets a search reject a loan without reading its item's row.
+const LOANS_WITH_ITEMS = `active_loans loans
+  CROSS JOIN items INDEXED BY items_for_search ON items.sort_key = loans.sort_key`;
 
 /** `conditions` are `[sql, ...parameters]`, or falsy when they do not apply. */
 function selectPage(execute, { tables, conditions, order, terms, rowCount }) {
@@ -41,7 +47,7 @@ function selectPageByName(execute, { filter, terms, after }) {
 async function selectPageByDueDate(execute, { filter, terms, after, today }) {
   const selectLoans = (keysetCondition, rowCount) =>
     selectPage(execute, {
-      tables: 'active_loans loans CROSS JOIN items ON items.id = loans.item_id',
+      tables: LOANS_WITH_ITEMS,
       conditions: [
         filter === 'overdue' && ['loans.due_date < ?', today],
         keysetCondition,

@@ -15,7 +15,8 @@ const ITEMS_WITH_LOANS = `items
 
 /** Follows a FROM clause that has `items` and `loans`. */
 export const ITEM_VIEW_JOINS = `
-  LEFT JOIN item_transactions checkouts ON checkouts.id = loans.transaction_id
+  LEFT JOIN item_transactions checkouts
+    ON checkouts.sequence = loans.transaction_sequence
   LEFT JOIN sheet_assignments assignments ON assignments.item_id = items.id
   LEFT JOIN approval_sheets sheets ON sheets.id = assignments.sheet_id`;
 

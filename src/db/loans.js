@@ -15,9 +15,11 @@ export async function insertLoans(execute, checkouts) {
       due_date: checkout.dueDate,
     })),
     (columnList, values) => `INSERT INTO active_loans
-        (item_id, transaction_id, checkout_id, borrower_key, due_date, sort_key)
+        (item_id, transaction_id, checkout_id, borrower_key, due_date, sort_key,
+          transaction_sequence)
       WITH loans ${columnList} AS (${values})
-      SELECT loans.*, (SELECT sort_key FROM items WHERE id = loans.item_id)
+      SELECT loans.*, (SELECT sort_key FROM items WHERE id = loans.item_id),
+        (SELECT MAX(sequence) FROM item_transactions WHERE item_id = loans.item_id)
       FROM loans`,
   );
 }
@@ -43,8 +45,8 @@ export async function updateLoanDueDates(
     value,
   ]);
   await execute(
-    `UPDATE item_transactions SET due_date = ? WHERE id IN
-      (SELECT transaction_id FROM active_loans WHERE ${column} = ?)`,
+    `UPDATE item_transactions SET due_date = ? WHERE sequence IN
+      (SELECT transaction_sequence FROM active_loans WHERE ${column} = ?)`,
     [dueDate, value],
   );
 }

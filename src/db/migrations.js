@@ -83,9 +83,11 @@ export const MIGRATIONS = [
     `CREATE INDEX sheet_assignments_by_sheet
       ON sheet_assignments (sheet_id, item_id)`,
 
+    // Rows are joined by sequence: an index on the random id would cost each
+    // row of a commit one more page write.
     `CREATE TABLE item_transactions (
       sequence INTEGER PRIMARY KEY,
-      id TEXT NOT NULL UNIQUE,
+      id TEXT NOT NULL,
       item_id TEXT NOT NULL,
       item_name TEXT NOT NULL,
       asset_tag TEXT NOT NULL,
@@ -105,7 +107,9 @@ export const MIGRATIONS = [
 
     `CREATE TABLE active_loans (
       item_id TEXT NOT NULL PRIMARY KEY REFERENCES items (id),
-      transaction_id TEXT NOT NULL UNIQUE REFERENCES item_transactions (id),
+      transaction_sequence INTEGER NOT NULL UNIQUE
+        REFERENCES item_transactions (sequence),
+      transaction_id TEXT NOT NULL,
       checkout_id TEXT NOT NULL,
       borrower_key TEXT NOT NULL,
       due_date TEXT NOT NULL,
@@ -114,7 +118,7 @@ export const MIGRATIONS = [
     `CREATE INDEX active_loans_by_due_date
       ON active_loans (due_date, sort_key, item_id)`,
     'CREATE INDEX active_loans_by_checkout ON active_loans (checkout_id)',
-    'CREATE INDEX active_loans_by_borrower ON active_loans (borrower_key, item_id)',
+    'CREATE INDEX active_loans_by_borrower ON active_loans (borrower_key)',
 
     // The copy lets one index order loans by due date, then by name.
     `CREATE TRIGGER copy_sort_key AFTER UPDATE OF sort_key ON items BEGIN

@@ -22,7 +22,7 @@ export async function selectLoanGroups(execute) {
           ORDER BY sort_key LIMIT ${NAMED_LOAN_COUNT})
       CROSS JOIN items ON items.id = loans.item_id
       CROSS JOIN item_transactions checkouts
-        ON checkouts.id = loans.transaction_id
+        ON checkouts.sequence = loans.transaction_sequence
       ORDER BY loans.sort_key`,
   );
   const groupsByDate = new Map(
