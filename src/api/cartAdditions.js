@@ -3,6 +3,7 @@ import {
   countCartRows,
   hasCartRow,
   insertCartRows,
+  selectCartRows,
   updateCartRows,
 } from '../db/carts';
 import { selectRemainingItemIds } from '../db/loans';
@@ -47,6 +48,10 @@ async function insertWithPosition(context, execute, cartType, items) {
   }
 }
 
+async function isCartFull(execute, cartType) {
+  return (await countCartRows(execute, cartType)) >= MAX_CART_ITEM_COUNT;
+}
+
 async function addResolvedItem(context, execute, cartType, item) {
   if (!item) {
     return 'unknown';
@@ -55,7 +60,7 @@ async function addResolvedItem(context, execute, cartType, item) {
     cartType,
     item,
     isInCart: await hasCartRow(execute, cartType, item.id),
-    isCartFull: (await countCartRows(execute, cartType)) >= MAX_CART_ITEM_COUNT,
+    isCartFull: await isCartFull(execute, cartType),
   });
   if (outcome === 'added') {
     await insertWithPosition(context, execute, cartType, [item]);
@@ -72,8 +77,9 @@ async function runAddition(context, cartType, resolveItem) {
   try {
     const result = await context.database.runTransaction(async execute => {
       const resolution = await resolveItem(execute);
-      const { item } = resolution;
-      const outcome = await addResolvedItem(context, execute, cartType, item);
+      const outcome =
+        resolution.outcome ??
+        (await addResolvedItem(context, execute, cartType, resolution.item));
       return { ...resolution, outcome };
     });
     hapticType = SCAN_OUTCOME_HAPTICS[result.outcome];
@@ -83,10 +89,20 @@ async function runAddition(context, cartType, resolveItem) {
   }
 }
 
-/** Adds `itemId` after `prepareItem(execute, item)` in the same transaction. */
+/**
+ * Adds `itemId` after `prepareItem(execute, item)` in the same transaction. A
+ * full cart leaves the item unprepared.
+ */
 function addPreparedItem(context, { cartType, itemId }, prepareItem) {
   return runAddition(context, cartType, async execute => {
-    await prepareItem?.(execute, await requireItem(execute, itemId));
+    const item = await requireItem(execute, itemId);
+    if (
+      (await isCartFull(execute, cartType)) &&
+      !(await hasCartRow(execute, cartType, itemId))
+    ) {
+      return { item, outcome: 'full' };
+    }
+    await prepareItem(execute, item);
     return { item: await requireItem(execute, itemId) };
   });
 }
@@ -103,19 +119,27 @@ export async function scanIntoCart(context, { cartType, code }) {
 }
 
 export function addItemToCart(context, { cartType, itemId }) {
-  return addPreparedItem(context, { cartType, itemId });
+  return runAddition(context, cartType, async execute => ({
+    item: await requireItem(execute, itemId),
+  }));
 }
 
-/** Records the return, in the condition that the item went out in, and adds it. */
+/**
+ * Records the return and adds the item. The return has the condition and note
+ * of the item's row on the return list, or else the condition it went out in.
+ */
 export async function checkInAndAdd(context, { cartType, itemId }) {
   const { locationTracker } = context;
   await locationTracker.waitForRequest();
-  return addPreparedItem(context, { cartType, itemId }, (execute, item) =>
-    endLoans(execute, {
-      items: [{ ...item, ...locationTracker.getFreshPosition() }],
+  async function returnItem(execute, item) {
+    const returnRows = await selectCartRows(execute, 'check_in');
+    const row = returnRows.find(({ id }) => id === itemId) ?? item;
+    await endLoans(execute, {
+      items: [{ ...row, ...locationTracker.getFreshPosition() }],
       timestamp: getTimestamp(context),
-    }),
-  );
+    });
+  }
+  return addPreparedItem(context, { cartType, itemId }, returnItem);
 }
 
 export function takeOffSheetAndAdd(context, { cartType, itemId, sheetId }) {

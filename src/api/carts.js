@@ -31,13 +31,18 @@ export async function removeCartItems({ database }, { cartType, itemIds }) {
   );
 }
 
-/** Stores a return row as typed; `checkInItems` validates it. */
+/** Stores the given fields of a return row as typed; `checkInItems` validates them. */
 export async function updateReturnRow(
   { database },
   { itemId, condition, note },
 ) {
+  const changes = Object.fromEntries(
+    Object.entries({ condition, note }).filter(
+      ([, value]) => value !== undefined,
+    ),
+  );
   await database.runTransaction(execute =>
-    updateCartRows(execute, 'check_in', [itemId], { condition, note }),
+    updateCartRows(execute, 'check_in', [itemId], changes),
   );
 }
 
@@ -54,6 +59,8 @@ export function getRemainingLoans({ database }) {
 
 /** Runs `task(execute, rows)` and empties the cart in one database transaction. */
 export async function commitCart(context, cartType, task) {
+  // A scan that is still queued has not started its location request yet.
+  await context.database.runQuery(() => {});
   await context.locationTracker.waitForRequest();
   return context.database.runTransaction(async execute => {
     const rows = await selectCartRows(execute, cartType);

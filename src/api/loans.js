@@ -3,7 +3,8 @@ import { deleteCartRows } from '../db/carts';
 import { updateItemConditions } from '../db/items';
 import { insertItemTransactions } from '../db/itemTransactions';
 import { deleteLoans, insertLoans, updateLoanDueDates } from '../db/loans';
-import { requireTransition } from '../domain/itemStatus';
+import { AppError } from '../domain/AppError';
+import { formatItemLabel, requireTransition } from '../domain/itemStatus';
 import {
   checkoutSchema,
   dueDateSchema,
@@ -49,6 +50,17 @@ export async function startLoans(
   return { borrower, dueDate, loanCount: items.length };
 }
 
+function parseReturnNote(item) {
+  try {
+    return parseValues(returnNoteSchema, { note: item.returnNote }).note;
+  } catch (error) {
+    throw new AppError(
+      `${error.message} itemId=${item.id}`,
+      `${formatItemLabel(item)}: ${error.userMessage}`,
+    );
+  }
+}
+
 /** Returns `items`, each in its `returnCondition` or else as it went out. */
 export async function endLoans(execute, { items, locationText, timestamp }) {
   await transitionItems(execute, 'checkIn', { items, timestamp });
@@ -59,9 +71,7 @@ export async function endLoans(execute, { items, locationText, timestamp }) {
     at: timestamp,
     locationText,
     condition: item.returnCondition ?? item.condition,
-    note:
-      item.returnNote &&
-      parseValues(returnNoteSchema, { note: item.returnNote }).note,
+    note: item.returnNote && parseReturnNote(item),
   }));
   await insertItemTransactions(execute, 'check_in', checkins);
   await updateItemConditions(

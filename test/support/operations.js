@@ -1,4 +1,9 @@
-import { approveSheet } from '../../src/api/approvals';
+import {
+  approveSheet,
+  fulfillSheet,
+  rejectSheet,
+  releaseSheet,
+} from '../../src/api/approvals';
 import { scanIntoCart } from '../../src/api/cartAdditions';
 import { createContext } from '../../src/api/context';
 import { createDraftSheet, submitSheet } from '../../src/api/draftSheets';
@@ -40,6 +45,12 @@ export function seedItems(context, entries) {
   return importItems(context, { items, duplicatePolicy: 'skip' });
 }
 
+export async function createSeededContext(entries, options) {
+  const context = await createTestContext(options);
+  await seedItems(context, entries);
+  return context;
+}
+
 export function queryRows({ services }, sql, parameters) {
   return services.databaseFile.query(sql, parameters);
 }
@@ -49,6 +60,14 @@ export function getItemRow(context, assetTag) {
   return queryRows(context, 'SELECT * FROM items WHERE asset_tag = ?', [
     assetTag,
   ])[0];
+}
+
+export function getItemId(context, assetTag) {
+  return getItemRow(context, assetTag).id;
+}
+
+export function getStatuses(context, assetTags) {
+  return assetTags.map(assetTag => getItemRow(context, assetTag).status);
 }
 
 export async function scanTags(context, cartType, assetTags) {
@@ -67,18 +86,32 @@ export async function checkInTags(context, assetTags) {
   return checkInItems(context);
 }
 
-/** Creates a `draft`, `pending` or `approved` sheet and returns its id. */
+export function signSheet(context, sheetId) {
+  return approveSheet(context, { sheetId, values: SIGN_OFF });
+}
+
+const OPERATIONS_BY_SHEET_STATE = {
+  draft: [],
+  pending: [submitSheet],
+  rejected: [submitSheet, rejectSheet],
+  approved: [submitSheet, signSheet],
+  released: [submitSheet, signSheet, releaseSheet],
+  fulfilled: [
+    submitSheet,
+    signSheet,
+    (context, sheetId) => fulfillSheet(context, { sheetId }),
+  ],
+};
+
+/** Creates a sheet in `state`, or a `released` one, and returns its id. */
 export async function seedSheet(context, state, assetTags, details) {
   await scanTags(context, 'check_out', assetTags);
   const sheetId = await createDraftSheet(context, {
     ...DEFAULT_DETAILS,
     ...details,
   });
-  if (state !== 'draft') {
-    await submitSheet(context, sheetId);
-  }
-  if (state === 'approved') {
-    await approveSheet(context, { sheetId, values: SIGN_OFF });
+  for (const runOperation of OPERATIONS_BY_SHEET_STATE[state]) {
+    await runOperation(context, sheetId);
   }
   return sheetId;
 }

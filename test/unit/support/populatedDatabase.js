@@ -1,0 +1,89 @@
+import { saveCartDetails, updateReturnRow } from '../../../src/api/carts';
+import { loadDraftIntoCart } from '../../../src/api/draftSheets';
+import { deleteItem, retireItem } from '../../../src/api/items';
+import { checkInItems } from '../../../src/api/loans';
+import { reconcileReminders } from '../../../src/api/reminders';
+import { exportRequests } from '../../../src/api/sheetExports';
+import {
+  checkOutTags,
+  createSeededContext,
+  DEFAULT_DETAILS,
+  getItemId,
+  queryRows,
+  scanTags,
+  seedItems,
+  seedSheet,
+} from '../../support/operations';
+
+export const DAMAGED_ITEM = {
+  name: 'Dell Latitude 王',
+  assetTag: 'DAMAGED',
+  category: 'Computers',
+  homeLocation: 'München',
+  serial: '008939010102358478435',
+  notes: 'Line one\nLine two',
+};
+
+const SHEET_STATES = [
+  'draft',
+  'pending',
+  'approved',
+  'released',
+  'fulfilled',
+  'rejected',
+];
+
+export function getSheetId(context, state) {
+  return queryRows(
+    context,
+    'SELECT id FROM approval_sheets WHERE state = ? AND released_at IS NULL',
+    [state],
+  )[0].id;
+}
+
+async function addReturnRow(context, assetTag, condition, note) {
+  await scanTags(context, 'check_in', [assetTag]);
+  await updateReturnRow(context, {
+    itemId: getItemId(context, assetTag),
+    condition,
+    note,
+  });
+}
+
+/** A context with rows in every table, and every item status and sheet state. */
+export async function createPopulatedContext(options) {
+  const context = await createSeededContext(
+    [DAMAGED_ITEM, 'CART', 'DELETED', 'LENT-1', 'LENT-2', 'OVERDUE', 'RETIRED'],
+    { ...options, startTime: '2027-01-04T10:00' },
+  );
+  await checkOutTags(context, ['DAMAGED', 'DELETED', 'OVERDUE'], {
+    borrower: 'Zoë',
+    dueDate: '2027-01-05',
+    purpose: 'Survey',
+    locationText: 'Dock',
+  });
+  context.services.clock.setTime('2027-01-07T10:00');
+  await addReturnRow(context, 'DAMAGED', 'damaged', 'Cracked');
+  await addReturnRow(context, 'DELETED', 'ok', '');
+  await checkInItems(context);
+  await deleteItem(context, getItemId(context, 'DELETED'));
+  await retireItem(context, getItemId(context, 'RETIRED'));
+  await checkOutTags(context, ['LENT-1', 'LENT-2']);
+
+  for (const state of SHEET_STATES) {
+    const tags = [1, 2].map(number => `${state.toUpperCase()}-${number}`);
+    await seedItems(context, tags);
+    await seedSheet(context, state, tags);
+  }
+  await exportRequests(context);
+
+  await loadDraftIntoCart(context, getSheetId(context, 'draft'));
+  await scanTags(context, 'check_out', ['CART']);
+  await saveCartDetails(context, {
+    cartType: 'check_out',
+    details: DEFAULT_DETAILS,
+  });
+  await addReturnRow(context, 'LENT-1', 'missing_part', 'No charger');
+  await reconcileReminders(context);
+  return context;
+}
