@@ -1,24 +1,33 @@
 const PERMISSION_NAMES = ['camera', 'location', 'notifications'];
 
-/** Calls a member of the permissions service; a failure counts as a denial. */
+/** Calls a member of the permissions service. A failure is recorded as a denial. */
 async function updatePermission(context, name, methodName) {
-  const status = await context.services.permissions[methodName](name).catch(
-    () => 'denied',
-  );
-  const { permissions } = context.state;
-  if (permissions[name] !== status) {
-    context.updateState({ permissions: { ...permissions, [name]: status } });
+  let status = 'denied';
+  try {
+    status = await context.services.permissions[methodName](name);
+    return status;
+  } finally {
+    const { permissions } = context.state;
+    if (permissions[name] !== status) {
+      context.updateState({ permissions: { ...permissions, [name]: status } });
+    }
   }
-  return status;
 }
 
+function updatePermissionOrDeny(context, name, methodName) {
+  return updatePermission(context, name, methodName).catch(() => 'denied');
+}
+
+/** Rejects when the status cannot be read. */
 export function refreshPermission(context, name) {
   return updatePermission(context, name, 'getStatus');
 }
 
 export function refreshPermissions(context) {
   return Promise.all(
-    PERMISSION_NAMES.map(name => refreshPermission(context, name)),
+    PERMISSION_NAMES.map(name =>
+      updatePermissionOrDeny(context, name, 'getStatus'),
+    ),
   );
 }
 
@@ -28,9 +37,9 @@ export async function ensurePermission(context, name) {
     return true;
   }
   return context.permissionMutex.runExclusive(async () => {
-    let status = await refreshPermission(context, name);
+    let status = await updatePermissionOrDeny(context, name, 'getStatus');
     if (status === 'undetermined') {
-      status = await updatePermission(context, name, 'requestPermission');
+      status = await updatePermissionOrDeny(context, name, 'requestPermission');
     }
     return status === 'granted';
   });

@@ -33,28 +33,41 @@ async function updateReminderRows({ database }, loanGroups, settings) {
   }
 }
 
-async function updateNotifications(context, loanGroups, settings) {
+/** Returns false if the time of a notification passed before it was scheduled. */
+async function applyPlan(context, loanGroups, settings) {
   const { clock, notifications } = context.services;
-  const status = await refreshPermission(context, 'notifications');
   const { obsoleteIds, missingNotifications } = planSchedulerChanges({
     scheduled: await notifications.getScheduledNotifications(),
-    loanGroups: status === 'granted' ? loanGroups : [],
+    loanGroups,
     settings,
     now: clock.getTime(),
     areAlarmsTrusted: context.areAlarmsTrusted,
   });
+  let isComplete = true;
   await runAllTasks([
     ...obsoleteIds.map(id => () => notifications.cancelNotification(id)),
     ...missingNotifications.map(notification => async () => {
       if (notification.fireAt > clock.getTime()) {
         await notifications.scheduleNotification(notification);
+      } else {
+        isComplete = false;
       }
     }),
   ]);
   context.areAlarmsTrusted = true;
+  return isComplete;
+}
+
+async function updateNotifications(context, loanGroups, settings) {
+  const status = await refreshPermission(context, 'notifications');
+  const notifiedGroups = status === 'granted' ? loanGroups : [];
+  if (!(await applyPlan(context, notifiedGroups, settings))) {
+    // The second plan treats that notification as late, and rewrites it.
+    await applyPlan(context, notifiedGroups, settings);
+  }
   const today = getToday(context);
   if (loanGroups.every(group => group.dueDate > today)) {
-    await notifications.dismissDeliveredNotifications();
+    await context.services.notifications.dismissDeliveredNotifications();
   }
 }
 
