@@ -1,6 +1,5 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { endOfDay } from 'date-fns/endOfDay';
 import { formatISO } from 'date-fns/formatISO';
 
 const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
@@ -33,7 +32,8 @@ export function countCalendarDays(startDate, endDate) {
 
 /** The last instant of `dueDate` in the device's time zone, as a Date. */
 export function getDueAt(dueDate) {
-  return endOfDay(toLocalDate(dueDate));
+  // A clock change can skip or repeat 23:59, so count back from midnight.
+  return new Date(toLocalDate(dueDate, 24).getTime() - 1);
 }
 
 export function isOverdue(dueDate, today) {
