@@ -1,0 +1,135 @@
+import {
+  importItems,
+  pickInventoryFile,
+} from '../../../src/api/inventoryImport';
+import { getItemCounts } from '../../../src/api/itemLists';
+import { getItem } from '../../../src/api/items';
+import {
+  checkOutTags,
+  createTags,
+  createTestContext,
+  getItemId,
+  seedItems,
+} from '../../support/operations';
+import { importText, previewText } from '../support/files';
+import { dumpDatabase, expectRefusal, listTags } from '../support/queries';
+
+let context;
+
+beforeEach(async () => {
+  context = await createTestContext();
+});
+
+function createCsv(rowCount) {
+  return [
+    'name,assetTag',
+    ...createTags(rowCount).map(tag => `Laptop,${tag}`),
+  ].join('\n');
+}
+
+test('valid rows are imported and the others are listed', async () => {
+  const summary = await importText(context, `${createCsv(3)}\n,NO-NAME`);
+  expect(summary).toMatchObject({ newCount: 3, errors: [{ rowNumber: 5 }] });
+  expect(await listTags(context, 'available')).toEqual(createTags(3));
+});
+
+test('a cancelled picker gives null, and one that fails gives an error', async () => {
+  expect(await pickInventoryFile(context)).toBeNull();
+  context.services.filePicker.pickFile = () =>
+    Promise.reject(new Error('Copy failed'));
+  await expectRefusal(
+    context,
+    () => pickInventoryFile(context),
+    /couldn't be opened/,
+  );
+});
+
+describe('a row with the tag of a checked-out item', () => {
+  const CSV =
+    'name,assetTag,category,notes,status,borrower,checkedOutAt,dueAt\nSaw,ÄB-1,Tools,,retired,,,\nRope,NEW,,,,,,';
+  const readItem = () => getItem(context, getItemId(context, 'ÄB-1'));
+  let storedItem;
+
+  beforeEach(async () => {
+    await seedItems(context, [
+      { name: 'Drill', assetTag: 'ÄB-1', serial: 'SN-1', notes: 'Keep dry' },
+    ]);
+    await checkOutTags(context, ['ÄB-1']);
+    storedItem = await readItem();
+  });
+
+  test('is counted by the preview, which writes nothing', async () => {
+    const tablesBefore = dumpDatabase(context);
+    expect(await previewText(context, CSV.toLowerCase())).toMatchObject({
+      newCount: 1,
+      existingCount: 1,
+      retiredCount: 0,
+    });
+    expect(dumpDatabase(context)).toEqual(tablesBefore);
+  });
+
+  test('is left out by "skip"', async () => {
+    await importText(context, CSV, 'skip');
+    expect(await readItem()).toEqual(storedItem);
+    expect(await listTags(context, 'available')).toEqual(['NEW']);
+  });
+
+  test('keeps blank and absent fields, the status and the loan on "update"', async () => {
+    await importText(context, CSV, 'update');
+    expect(await readItem()).toEqual({
+      ...storedItem,
+      name: 'Saw',
+      category: 'Tools',
+      sortKey: expect.any(String),
+    });
+    expect(await listTags(context, 'checked_out', 'saw sn-1 field')).toEqual([
+      'ÄB-1',
+    ]);
+  });
+});
+
+test('5,000 rows are imported, and none of them if the database fails at row 4,000', async () => {
+  const { databaseFile } = context.services;
+  const { items } = await previewText(context, createCsv(5000));
+  const onProgress = jest.fn();
+  const runImport = () =>
+    importItems(context, { items, duplicatePolicy: 'skip', onProgress });
+  const emptyTables = dumpDatabase(context);
+
+  databaseFile.beforeExecute = (sql, parameters) => {
+    if (sql.startsWith('INSERT') && parameters.includes('LAP-4000')) {
+      throw new Error('database or disk is full');
+    }
+  };
+  await expect(runImport()).rejects.toThrow('disk is full');
+  expect(dumpDatabase(context)).toEqual(emptyTables);
+
+  databaseFile.beforeExecute = null;
+  await runImport();
+  expect((await getItemCounts(context)).available).toBe(5000);
+  expect(onProgress).toHaveBeenLastCalledWith(1);
+});
+
+test('an update of 1,200 items gives each its own values', async () => {
+  const tags = createTags(1200);
+  await seedItems(context, tags);
+  const items = tags.map((assetTag, index) => ({
+    assetTag,
+    name: `Saw ${tags.length - index}`,
+  }));
+  await importItems(context, { items, duplicatePolicy: 'update' });
+  expect(await listTags(context, 'all', 'saw')).toEqual(tags.reverse());
+});
+
+test('a file over a limit is refused, naming the limit', async () => {
+  await expectRefusal(
+    context,
+    () => importText(context, createCsv(5001)),
+    /5,000/,
+  );
+  await expectRefusal(
+    context,
+    () => importText(context, 'x'.repeat(5 * 1024 * 1024 + 1)),
+    /5 MB/,
+  );
+});
