@@ -28,7 +28,8 @@ export function ActionError({ action, onRemoveItems }) {
       role="alert"
       tone="danger"
       message={message}
-      actions={[removal, { label: 'Dismiss', onPress: clearError }]}
+      actions={[removal]}
+      onDismiss={clearError}
     />
   );
 }

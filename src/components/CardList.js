@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.card,
   },
   row: {
-    minHeight: sizes.touchTarget,
+    minHeight: sizes.listRow,
     justifyContent: 'center',
     paddingVertical: spacing.xs,
     borderColor: colors.border,

@@ -31,6 +31,8 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import Tag from 'lucide-react-native/icons/tag';
+import ToggleLeft from 'lucide-react-native/icons/toggle-left';
+import ToggleRight from 'lucide-react-native/icons/toggle-right';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import User from 'lucide-react-native/icons/user';
@@ -76,6 +78,8 @@ const ICONS = {
   Square,
   SquareCheck,
   Tag,
+  ToggleLeft,
+  ToggleRight,
   Trash2,
   TriangleAlert,
   User,

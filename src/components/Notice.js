@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { radii, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
-import { TextButton } from './buttons';
+import { IconButton, TextButton } from './buttons';
 import { toneBackgrounds } from './chips';
 import { Icon } from './Icon';
 import { Row, SplitRow } from './layout';
@@ -15,7 +15,15 @@ export const TONE_ICONS = {
 };
 
 /** A tinted message. `actions` are `{ label, onPress }`; falsy ones are skipped. */
-export function Notice({ tone, icon, message, actions = [], isBusy, role }) {
+export function Notice({
+  tone,
+  icon,
+  message,
+  actions = [],
+  isBusy,
+  role,
+  onDismiss,
+}) {
   return (
     <SplitRow
       canWrap
@@ -24,9 +32,18 @@ export function Notice({ tone, icon, message, actions = [], isBusy, role }) {
     >
       <Row style={styles.message}>
         <Icon name={icon ?? TONE_ICONS[tone]} color={tone} />
-        <AppText variant="detailStrong" color={tone}>
+        <AppText variant="detailStrong" color={tone} style={styles.text}>
           {message}
         </AppText>
+        {onDismiss && (
+          <IconButton
+            label="Dismiss"
+            icon="X"
+            color={tone}
+            onPress={onDismiss}
+            style={styles.dismiss}
+          />
+        )}
       </Row>
       {actions.filter(Boolean).map(action => (
         <TextButton
@@ -43,7 +60,10 @@ export function Notice({ tone, icon, message, actions = [], isBusy, role }) {
 
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: spacing.md, borderRadius: radii.field },
+  text: { flexGrow: 1 },
+  dismiss: { marginRight: -spacing.md },
   message: {
+    flexGrow: 1,
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.xs,

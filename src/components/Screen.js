@@ -19,12 +19,16 @@ export function Screen({ title, isTab, children }) {
   );
 }
 
-export function ScrollBody({ children }) {
+export function ScrollBody({ isCentered, children }) {
   const { bottom } = useSafeAreaInsets();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[layoutStyles.content, layoutStyles.page]}
+      contentContainerStyle={[
+        layoutStyles.content,
+        layoutStyles.page,
+        isCentered && styles.centered,
+      ]}
     >
       <Stack style={{ paddingBottom: bottom }}>{children}</Stack>
     </ScrollView>
@@ -33,4 +37,5 @@ export function ScrollBody({ children }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
+  centered: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -16,7 +16,7 @@ function renderMessage({ isVisible, text1, props: { tone } }) {
           style={[styles.toast, { borderColor: tones[tone].text }]}
         >
           <Icon name={TONE_ICONS[tone]} color={tone} />
-          <AppText variant="strong">{text1}</AppText>
+          <AppText variant="detailStrong">{text1}</AppText>
         </Row>
       </View>
     )
@@ -31,7 +31,7 @@ export function ToastHost() {
     <Toast
       type="message"
       config={TOAST_CONFIG}
-      topOffset={top + spacing.xs}
+      topOffset={top + spacing.xxs}
       swipeable={false}
     />
   );
@@ -41,7 +41,10 @@ const styles = StyleSheet.create({
   // Taps pass through to the header, so a toast never has to be dismissed.
   frame: { pointerEvents: 'none' },
   toast: {
-    padding: spacing.md,
+    minHeight: sizes.touchTarget,
+    marginRight: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
     backgroundColor: colors.card,
     borderLeftWidth: 2 * sizes.underline,
     borderRadius: radii.small,

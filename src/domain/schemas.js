@@ -11,20 +11,25 @@ import { AppError } from './AppError';
 import { isCalendarDate } from './dueDates';
 import { trimCode } from './textKeys';
 
+// The iOS bridge truncates a string at NUL. U+FFFD, which a lone surrogate also
+// becomes in UTF-8, would get the backup refused on import.
+const UNSTORABLE_CHARACTER = /[\0\ufffd\p{Cs}]/u;
+
 function findTextProblem(text, maxLength) {
   // Limits count code points; `length` counts UTF-16 units and is never lower.
   if (text.length > maxLength && [...text].length > maxLength) {
     return `can be at most ${formatNumber(maxLength)} characters.`;
   }
-  // The iOS bridge truncates a string at NUL.
-  return text.includes('\0') ? "has a character that can't be saved." : null;
+  return UNSTORABLE_CHARACTER.test(text)
+    ? "has a damaged character that can't be saved. Type it again."
+    : null;
 }
 
-/** Trimmed text; a missing value becomes the empty string. */
+/** Trimmed text with LF line endings; a missing value becomes the empty string. */
 function createTextSchema(label, maxLength = MAX_TEXT_LENGTH) {
   return string()
     .default('')
-    .transform(value => (value ?? '').trim())
+    .transform(value => (value ?? '').trim().replace(/\r\n?/g, '\n'))
     .test('text', (value, { createError }) => {
       const problem = findTextProblem(value, maxLength);
       return !problem || createError({ message: `${label} ${problem}` });

@@ -1,5 +1,4 @@
-import { useCallback, useMemo, useRef } from 'react';
-import { View } from 'react-native';
+import { useCallback, useMemo } from 'react';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useOperations } from '../../hooks/useRuntime';
 import { getIds } from '../../utils/arrays';
@@ -8,6 +7,7 @@ import { showErrorToast } from '../../utils/toasts';
 import { TextButton } from '../buttons';
 import { CardList } from '../CardList';
 import { ItemPicker } from './ItemPicker';
+import { usePickerScroll } from './usePickerScroll';
 
 /** The body of a cart screen: `summary`, the picker, `notices`, then the rows. */
 export function CartList({
@@ -20,8 +20,7 @@ export function CartList({
 }) {
   const { removeCartItems } = useOperations();
   const { confirmAction } = useDialogs();
-  const listRef = useRef(null);
-  const pickerOffset = useRef(0);
+  const scroll = usePickerScroll();
   const newestFirstRows = useMemo(() => rows.toReversed(), [rows]);
   const countLabel = formatCount(rows.length, 'item');
 
@@ -32,10 +31,6 @@ export function CartList({
   const rowProps = useMemo(
     () => ({ cartType, onRemove: itemId => removeItems([itemId]) }),
     [cartType, removeItems],
-  );
-  const scrollToPicker = useCallback(
-    () => listRef.current.scrollToOffset({ offset: pickerOffset.current }),
-    [],
   );
 
   async function removeAllItems() {
@@ -52,20 +47,11 @@ export function CartList({
 
   return (
     <CardList
-      ref={listRef}
+      {...scroll.listProps}
       header={
         <>
           {summary}
-          <View
-            onLayout={event => {
-              pickerOffset.current = event.nativeEvent.layout.y;
-            }}
-          >
-            <ItemPicker
-              cartType={cartType}
-              onSearchKeyboardShow={scrollToPicker}
-            />
-          </View>
+          <ItemPicker cartType={cartType} {...scroll.pickerProps} />
           {notices}
         </>
       }

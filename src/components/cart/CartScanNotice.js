@@ -16,7 +16,7 @@ import { ScanNotice } from '../ScanNotice';
 import { describeCartResult } from './describeCartResult';
 
 /** The result of the latest scan into a cart, with what can be done about it. */
-export function CartScanNotice({ cartType, hint }) {
+export function CartScanNotice({ cartType, hint, onResult }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const operations = useOperations();
@@ -31,6 +31,12 @@ export function CartScanNotice({ cartType, hint }) {
     },
     [dispatch, cartType],
   );
+
+  useEffect(() => {
+    if (result) {
+      onResult();
+    }
+  }, [result, onResult]);
 
   async function takeOffSheet(item) {
     const isConfirmed = await confirmAction({

@@ -40,6 +40,8 @@ function ModeTabs({ mode, onChange }) {
 /** Adds items to a cart with the camera or, in Manual mode, from a checklist. */
 export const ItemPicker = memo(function ItemPicker({
   cartType,
+  onLayout,
+  onResult,
   onSearchKeyboardShow,
 }) {
   const { scanIntoCart } = useOperations();
@@ -53,7 +55,7 @@ export const ItemPicker = memo(function ItemPicker({
   );
 
   return (
-    <Stack>
+    <Stack onLayout={onLayout}>
       {isCameraDenied ? (
         <PermissionNotice name="camera" />
       ) : (
@@ -70,6 +72,7 @@ export const ItemPicker = memo(function ItemPicker({
       )}
       <CartScanNotice
         cartType={cartType}
+        onResult={onResult}
         hint={
           isScanMode
             ? 'Point the camera at each label in turn.'

@@ -33,15 +33,13 @@ function toExportRecord(item) {
   return record;
 }
 
-// Import refuses a file that contains U+FFFD, so one pasted replacement
-// character must not reach the file: JSON escapes it and CSV substitutes "?".
 function formatCsvRow(item) {
   const cells = Object.values(toExportRecord(item));
-  return Papa.unparse([cells], UNPARSE_OPTIONS).replaceAll('\uFFFD', '?');
+  return Papa.unparse([cells], UNPARSE_OPTIONS);
 }
 
 function formatJsonRow(item) {
-  return JSON.stringify(toExportRecord(item)).replaceAll('\uFFFD', '\\ufffd');
+  return JSON.stringify(toExportRecord(item));
 }
 
 /** A file is `header + items.map(formatRow).join(separator) + footer`. */

@@ -37,7 +37,7 @@ function DraftEditContent({ cartType, rows, storedDetails, sheetId }) {
     <>
       <CartList
         cartType={cartType}
-        title="Items"
+        title="On the sheet"
         rows={rows}
         RowComponent={CartRow}
         summary={<LoanDetailsCard cartType={cartType} control={form.control} />}

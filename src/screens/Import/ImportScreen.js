@@ -8,7 +8,7 @@ import {
   MAX_IMPORT_ROW_COUNT,
 } from '../../config/limits';
 import { openInventory } from '../../utils/routing';
-import { formatCount, formatNumber } from '../../utils/text';
+import { formatNumber } from '../../utils/text';
 import { ColumnChooser } from './ColumnChooser';
 import {
   DuplicatePolicyCard,
@@ -56,7 +56,7 @@ function ImportStep({ flow }) {
         columnMapping={flow.columnMapping}
         onChange={flow.changeColumns}
       />
-      {preview && (
+      {preview?.existingCount > 0 && (
         <DuplicatePolicyCard
           existingCount={preview.existingCount}
           value={duplicatePolicy}
@@ -93,7 +93,7 @@ export function ImportScreen({ navigation }) {
             />
             {file && !summary && (
               <Button
-                label={`Import ${formatCount(itemCount, 'row')}`}
+                label="Confirm import"
                 disabled={itemCount === 0}
                 onPress={flow.confirmImport}
               />

@@ -55,7 +55,7 @@ export function InventoryScreen({ navigation, route }) {
   if (!hasResult(countsQuery) || counts.all === 0) {
     return (
       <Screen isTab>
-        <ScrollBody>
+        <ScrollBody isCentered>
           {hasResult(countsQuery) ? (
             <EmptyInventory />
           ) : (

@@ -10,7 +10,7 @@ import { showToast } from '../../utils/toasts';
 
 const LAYOUT_LABELS = {
   array: 'All in one file',
-  separate: 'One file a sheet',
+  separate: 'One file per sheet',
 };
 
 /** Exports all pending sheets or, while `selectedIds` is not null, those. */

@@ -17,7 +17,7 @@ import {
   useSheetCountsQuery,
   useSheetsInfiniteQuery,
 } from '../../store/queries';
-import { sizes, spacing } from '../../theme';
+import { sizes } from '../../theme';
 import { joinDetails } from '../../utils/text';
 import { ExportBar } from './ExportBar';
 import { SheetCard } from './SheetCard';
@@ -126,5 +126,5 @@ export function RequestsScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  groupHeader: { minHeight: sizes.touchTarget - spacing.md },
+  groupHeader: { minHeight: sizes.listRow },
 });

@@ -2,8 +2,8 @@ import { useController } from 'react-hook-form';
 import { useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { Checkbox } from '../../components/Checkbox';
 import { FormTextField, PickerField } from '../../components/fields';
+import { Icon } from '../../components/Icon';
 import { Column, Columns } from '../../components/layout';
 import { RowSummary } from '../../components/RowSummary';
 import { Touchable } from '../../components/Touchable';
@@ -11,6 +11,7 @@ import { formatTime } from '../../domain/dateLabels';
 import { toLocalDate } from '../../domain/dueDates';
 import { useDialogs } from '../../hooks/useDialogs';
 import { selectToday } from '../../store/deviceSlice';
+import { sizes } from '../../theme';
 
 function ReminderTimeField({ control }) {
   const { field } = useController({ control, name: 'reminderHour' });
@@ -45,7 +46,13 @@ function HapticsSwitch({ control }) {
       <RowSummary
         title="Haptics"
         details={[field.value ? 'On' : 'Off', 'A buzz for each scan']}
-        accessory={<Checkbox isChecked={field.value} />}
+        accessory={
+          <Icon
+            name={field.value ? 'ToggleRight' : 'ToggleLeft'}
+            color={field.value ? 'success' : 'secondary'}
+            size={sizes.listRow}
+          />
+        }
       />
     </Touchable>
   );

@@ -29,7 +29,7 @@ function BlockingScreen({ children }) {
   return (
     <Fill style={styles.screen}>
       <BrandRow />
-      <ScrollBody>{children}</ScrollBody>
+      <ScrollBody isCentered>{children}</ScrollBody>
     </Fill>
   );
 }

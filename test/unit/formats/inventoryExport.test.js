@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
+import { itemSchema, parseValues } from '../../../src/domain/schemas';
 import { toComparisonKey, trimCode } from '../../../src/domain/textKeys';
 import {
   createInventoryWriter,
@@ -115,10 +116,14 @@ describe.each(['csv', 'json'])('%s round trip', format => {
     ]);
   });
 
-  test('stays importable when an item holds U+FFFD or CR', async () => {
-    const notes = 'M\uFFFDnchen\r\nStore B';
+  test('the item schema admits no text that a round trip would change', async () => {
+    const parseNotes = text =>
+      parseValues(itemSchema, { ...ITEM, notes: text }).notes;
+    const notes = parseNotes('Store A\r\nStore B\rStore C');
     const [item] = await importItems(exportItems(format, [{ ...ITEM, notes }]));
-    expect(item.notes).toBe(format === 'csv' ? 'M?nchen\nStore B' : notes);
+    expect(item.notes).toBe(notes);
+    expect(() => parseNotes('M\uFFFDnchen')).toThrow('field=notes');
+    expect(() => parseNotes('Lone \uD83D')).toThrow('field=notes');
   });
 
   test('preserves arbitrary items between any two time zones', async () => {
