@@ -134,7 +134,10 @@ module.exports = {
       files: ['dev/**', 'test/**', 'bench/**', 'scripts/**'],
       env: { node: true },
     },
-    { files: ['dev/**'], env: { browser: true } },
+    {
+      files: ['dev/**', 'test/browser/**', 'bench/screens/**'],
+      env: { browser: true },
+    },
     {
       files: ['test/**'],
       excludedFiles: ['test/browser/**'],

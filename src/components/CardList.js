@@ -48,6 +48,8 @@ export function CardList({
       data={rows}
       renderItem={renderRow}
       windowSize={3}
+      // A keyboard can then scroll a page that has no control.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       // Android's camera stops decoding for good once clipping detaches it.
       removeClippedSubviews={false}

@@ -1,6 +1,14 @@
 import { useEffect } from 'react';
+import { showToast } from '../utils/toasts';
 import { useAction } from './useAction';
 import { useOperations } from './useRuntime';
+
+// An invalid text field takes the focus, which scrolls to it; this field cannot.
+function reportDueDateError({ dueDate }) {
+  if (dueDate) {
+    showToast(dueDate.message, 'warning');
+  }
+}
 
 /**
  * Commits a cart. `createHandler(task)` gives a press handler that validates
@@ -15,7 +23,8 @@ export function useCartAction({ cartType, rows, form }) {
 
   return {
     isRunning: action.isRunning,
-    createHandler: task => () => action.runTask(form.handleSubmit(task)),
+    createHandler: task => () =>
+      action.runTask(form.handleSubmit(task, reportDueDateError)),
     barProps: {
       action,
       onRemoveItems: itemIds => removeCartItems({ cartType, itemIds }),

@@ -68,7 +68,7 @@ export const sizes = {
   largeIcon: 24,
   featureIcon: 30,
   viewfinder: 136,
-  largeViewfinder: 300,
+  largeViewfinder: 240,
   checklist: 196,
   signaturePad: 156,
   textArea: 140,

@@ -144,6 +144,6 @@ export const LoanDetailsCard = memo(function LoanDetailsCard({
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingBottom: 0 },
-  chips: { gap: spacing.xs },
+  chips: { gap: spacing.xs, minHeight: spacing.sm },
   details: { paddingBottom: spacing.md },
 });

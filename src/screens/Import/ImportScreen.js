@@ -51,11 +51,6 @@ function ImportStep({ flow }) {
       {preview && (
         <PreviewNotices preview={preview} isBackup={file.table.isBackup} />
       )}
-      <ColumnChooser
-        headers={file.table.headers}
-        columnMapping={flow.columnMapping}
-        onChange={flow.changeColumns}
-      />
       {preview?.existingCount > 0 && (
         <DuplicatePolicyCard
           existingCount={preview.existingCount}
@@ -63,6 +58,11 @@ function ImportStep({ flow }) {
           onChange={flow.changeDuplicatePolicy}
         />
       )}
+      <ColumnChooser
+        headers={file.table.headers}
+        columnMapping={flow.columnMapping}
+        onChange={flow.changeColumns}
+      />
     </>
   );
 }

@@ -1,5 +1,6 @@
 const fs = require('node:fs');
 const { test: baseTest, expect } = require('@playwright/test');
+const { createAppDriver } = require('./appDriver');
 const { writeCameraVideo } = require('./cameraVideo');
 const { getLaunchOptions } = require('./chromium');
 
@@ -28,6 +29,8 @@ function recordErrors(context, baseURL, errors) {
 }
 
 const test = baseTest.extend({
+  app: ({ page }, provideFixture) => provideFixture(createAppDriver(page)),
+
   /** Console errors, page errors and requests to other hosts; any fails the test. */
   browserErrors: [
     async ({ context, baseURL }, provideFixture) => {

@@ -1,0 +1,132 @@
+const { AxeBuilder } = require('@axe-core/playwright');
+const { test, expect } = require('./support/fixtures');
+
+const LONG_NAME =
+  'Abgasanalysegerät mit Temperaturfühlerverlängerungskabel 排気ガス分析装置 جهاز تحليل غازات العادم';
+const LONG_TAG = 'X'.repeat(70);
+const LONG_BORROWER =
+  'Département des sciences de la Terre / 地球科学系 / قسم علوم الأرض';
+const LONG_TEXT_CSV = `name,assetTag,location
+${LONG_NAME},${LONG_TAG},${LONG_BORROWER}
+,T-2,
+Laptop 14in,LAP-0141,`;
+
+/** Runs in the page. Lists small touch targets and text that leaves the screen. */
+function findLayoutFaults() {
+  const faults = [];
+  for (const element of document.querySelectorAll('#app *')) {
+    const { width, height, right } = element.getBoundingClientRect();
+    const name = element.ariaLabel ?? element.textContent;
+    const isControl = element.matches(
+      'button, input, textarea, [role=tab], [aria-checked]',
+    );
+    if (width > 0 && isControl && Math.round(Math.min(width, height)) < 44) {
+      faults.push(`Small target: name=${name} width=${width} height=${height}`);
+    }
+    let ancestor = element;
+    while (ancestor && getComputedStyle(ancestor).overflowX !== 'auto') {
+      ancestor = ancestor.parentElement;
+    }
+    if (!ancestor && element.matches('[dir]') && right > window.innerWidth) {
+      faults.push(`Overflow: name=${name} right=${right}`);
+    }
+  }
+  return faults;
+}
+
+/** Each step is a name and the actions that lead to that state. */
+function createSteps(app) {
+  const openRequests = () => app.pressControl(/^Requests/, 'tab');
+  return {
+    'empty inventory': () => app.expectText('No items yet'),
+    'empty requests': openRequests,
+    async 'import start'() {
+      await app.callDevApi('loadDemoData');
+      await app.pressButtons('Menu', 'Import');
+    },
+    async 'import preview'() {
+      await app.chooseFile(LONG_TEXT_CSV);
+      await app.expectText('2 valid rows');
+    },
+    'import summary': () => app.pressControl('Confirm import'),
+    inventory: () => app.pressControl('Done'),
+    async 'check-out'() {
+      await app.fillCart(LONG_BORROWER, 'CAM-0003', LONG_TAG, 'GPS-0007');
+      await app.expectText('Take off the sheet and add');
+    },
+    async 'check-out with permissions denied'() {
+      for (const name of ['camera', 'location', 'notifications']) {
+        await app.callDevApi('setPermission', name, 'denied');
+      }
+      await app.pressControl('Purpose and location');
+    },
+    'overdue banner': () => app.pressControl('Check out now'),
+    'checked-out item': () => app.pressControl(/^Abgas/),
+    'item options': () => app.pressControl('More'),
+    'refused deletion': () => app.pressControl('Delete'),
+    async 'check-in'() {
+      await app.callDevApi('setPermission', 'camera', 'granted');
+      await app.pressControl('Check in');
+      await app.scanCodes('TOOL-0031', 'AV-0019');
+      await app.pressControl('Damaged', 'radio');
+    },
+    async lookup() {
+      await app.pressControl('Check in 3 items');
+      await app.expectText('Ready to lend');
+      await app.pressButtons('Back', 'Scan item');
+      await app.scanCodes('DX88213');
+    },
+    'new item with errors': () => app.pressButtons('Create item', 'Save'),
+    async draft() {
+      await app.pressControl('Back');
+      await app.fillCart(LONG_BORROWER, LONG_TAG, 'LAP-0142');
+      await app.pressControl('Create approval sheet');
+    },
+    'draft edit': () => app.pressControl('Edit'),
+    'pending sheet': () => app.pressButtons('Back', 'Submit'),
+    confirmation: () => app.pressControl('Reject'),
+    async requests() {
+      await app.pressButtons('Cancel', 'Back');
+      await openRequests();
+    },
+    'request selection': () => app.pressControl('Select to export'),
+    'approved sheet': () => app.pressButtons('Cancel', /Survey unit/),
+    menu: () => app.pressControl('Menu'),
+    export: () => app.pressControl('Export'),
+    settings: () => app.pressButtons('Menu', 'Settings'),
+  };
+}
+
+async function findAccessibilityFaults(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+}
+
+for (const [width, height] of [
+  [320, 568],
+  [390, 800],
+  [820, 1100],
+]) {
+  test(`every screen is accessible and fits at ${width} points`, async ({
+    app,
+    page,
+  }, testInfo) => {
+    test.slow();
+    await page.setViewportSize({ width, height });
+    await page.goto('/');
+
+    for (const [stateName, openState] of Object.entries(createSteps(app))) {
+      await openState();
+      await page.waitForTimeout(300);
+      await expect(page.getByRole('progressbar')).toHaveCount(0);
+      await page.screenshot({ path: testInfo.outputPath(`${stateName}.png`) });
+      const faults = [
+        ...(await findAccessibilityFaults(page)),
+        ...(await page.evaluate(findLayoutFaults)),
+      ];
+      expect.soft(faults, stateName).toEqual([]);
+    }
+  });
+}

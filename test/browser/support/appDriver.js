@@ -1,0 +1,92 @@
+const { expect } = require('@playwright/test');
+
+/** Operates the preview in `page` by roles and accessible names. */
+function createAppDriver(page) {
+  const getControl = (name, role = 'button') =>
+    page.getByRole(role, { name, exact: true }).last();
+
+  const app = {
+    getControl,
+
+    pressControl: (name, role) => getControl(name, role).click(),
+
+    async pressButtons(...names) {
+      for (const name of names) {
+        await app.pressControl(name);
+      }
+    },
+
+    enterText: (name, text) => getControl(name, 'textbox').fill(text),
+
+    expectText: text =>
+      expect(
+        page.getByText(text).filter({ visible: true }).first(),
+      ).toBeVisible(),
+
+    /** Calls a function of `window.lendtagDev`. */
+    callDevApi: (...call) =>
+      page.evaluate(
+        ([name, ...values]) => window.lendtagDev[name](...values),
+        call,
+      ),
+
+    async scanCodes(...codes) {
+      for (const code of codes) {
+        await page.waitForFunction(
+          text => window.lendtagDev.emitScan(text),
+          code,
+        );
+      }
+    },
+
+    /** On the Import screen, chooses a file that holds `text`. */
+    async chooseFile(text) {
+      const fileChooser = page.waitForEvent('filechooser');
+      await app.pressControl('Choose file');
+      await (
+        await fileChooser
+      ).setFiles({
+        name: 'equipment.csv',
+        mimeType: 'text/csv',
+        buffer: Buffer.from(text),
+      });
+    },
+
+    /** Opens the preview and imports `text` through the screens. */
+    async startWithInventory(text) {
+      await page.goto('/');
+      await app.pressControl('Import');
+      await app.chooseFile(text);
+      await app.pressButtons('Confirm import', 'Done');
+    },
+
+    async fillCart(borrower, ...codes) {
+      await app.pressControl('Check out');
+      await app.enterText('Borrower', borrower);
+      await app.scanCodes(...codes);
+    },
+
+    async drawSignature() {
+      const pad = page.locator('canvas').first();
+      // Rows above the pad render in batches, which moves it.
+      await expect(async () => {
+        await pad.scrollIntoViewIfNeeded();
+        await page.waitForTimeout(400);
+        await expect(pad).toBeInViewport({ ratio: 0.9, timeout: 200 });
+      }).toPass();
+      const { x, y } = await pad.boundingBox();
+      await page.mouse.move(x + 30, y + 80);
+      await page.mouse.down();
+      for (let step = 1; step <= 24; step += 1) {
+        await page.mouse.move(
+          x + 30 + step * 8,
+          y + 80 - 35 * Math.sin(step / 1.5),
+        );
+      }
+      await page.mouse.up();
+    },
+  };
+  return app;
+}
+
+module.exports = { createAppDriver };
