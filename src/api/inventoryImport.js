@@ -112,7 +112,13 @@ async function restoreLoans(execute, items, checkoutIds) {
   const borrowers = [...new Set(checkouts.map(({ borrower }) => borrower))];
   await insertLoans(execute, checkouts);
   await insertBorrowers(execute, borrowers);
-  await insertSearchWords(execute, borrowers);
+  await insertSearchWords(
+    execute,
+    checkouts.map(({ item, borrower }) => ({
+      itemId: item.id,
+      values: [borrower],
+    })),
+  );
 }
 
 /**

@@ -2,11 +2,11 @@ import { PAGE_SIZE } from '../config/limits';
 import { ITEM_VIEW_COLUMNS, ITEM_VIEW_JOINS } from './itemView';
 import { toCountsByName } from './statements';
 
-// instr() has no wildcards, so a term is always literal. The NULL test saves
-// a function call on most rows.
+const MAX_CODE_POINT = '\u{10FFFF}';
+
+// instr() has no wildcards, so a term is always literal.
 const TERM_CONDITION = `(instr(items.search_text, ?)
-  OR (items.borrower_search_text IS NOT NULL
-    AND instr(items.borrower_search_text, ?)))`;
+  OR instr(items.borrower_search_text, ?))`;
 
 // Joining by sort_key lets a search reject a loan without reading its item's row.
 const LOANS_WITH_ITEMS = `active_loans loans
@@ -77,10 +77,13 @@ export function selectItemPage(execute, query) {
     : selectPageByName(execute, query);
 }
 
+/** Scans only if no word that starts with `term` leads to a matching item. */
 export async function hasItemWithTerm(execute, term) {
   const rows = await execute(
-    `SELECT 1 AS found FROM items WHERE ${TERM_CONDITION} LIMIT 1`,
-    [term, term],
+    `SELECT 1 AS found FROM search_words CROSS JOIN items ON items.id = item_id
+      WHERE word BETWEEN ? AND ? AND ${TERM_CONDITION}
+      UNION ALL SELECT 1 FROM items WHERE ${TERM_CONDITION} LIMIT 1`,
+    [term, term + MAX_CODE_POINT, term, term, term, term],
   );
   return rows.length > 0;
 }

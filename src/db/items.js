@@ -32,7 +32,10 @@ function toFieldRow(item, timestamp) {
 function insertItemWords(execute, items) {
   return insertSearchWords(
     execute,
-    items.flatMap(item => [item.name, item.category, item.homeLocation]),
+    items.map(item => ({
+      itemId: item.id,
+      values: [item.name, item.category, item.homeLocation],
+    })),
   );
 }
 
@@ -68,7 +71,9 @@ export async function updateItemStatuses(
     itemIds,
     [status, toSearchText(...searchValues), timestamp],
   );
-  await insertSearchWords(execute, searchValues);
+  await insertSearchWords(execute, [
+    { itemId: itemIds[0], values: searchValues },
+  ]);
 }
 
 export function updateItemConditions(execute, items) {

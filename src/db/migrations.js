@@ -32,7 +32,11 @@ export const MIGRATIONS = [
     'CREATE INDEX items_by_unpadded_tag ON items (unpadded_tag_key)',
     'CREATE INDEX items_by_serial ON items (serial_key)',
 
-    'CREATE TABLE search_words (word TEXT NOT NULL PRIMARY KEY) WITHOUT ROWID',
+    // item_id is one item that had the word, and may no longer have it.
+    `CREATE TABLE search_words (
+      word TEXT NOT NULL PRIMARY KEY,
+      item_id TEXT NOT NULL
+    ) WITHOUT ROWID`,
 
     `CREATE TABLE borrowers (
       sequence INTEGER PRIMARY KEY,

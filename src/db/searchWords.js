@@ -1,8 +1,16 @@
 import { extractWords } from '../domain/search';
 import { insertRows } from './statements';
 
-export function insertSearchWords(execute, values) {
-  const rows = extractWords(values).map(word => ({ word }));
+/** `sources` are `{ itemId, values }`, where `values` is text of that item. */
+export function insertSearchWords(execute, sources) {
+  const itemIdsByWord = new Map();
+  for (const { itemId, values } of sources) {
+    extractWords(values).forEach(word => itemIdsByWord.set(word, itemId));
+  }
+  const rows = [...itemIdsByWord].map(([word, itemId]) => ({
+    word,
+    item_id: itemId,
+  }));
   return insertRows(execute, 'search_words', rows, 'INSERT OR IGNORE');
 }
 
