@@ -18,11 +18,10 @@ export const PLATFORMS = ['android', 'ios'];
 
 const teardownCallbacks = [];
 
-afterEach(() => {
-  teardownCallbacks
-    .splice(0)
-    .reverse()
-    .forEach(callback => callback());
+afterEach(async () => {
+  while (teardownCallbacks.length > 0) {
+    await teardownCallbacks.pop()();
+  }
   jest.useRealTimers();
 });
 
@@ -130,7 +129,7 @@ export function installPhone(platform, { apiLevel = 36 } = {}) {
     /** The Testing Library instance that shares this registry's React. */
     loadTestingLibrary() {
       const testingLibrary = require('@testing-library/react-native/pure');
-      teardownCallbacks.push(testingLibrary.cleanup);
+      teardownCallbacks.push(testingLibrary.cleanupAsync);
       return testingLibrary;
     },
 
@@ -143,7 +142,7 @@ export function installPhone(platform, { apiLevel = 36 } = {}) {
     async emitViewEvent(viewName, propName, nativeEvent) {
       const view = await phone.findNativeView(viewName);
       const { act } = phone.loadTestingLibrary();
-      await act(async () => view.props[propName]({ nativeEvent }));
+      act(() => view.props[propName]({ nativeEvent }));
     },
 
     /** One decoded camera frame. */

@@ -36,12 +36,14 @@ export function createSqliteStub({ platform, rootDirectory }) {
   const directory = path.join(rootDirectory, DIRECTORY_NAMES[platform]);
   const bindParameters = platform === 'android' ? bindAsAndroid : bindAsIos;
   let openFile = null;
+  let descriptor;
   fs.mkdirSync(directory, { recursive: true });
 
   async function loadFile(name) {
-    const filePath = path.join(directory, name);
+    // Held open, because App closes the database after the test's teardown.
+    descriptor = fs.openSync(path.join(directory, name), 'a+');
     const file = createFakeDatabaseFile({
-      bytes: fs.readFileSync(filePath, { flag: 'a+' }),
+      bytes: fs.readFileSync(descriptor),
     });
     await file.openDatabase();
     file.query('SELECT count(*) FROM sqlite_master');
@@ -73,11 +75,13 @@ export function createSqliteStub({ platform, rootDirectory }) {
       );
     },
 
-    async close({ path: name }, onSuccess) {
+    async close(options, onSuccess) {
       await Promise.resolve();
       // sqlite3_close discards an open transaction.
       executeStatement({ sql: 'ROLLBACK', params: [] });
-      fs.writeFileSync(path.join(directory, name), openFile.exportBytes());
+      fs.ftruncateSync(descriptor);
+      fs.writeFileSync(descriptor, openFile.exportBytes());
+      fs.closeSync(descriptor);
       openFile = null;
       onSuccess('DB closed');
     },
