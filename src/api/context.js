@@ -11,11 +11,11 @@ export { getDatabaseErrorType } from '../db/database';
  * first parameter. `context.state` is what operations know about the device;
  * `context.onStateChange` receives each new value.
  */
-export async function createContext(services, onCorruption) {
+export async function createContext(services, onFatalError) {
   const settings = await loadSettings(services.settingsStorage);
   const context = {
     services,
-    database: await connectDatabase(services.openDatabase, onCorruption),
+    database: await connectDatabase(services.openDatabase, onFatalError),
     permissionMutex: new Mutex(),
     reminderMutex: new Mutex(),
     settingsMutex: new Mutex(),

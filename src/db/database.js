@@ -4,25 +4,28 @@ import { MIGRATIONS } from './migrations';
 
 class NewerDatabaseError extends Error {}
 
-/** Classifies an error as `newer`, `corrupt` or `unavailable`. */
+/** Classifies an error as `newer`, `unresponsive`, `corrupt` or `unavailable`. */
 export function getDatabaseErrorType(error) {
   if (error instanceof NewerDatabaseError) {
     return 'newer';
+  }
+  if (error.isOutcomeUnknown) {
+    return 'unresponsive';
   }
   return /malformed|not a database|corrupt/i.test(error.message)
     ? 'corrupt'
     : 'unavailable';
 }
 
-function createDatabase(driver, onCorruption) {
+function createDatabase(driver, onFatalError) {
   const mutex = new Mutex();
 
   async function execute(sql, parameters = []) {
     try {
       return await driver.execute(sql, parameters);
     } catch (error) {
-      if (getDatabaseErrorType(error) === 'corrupt') {
-        onCorruption?.(error);
+      if (getDatabaseErrorType(error) !== 'unavailable') {
+        onFatalError?.(error);
       }
       throw error;
     }
@@ -77,9 +80,12 @@ async function migrateDatabase(database) {
   }
 }
 
-/** Opens and migrates the database. `onCorruption` reports damage found later. */
-export async function connectDatabase(openDatabase, onCorruption) {
-  const database = createDatabase(await openDatabase(), onCorruption);
+/**
+ * Opens and migrates the database. `onFatalError` reports a later error after
+ * which the connection must not be used.
+ */
+export async function connectDatabase(openDatabase, onFatalError) {
+  const database = createDatabase(await openDatabase(), onFatalError);
   try {
     await migrateDatabase(database);
     return database;

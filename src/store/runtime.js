@@ -71,8 +71,8 @@ async function restoreReminders(context) {
 }
 
 /** Opens the database and builds the store and the operations over it. */
-export async function startRuntime(services, onCorruption) {
-  const context = await createContext(services, onCorruption);
+export async function startRuntime(services, onFatalError) {
+  const context = await createContext(services, onFatalError);
   const store = createStore(context);
   const { dispatch } = store;
   context.onStateChange = state => dispatch(updateDeviceState(state));

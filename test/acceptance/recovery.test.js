@@ -56,6 +56,21 @@ test('corruption found by a later query offers a confirmed "Start again" that ke
   expect(databaseFile.archives).toHaveLength(1);
 });
 
+test('a commit that never answers is not reported as having changed nothing', async () => {
+  const { services } = await startApp({ items });
+  await pressControl(/Item LAP-0001/);
+  services.databaseFile.beforeExecute = sql => {
+    if (sql === 'COMMIT') {
+      throw Object.assign(new Error('Timed out'), { isOutcomeUnknown: true });
+    }
+  };
+
+  await pressControl('Save');
+
+  expectText(/may or may not have been saved/);
+  expectNoText(/nothing was changed/);
+});
+
 test('a failed read shows Retry and no stale rows', async () => {
   const context = await startApp({ items });
 

@@ -1,10 +1,12 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useSelector } from 'react-redux';
 import { ActionBar } from '../../components/ActionBar';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/buttons';
 import { Card } from '../../components/Card';
+import { Notice } from '../../components/Notice';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { settingsSchema } from '../../domain/schemas';
 import { useAction } from '../../hooks/useAction';
@@ -38,6 +40,7 @@ export function SettingsScreen() {
   const operations = useOperations();
   const { confirmAction } = useDialogs();
   const action = useAction();
+  const [isDeleting, setIsDeleting] = useState(false);
   const settings = useSelector(selectSettings);
   const form = useForm({
     values: { ...settings, defaultLoanDays: String(settings.defaultLoanDays) },
@@ -56,7 +59,8 @@ export function SettingsScreen() {
       (await confirmAction(FIRST_CONFIRMATION)) &&
       (await confirmAction(SECOND_CONFIRMATION))
     ) {
-      await operations.deleteAllData();
+      setIsDeleting(true);
+      await operations.deleteAllData().finally(() => setIsDeleting(false));
       showToast('All data deleted.');
       exitScreen(openInventory);
     }
@@ -80,6 +84,7 @@ export function SettingsScreen() {
         </Card>
       </ScrollBody>
       <ActionBar action={action}>
+        {isDeleting && <Notice role="status" tone="info" message="Deleting…" />}
         <Button
           label="Save"
           onPress={() => action.runTask(form.handleSubmit(saveSettings))}

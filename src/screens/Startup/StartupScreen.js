@@ -13,6 +13,11 @@ const DATABASE_ERRORS = {
     message:
       'Nothing has been changed. Check that there is free storage and that LendTag is open only once, then retry.',
   },
+  unresponsive: {
+    title: "The phone's storage stopped answering",
+    message:
+      'Your last change may or may not have been saved. Retry, or close and reopen LendTag, then check it.',
+  },
   newer: {
     title: 'LendTag needs an update',
     message:

@@ -57,7 +57,7 @@ describe('opening', () => {
     },
   );
 
-  test('damage found by a later query is reported to onCorruption', async () => {
+  test('damage found by a later query is reported to onFatalError', async () => {
     const services = createServices(await createFileBytes());
     const rootPages = queryRows(
       await createContext(services),
@@ -70,10 +70,10 @@ describe('opening', () => {
       bytes.fill(7, (rootpage - 1) * pageSize, rootpage * pageSize),
     );
 
-    const onCorruption = jest.fn();
-    const context = await createContext(createServices(bytes), onCorruption);
+    const onFatalError = jest.fn();
+    const context = await createContext(createServices(bytes), onFatalError);
     await expect(listTags(context, 'all')).rejects.toThrow('malformed');
-    expect(onCorruption).toHaveBeenCalledTimes(1);
+    expect(onFatalError).toHaveBeenCalledTimes(1);
   });
 
   test('a failed open and a failed migration can both be retried', async () => {
