@@ -47,6 +47,7 @@ export function CardList({
     <FlatList
       data={rows}
       renderItem={renderRow}
+      strictMode
       windowSize={3}
       // A keyboard can then scroll a page that has no control.
       tabIndex={0}

@@ -12,6 +12,7 @@ const FORMAT_OPTIONS = {
 };
 
 const formatters = {};
+const dateLabels = {};
 
 // A formatter is slow to create and keeps the time zone that it was created
 // in, so each is cached in UTC and given the local wall-clock time.
@@ -27,10 +28,13 @@ function formatLocalTime(formatName, date) {
 
 function formatCalendarDate(formatName, calendarDate, today) {
   const isSameYear = calendarDate.slice(0, 4) === today?.slice(0, 4);
-  return formatLocalTime(
-    isSameYear ? formatName : `${formatName}WithYear`,
+  const fullFormatName = isSameYear ? formatName : `${formatName}WithYear`;
+  const key = `${fullFormatName} ${calendarDate}`;
+  dateLabels[key] ??= formatLocalTime(
+    fullFormatName,
     toLocalDate(calendarDate),
   );
+  return dateLabels[key];
 }
 
 /** "14 Jan" in the device's locale, with the year unless it is `today`'s. */

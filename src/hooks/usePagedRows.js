@@ -1,15 +1,30 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
+import { getIds } from '../utils/arrays';
 
-/** The loaded rows of an infinite query, and a function that loads more. */
+const NO_ROWS = [];
+const FIRST_SCREEN_ROW_COUNT = 6;
+
+/**
+ * The loaded rows of an infinite query, and a function that loads more. New
+ * rows below the first screenful arrive in a deferred render, so that they do
+ * not delay the answer to a keystroke or a tap.
+ */
 export function usePagedRows(query) {
   const { data, isError, hasNextPage, isFetching, fetchNextPage } = query;
-  const rows = useMemo(
-    () => (data && !isError ? data.pages.flatMap(page => page.rows) : []),
+  const loadedRows = useMemo(
+    () => (data && !isError ? data.pages.flatMap(page => page.rows) : NO_ROWS),
     [data, isError],
   );
+  const deferredRows = useDeferredValue(loadedRows);
+  const rows = useMemo(() => {
+    const mountedIds = new Set(getIds(deferredRows));
+    return loadedRows.filter(
+      (row, index) => index < FIRST_SCREEN_ROW_COUNT || mountedIds.has(row.id),
+    );
+  }, [loadedRows, deferredRows]);
 
   function loadNextPage() {
-    if (hasNextPage && !isFetching) {
+    if (hasNextPage && !isFetching && deferredRows === loadedRows) {
       fetchNextPage();
     }
   }

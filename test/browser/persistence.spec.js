@@ -22,7 +22,7 @@ test('closing the page during an import leaves all of it or none', async ({
 }) => {
   await app.startWithInventory('name,assetTag\nTripod,SUR-1');
   await app.pressButtons('Menu', 'Import');
-  await app.chooseFile(createCsv(5000));
+  await app.chooseCsv(createCsv(5000));
   await app.expectText('5,000 valid rows');
 
   const isHalfImported = page.waitForFunction(

@@ -45,7 +45,7 @@ function createSteps(app) {
       await app.pressButtons('Menu', 'Import');
     },
     async 'import preview'() {
-      await app.chooseFile(LONG_TEXT_CSV);
+      await app.chooseCsv(LONG_TEXT_CSV);
       await app.expectText('2 valid rows');
     },
     'import summary': () => app.pressControl('Confirm import'),

@@ -95,6 +95,7 @@ export function InventoryScreen({ navigation, route }) {
         ref={listRef}
         data={rows}
         renderItem={renderItem}
+        strictMode
         windowSize={3}
         onEndReached={loadNextPage}
         onEndReachedThreshold={1}

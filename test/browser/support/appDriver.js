@@ -39,24 +39,25 @@ function createAppDriver(page) {
       }
     },
 
-    /** On the Import screen, chooses a file that holds `text`. */
-    async chooseFile(text) {
+    /** On the Import screen, chooses a file: a path or a Playwright payload. */
+    async chooseFile(file) {
       const fileChooser = page.waitForEvent('filechooser');
       await app.pressControl('Choose file');
-      await (
-        await fileChooser
-      ).setFiles({
+      await (await fileChooser).setFiles(file);
+    },
+
+    chooseCsv: text =>
+      app.chooseFile({
         name: 'equipment.csv',
         mimeType: 'text/csv',
         buffer: Buffer.from(text),
-      });
-    },
+      }),
 
     /** Opens the preview and imports `text` through the screens. */
     async startWithInventory(text) {
       await page.goto('/');
       await app.pressControl('Import');
-      await app.chooseFile(text);
+      await app.chooseCsv(text);
       await app.pressButtons('Confirm import', 'Done');
     },
 
