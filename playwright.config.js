@@ -4,13 +4,13 @@ const { getLaunchOptions } = require('./test/browser/support/chromium');
 const port = Number(process.env.LENDTAG_TEST_PORT ?? 4183);
 const baseURL = `http://127.0.0.1:${port}`;
 
-// One build directory a port, relative to dev/, so that runs can overlap.
-const viteFlags = `--config dev/vite.config.mjs --outDir ../node_modules/.cache/preview-${port}`;
+// --outDir is relative to dev/.
+const viteFlags =
+  '--config dev/vite.config.mjs --outDir ../node_modules/.cache/preview-test';
 
 module.exports = defineConfig({
   testDir: 'test/browser',
   testMatch: '**/*.spec.js',
-  outputDir: `test-results/${port}`,
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
   workers: 2,

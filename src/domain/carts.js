@@ -21,7 +21,7 @@ export const SCAN_OUTCOME_HAPTICS = {
   unknown: 'error',
 };
 
-export function isEligibleForCart(cartType, item) {
+function isEligibleForCart(cartType, item) {
   return canTransition(CART_TRANSITIONS[cartType], item.status);
 }
 

@@ -9,6 +9,7 @@ import {
 import { formatNumber } from '../utils/text';
 import { AppError } from './AppError';
 import { isCalendarDate } from './dueDates';
+import { ITEM_FIELD_LABELS } from './itemFields';
 import { trimCode } from './textKeys';
 
 // The iOS bridge truncates a string at NUL. U+FFFD, which a lone surrogate also
@@ -37,14 +38,16 @@ function createTextSchema(label, maxLength = MAX_TEXT_LENGTH) {
 }
 
 export const itemSchema = object({
-  name: createTextSchema('Name', MAX_NAME_LENGTH).required('Name is required.'),
-  assetTag: createTextSchema('Asset tag', MAX_ASSET_TAG_LENGTH)
+  name: createTextSchema(ITEM_FIELD_LABELS.name, MAX_NAME_LENGTH).required(
+    'Name is required.',
+  ),
+  assetTag: createTextSchema(ITEM_FIELD_LABELS.assetTag, MAX_ASSET_TAG_LENGTH)
     .transform(trimCode)
     .required('Asset tag is required.'),
-  category: createTextSchema('Category'),
-  homeLocation: createTextSchema('Home location'),
-  serial: createTextSchema('Serial number'),
-  notes: createTextSchema('Notes', MAX_LONG_TEXT_LENGTH),
+  category: createTextSchema(ITEM_FIELD_LABELS.category),
+  homeLocation: createTextSchema(ITEM_FIELD_LABELS.homeLocation),
+  serial: createTextSchema(ITEM_FIELD_LABELS.serial),
+  notes: createTextSchema(ITEM_FIELD_LABELS.notes, MAX_LONG_TEXT_LENGTH),
 });
 
 export const ITEM_FIELDS = Object.keys(itemSchema.fields);

@@ -14,7 +14,7 @@ afterEach(() => {
 });
 
 /** Lets pending operations, timers and renders finish. */
-export async function waitForIdle() {
+async function waitForIdle() {
   // Each round lets one render start the queries that depend on it.
   for (let roundIndex = 0; roundIndex < 4; roundIndex += 1) {
     await act(() => jest.advanceTimersByTimeAsync(50));
@@ -29,7 +29,7 @@ export async function runInApp(task) {
   await waitForIdle();
 }
 
-export async function renderRoot(element) {
+async function renderRoot(element) {
   jest.useFakeTimers();
   render(
     <SafeAreaProvider initialMetrics={SAFE_AREA_METRICS}>

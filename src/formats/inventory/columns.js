@@ -1,17 +1,11 @@
+import { ITEM_FIELD_LABELS } from '../../domain/itemFields';
 import { ITEM_FIELDS } from '../../domain/schemas';
 
 /** The columns that an export adds after ITEM_FIELDS. */
 export const BACKUP_FIELDS = ['status', 'borrower', 'checkedOutAt', 'dueAt'];
 
-export const REQUIRED_FIELDS = ['name', 'assetTag'];
-
 export const FIELD_LABELS = {
-  name: 'Name',
-  assetTag: 'Asset tag',
-  category: 'Category',
-  homeLocation: 'Home location',
-  serial: 'Serial number',
-  notes: 'Notes',
+  ...ITEM_FIELD_LABELS,
   status: 'Status',
   borrower: 'Borrower',
   checkedOutAt: 'Check-out date',

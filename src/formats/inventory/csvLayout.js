@@ -1,7 +1,8 @@
 import Papa from 'papaparse';
 import { AppError } from '../../domain/AppError';
+import { REQUIRED_FIELDS } from '../../domain/itemFields';
 import { getFilledWidth, isFilledCell, toFilledRows } from './cells';
-import { mapItemColumns, REQUIRED_FIELDS } from './columns';
+import { mapItemColumns } from './columns';
 import {
   assertHasRows,
   assertValidQuotes,

@@ -1,19 +1,18 @@
 import { AppError } from '../../domain/AppError';
+import { listUnmappedFields } from '../../domain/itemFields';
 import { ITEM_FIELDS, itemSchema, parseValues } from '../../domain/schemas';
 import { toComparisonKey } from '../../domain/textKeys';
 import { splitIntoChunks } from '../../utils/arrays';
 import { yieldToEventLoop } from '../../utils/async';
 import { parseBackupState } from './backupState';
 import { createCellError, readFields } from './cells';
-import { BACKUP_FIELDS, FIELD_LABELS, REQUIRED_FIELDS } from './columns';
+import { BACKUP_FIELDS, FIELD_LABELS } from './columns';
 
 const CHUNK_ROW_COUNT = 50;
 const TOTAL_LABEL_PATTERN = /^(?:grand |sub)?total(?: items)?:?$/i;
 
 function assertRequiredColumns({ headers }, columnMapping) {
-  const missingFields = REQUIRED_FIELDS.filter(
-    field => headers[columnMapping[field]] === undefined,
-  );
+  const missingFields = listUnmappedFields(columnMapping);
   if (missingFields.length > 0) {
     const labels = missingFields
       .map(field => `the ${FIELD_LABELS[field].toLowerCase()}`)

@@ -1,23 +1,10 @@
 import { Card } from '../../components/Card';
 import { PickerField } from '../../components/fields';
 import { Column, Columns } from '../../components/layout';
+import { ITEM_FIELD_LABELS, listUnmappedFields } from '../../domain/itemFields';
 import { useDialogs } from '../../hooks/useDialogs';
 
-const FIELD_LABELS = {
-  name: 'Name',
-  assetTag: 'Asset tag',
-  category: 'Category',
-  homeLocation: 'Home location',
-  serial: 'Serial number',
-  notes: 'Notes',
-};
-
-const REQUIRED_FIELDS = ['name', 'assetTag'];
 const NO_COLUMN_OPTION = { label: 'No column', value: -1 };
-
-export function listUnmappedFields(columnMapping) {
-  return REQUIRED_FIELDS.filter(field => columnMapping[field] === null);
-}
 
 /** Shows which of the file's `headers` feeds each field, and changes it. */
 export function ColumnChooser({ headers, columnMapping, onChange }) {
@@ -26,7 +13,7 @@ export function ColumnChooser({ headers, columnMapping, onChange }) {
 
   async function chooseColumn(field) {
     const index = await chooseOption({
-      title: `Column for ${FIELD_LABELS[field]}`,
+      title: `Column for ${ITEM_FIELD_LABELS[field]}`,
       options: [
         ...headers.map((label, value) => ({ label, value })),
         NO_COLUMN_OPTION,
@@ -43,7 +30,7 @@ export function ColumnChooser({ headers, columnMapping, onChange }) {
   return (
     <Card title="Columns">
       <Columns>
-        {Object.entries(FIELD_LABELS).map(([field, label]) => (
+        {Object.entries(ITEM_FIELD_LABELS).map(([field, label]) => (
           <Column key={field}>
             <PickerField
               label={label}
