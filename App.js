@@ -6,6 +6,7 @@ import {
 } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { DialogProvider } from './src/components/dialogs/DialogProvider';
+import { DoubleTapGuard } from './src/components/DoubleTapGuard';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { ToastHost } from './src/components/ToastHost';
 import { RuntimeContext } from './src/hooks/useRuntime';
@@ -50,7 +51,9 @@ export default function App({ services }) {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar barStyle="light-content" />
-        <AppContent services={services} />
+        <DoubleTapGuard>
+          <AppContent services={services} />
+        </DoubleTapGuard>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

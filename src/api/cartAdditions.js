@@ -3,6 +3,7 @@ import {
   countCartRows,
   hasCartRow,
   insertCartRows,
+  selectCartDetails,
   selectCartRows,
   updateCartRows,
 } from '../db/carts';
@@ -13,6 +14,7 @@ import {
   getScanOutcome,
   SCAN_OUTCOME_HAPTICS,
 } from '../domain/carts';
+import { getIds } from '../utils/arrays';
 import { attemptTask } from '../utils/async';
 import { playHaptic } from './haptics';
 import { requireItem } from './itemTransitions';
@@ -32,7 +34,7 @@ async function insertWithPosition(context, execute, cartType, items) {
   const rows = items.map(item => ({ ...item, ...freshPosition }));
   await insertCartRows(execute, cartType, rows);
   if (!freshPosition) {
-    const itemIds = items.map(item => item.id);
+    const itemIds = getIds(items);
     locationTracker.requestPosition().then(
       position =>
         position &&
@@ -134,7 +136,9 @@ export async function checkInAndAdd(context, { cartType, itemId }) {
   async function returnItem(execute, item) {
     const returnRows = await selectCartRows(execute, 'check_in');
     const row = returnRows.find(({ id }) => id === itemId) ?? item;
+    const { locationText } = await selectCartDetails(execute, cartType);
     await endLoans(execute, {
+      locationText: locationText.trim(),
       items: [{ ...row, ...locationTracker.getFreshPosition() }],
       timestamp: getTimestamp(context),
     });

@@ -1,14 +1,16 @@
 import { selectRecentBorrowers } from '../db/borrowers';
 import {
   deleteCartRows,
-  deleteCart,
+  deleteUnchangedCartDetails,
   replaceCartDetails,
   selectCartDetails,
+  selectCartItemIds,
   selectCartRows,
   updateCartRows,
 } from '../db/carts';
 import { countRemainingLoans } from '../db/loans';
 import { AppError } from '../domain/AppError';
+import { getIds } from '../utils/arrays';
 
 export function getCartRows({ database }, cartType) {
   return database.runQuery(execute => selectCartRows(execute, cartType));
@@ -57,13 +59,21 @@ export function getRemainingLoans({ database }) {
   return database.runQuery(countRemainingLoans);
 }
 
-/** Runs `task(execute, rows)` and empties the cart in one database transaction. */
+/**
+ * Runs `task(execute, rows)` and removes those rows in one database transaction.
+ * Rows and details entered while it waits for a location belong to the next
+ * commit, and stay in the cart.
+ */
 export async function commitCart(context, cartType, task) {
-  // A scan that is still queued has not started its location request yet.
-  await context.database.runQuery(() => {});
+  // Queued behind any scan, which has then started its location request.
+  const snapshot = await context.database.runQuery(async execute => ({
+    itemIds: new Set(await selectCartItemIds(execute, cartType)),
+    details: await selectCartDetails(execute, cartType),
+  }));
   await context.locationTracker.waitForRequest();
   return context.database.runTransaction(async execute => {
-    const rows = await selectCartRows(execute, cartType);
+    const currentRows = await selectCartRows(execute, cartType);
+    const rows = currentRows.filter(row => snapshot.itemIds.has(row.id));
     if (rows.length === 0) {
       throw new AppError(
         `Cart is empty: cartType=${cartType}`,
@@ -71,7 +81,8 @@ export async function commitCart(context, cartType, task) {
       );
     }
     const result = await task(execute, rows);
-    await deleteCart(execute, cartType);
+    await deleteCartRows(execute, cartType, getIds(rows));
+    await deleteUnchangedCartDetails(execute, cartType, snapshot.details);
     return result;
   });
 }

@@ -1,9 +1,11 @@
-import { memo, useCallback } from 'react';
+import { memo, useCallback, useImperativeHandle, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { CardTitle } from './Card';
 import { layoutStyles, SplitRow, Stack } from './layout';
+
+const INITIAL_ROW_COUNT = 10;
 
 function RowFrame({ children }) {
   return (
@@ -22,10 +24,12 @@ const MemoizedRow = memo(function MemoizedRow({ RowComponent, row, rowProps }) {
 });
 
 /**
- * A scrolling page: `header`, a card of virtualized `rows`, then `footer`. A row
+ * A scrolling page: `header`, a card of virtualized `rows`, and `panel`, which
+ * follows a few rows but precedes many, so that it stays in reach. A row
  * re-renders only when it or `rowProps` changes identity.
  */
 export function CardList({
+  ref,
   header,
   title,
   titleAction,
@@ -33,9 +37,25 @@ export function CardList({
   RowComponent,
   rowProps,
   emptyText,
-  footer,
+  panel,
   ...listProps
 }) {
+  const listRef = useRef(null);
+  const panelOffset = useRef(0);
+  const isPanelFirst = Boolean(panel) && rows.length > INITIAL_ROW_COUNT;
+
+  useImperativeHandle(ref, () => ({
+    scrollToOffset: options => listRef.current.scrollToOffset(options),
+    scrollToPanel: () =>
+      isPanelFirst
+        ? listRef.current.scrollToOffset({ offset: panelOffset.current })
+        : listRef.current.scrollToEnd(),
+  }));
+
+  function recordPanelOffset({ nativeEvent }) {
+    panelOffset.current = nativeEvent.layout.y;
+  }
+
   const renderRow = useCallback(
     ({ item }) => (
       <MemoizedRow RowComponent={RowComponent} row={item} rowProps={rowProps} />
@@ -45,7 +65,9 @@ export function CardList({
 
   return (
     <FlatList
+      ref={listRef}
       data={rows}
+      initialNumToRender={INITIAL_ROW_COUNT}
       renderItem={renderRow}
       strictMode
       windowSize={3}
@@ -58,6 +80,7 @@ export function CardList({
       ListHeaderComponent={
         <Stack>
           {header}
+          {isPanelFirst && <Stack onLayout={recordPanelOffset}>{panel}</Stack>}
           <SplitRow style={[styles.sides, styles.top]}>
             <CardTitle>{title}</CardTitle>
             {titleAction}
@@ -72,7 +95,7 @@ export function CardList({
       ListFooterComponent={
         <Stack>
           <View style={[styles.sides, styles.bottom]} />
-          {footer}
+          {!isPanelFirst && panel}
         </Stack>
       }
       {...listProps}

@@ -48,7 +48,7 @@ export function QueryFallback({ query }) {
       title="This couldn't be loaded"
       message="Your records haven't been changed. Try again."
     >
-      <Button label="Retry" onPress={() => query.refetch()} />
+      <Button label="Retry" onPress={query.refetch} />
     </EmptyState>
   );
 }

@@ -32,7 +32,11 @@ export function Notice({
     >
       <Row style={styles.message}>
         <Icon name={icon ?? TONE_ICONS[tone]} color={tone} />
-        <AppText variant="detailStrong" color={tone} style={styles.text}>
+        <AppText
+          variant="detailStrong"
+          color={tone}
+          style={onDismiss && styles.text}
+        >
           {message}
         </AppText>
         {onDismiss && (

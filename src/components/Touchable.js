@@ -1,12 +1,25 @@
+import { useContext } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { opacities, sizes } from '../theme';
+import { DoubleTapContext } from './DoubleTapGuard';
 
 /** A control of at least the minimum touch size that dims while pressed. */
-export function Touchable({ role = 'button', disabled, style, ...props }) {
+export function Touchable({
+  role = 'button',
+  disabled,
+  style,
+  onPress,
+  ...props
+}) {
+  const blockSecondTap = useContext(DoubleTapContext);
   return (
     <Pressable
       role={role}
       disabled={disabled}
+      onPress={event => {
+        blockSecondTap(event);
+        onPress();
+      }}
       style={({ pressed }) => [
         styles.target,
         style,

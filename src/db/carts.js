@@ -1,3 +1,4 @@
+import { getIds } from '../utils/arrays';
 import { ITEM_VIEW_COLUMNS, ITEM_VIEW_TABLES } from './itemView';
 import { executeWhereIn, insertRows } from './statements';
 
@@ -11,6 +12,14 @@ export function selectCartRows(execute, cartType) {
       ORDER BY cart.sequence`,
     [cartType],
   );
+}
+
+export async function selectCartItemIds(execute, cartType) {
+  const rows = await execute(
+    'SELECT item_id AS id FROM cart_items WHERE cart_type = ?',
+    [cartType],
+  );
+  return getIds(rows);
 }
 
 export async function countCartRows(execute, cartType) {
@@ -76,6 +85,13 @@ export async function selectCartDetails(execute, cartType) {
 
 function deleteCartDetails(execute, cartType) {
   return execute('DELETE FROM cart_details WHERE cart_type = ?', [cartType]);
+}
+
+export async function deleteUnchangedCartDetails(execute, cartType, details) {
+  const storedDetails = await selectCartDetails(execute, cartType);
+  if (JSON.stringify(storedDetails) === JSON.stringify(details)) {
+    await deleteCartDetails(execute, cartType);
+  }
 }
 
 export async function replaceCartDetails(execute, cartType, details) {

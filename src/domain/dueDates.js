@@ -15,6 +15,11 @@ export function toLocalDate(calendarDate, hour = 12) {
   return new Date(year, month - 1, day, hour);
 }
 
+/** A Date that stands for `hour` alone, on a day without a clock change. */
+export function toTimeOfDay(hour) {
+  return toLocalDate('2024-07-01', hour);
+}
+
 export function isCalendarDate(text) {
   return (
     CALENDAR_DATE_PATTERN.test(text) &&

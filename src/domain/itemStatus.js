@@ -1,3 +1,4 @@
+import { getIds } from '../utils/arrays';
 import { formatList } from '../utils/text';
 import { AppError } from './AppError';
 import { isOverdue } from './dueDates';
@@ -34,7 +35,7 @@ export function formatItemLabel({ name, assetTag }) {
   return `${name} (${assetTag})`;
 }
 
-function describeStatus(item) {
+function describeConflict(item) {
   const statusLabel = STATUS_LABELS[item.status].toLowerCase();
   return `${formatItemLabel(item)} is ${statusLabel}`;
 }
@@ -47,12 +48,12 @@ export function requireTransition(transitionName, items) {
   );
   if (conflicts.length > 0) {
     const [{ id, status }] = conflicts;
-    const causes = formatList(conflicts.map(describeStatus));
+    const causes = formatList(conflicts.map(describeConflict));
     const pronoun = conflicts.length === 1 ? 'it' : 'they';
     throw new AppError(
       `Invalid status transition: itemId=${id} from=${status} to=${to}`,
       `${causes}, so ${pronoun} can't be ${verb}.`,
-      { itemIds: conflicts.map(item => item.id) },
+      { itemIds: getIds(conflicts) },
     );
   }
   return to;

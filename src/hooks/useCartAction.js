@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { Keyboard } from 'react-native';
 import { showToast } from '../utils/toasts';
 import { useAction } from './useAction';
 import { useOperations } from './useRuntime';
@@ -21,10 +22,17 @@ export function useCartAction({ cartType, rows, form }) {
 
   useEffect(clearError, [clearError, rows.length]);
 
+  function createHandler(task) {
+    const submitForm = form.handleSubmit(values => {
+      Keyboard.dismiss();
+      return task(values);
+    }, reportDueDateError);
+    return () => action.runTask(submitForm);
+  }
+
   return {
     isRunning: action.isRunning,
-    createHandler: task => () =>
-      action.runTask(form.handleSubmit(task, reportDueDateError)),
+    createHandler,
     barProps: {
       action,
       onRemoveItems: itemIds => removeCartItems({ cartType, itemIds }),

@@ -3,7 +3,7 @@ import { createContext, useContext } from 'react';
 export const DialogContext = createContext(null);
 
 /**
- * Each function opens a dialog and resolves when it closes:
+ * Besides `dismissDialog`, each function opens a dialog and resolves on close:
  * `confirmAction` to a boolean, and `chooseOption`, `pickDueDate` and
  * `pickHour` to the choice or null.
  */

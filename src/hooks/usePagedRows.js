@@ -29,5 +29,9 @@ export function usePagedRows(query) {
     }
   }
 
-  return { rows, loadNextPage };
+  return {
+    rows,
+    loadNextPage,
+    pagingProps: { onEndReached: loadNextPage, onEndReachedThreshold: 1 },
+  };
 }

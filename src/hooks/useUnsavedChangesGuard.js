@@ -24,8 +24,8 @@ export function useUnsavedChangesGuard(hasChanges) {
     }
   });
 
-  return function exitScreen(navigateAway = closeScreen) {
+  return function exitScreen() {
     isExitAllowed.current = true;
-    navigateAway(navigation);
+    closeScreen(navigation);
   };
 }

@@ -6,7 +6,9 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
+import { useSelector } from 'react-redux';
 import { ROUTES } from '../config/routes';
+import { useDialogs } from '../hooks/useDialogs';
 import { useOperations, useServices } from '../hooks/useRuntime';
 import { CheckinScreen } from '../screens/Checkin/CheckinScreen';
 import { CheckoutScreen } from '../screens/Checkout/CheckoutScreen';
@@ -19,6 +21,7 @@ import { LookupScreen } from '../screens/Lookup/LookupScreen';
 import { RequestsScreen } from '../screens/Requests/RequestsScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { SheetDetailScreen } from '../screens/SheetDetail/SheetDetailScreen';
+import { selectDeletionCount } from '../store/deviceSlice';
 import { colors } from '../theme';
 import { openInventory } from '../utils/routing';
 import { showErrorToast } from '../utils/toasts';
@@ -51,6 +54,7 @@ function TabsScreen() {
 function useNotificationNavigation(navigationRef) {
   const { notifications } = useServices();
   const { getItemCounts } = useOperations();
+  const { dismissDialog } = useDialogs();
 
   useEffect(() => {
     const openLoans = counts =>
@@ -58,18 +62,22 @@ function useNotificationNavigation(navigationRef) {
         navigationRef,
         counts.overdue > 0 ? 'overdue' : 'checked_out',
       );
-    return notifications.subscribeToPress(() =>
-      getItemCounts().then(openLoans, showErrorToast),
-    );
-  }, [notifications, getItemCounts, navigationRef]);
+    return notifications.subscribeToPress(() => {
+      dismissDialog();
+      getItemCounts().then(openLoans, showErrorToast);
+    });
+  }, [notifications, dismissDialog, getItemCounts, navigationRef]);
 }
 
 export function AppNavigator() {
   const navigationRef = useNavigationContainerRef();
+  const deletionCount = useSelector(selectDeletionCount);
   useNotificationNavigation(navigationRef);
 
   return (
     <NavigationContainer
+      // Deleting all data also discards every open screen and form.
+      key={deletionCount}
       ref={navigationRef}
       theme={THEME}
       documentTitle={DOCUMENT_TITLE}

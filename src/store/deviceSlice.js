@@ -9,8 +9,12 @@ export const deviceSlice = createSlice({
     updateDeviceState(state, { payload }) {
       Object.assign(state, payload);
     },
+    recordDeletion(state) {
+      state.deletionCount = (state.deletionCount ?? 0) + 1;
+    },
   },
   selectors: {
+    selectDeletionCount: state => state.deletionCount,
     selectToday: state => state.today,
     selectSettings: state => state.settings,
     selectPermissions: state => state.permissions,
@@ -25,9 +29,10 @@ export const deviceSlice = createSlice({
   },
 });
 
-export const { updateDeviceState } = deviceSlice.actions;
+export const { recordDeletion, updateDeviceState } = deviceSlice.actions;
 
 export const {
+  selectDeletionCount,
   selectToday,
   selectSettings,
   selectPermissions,

@@ -1,6 +1,7 @@
 import { original } from '@reduxjs/toolkit';
 import { ensurePermission } from '../api/permissions';
 import { reconcileReminders } from '../api/reminders';
+import { recordDeletion } from './deviceSlice';
 import { queries, RECORDS_TAG, REMAINING_LOANS_TAG } from './queries';
 import { clearScanResult, setScanResult } from './scanResultsSlice';
 
@@ -19,6 +20,12 @@ export async function updateReminders({ context, result }) {
   await reconcileReminders(context);
 }
 
+export function resetScreens({ dispatch, hasSucceeded }) {
+  if (hasSucceeded) {
+    dispatch(recordDeletion());
+  }
+}
+
 // Cart edits patch the cached rows, so a scan rereads and re-renders no other row.
 function patchCartRows(dispatch, cartType, updateRows) {
   dispatch(
@@ -26,17 +33,49 @@ function patchCartRows(dispatch, cartType, updateRows) {
       updateRows(original(draft)),
     ),
   );
+}
+
+function rereadRemainingLoans(dispatch) {
   dispatch(queries.util.invalidateTags([REMAINING_LOANS_TAG]));
 }
 
-export function applyCartAddition({ dispatch, argument, result }) {
+function patchCartRow(dispatch, cartType, itemId, changes) {
+  patchCartRows(dispatch, cartType, rows =>
+    rows.map(row => (row.id === itemId ? { ...row, ...changes } : row)),
+  );
+}
+
+export async function applyCartAddition({
+  dispatch,
+  context,
+  argument,
+  result,
+}) {
   const { cartType } = argument;
-  dispatch(setScanResult({ cartType, result }));
-  if (result?.outcome === 'added') {
-    patchCartRows(dispatch, cartType, rows => [
-      ...rows.filter(row => row.id !== result.item.id),
-      result.item,
-    ]);
+  if (result) {
+    dispatch(setScanResult({ cartType, result }));
+  }
+  if (result?.outcome !== 'added') {
+    return;
+  }
+  const { item } = result;
+  const freshPosition = context.locationTracker.getFreshPosition();
+  patchCartRows(dispatch, cartType, rows => [
+    ...rows.filter(row => row.id !== item.id),
+    { ...item, ...freshPosition },
+  ]);
+  rereadRemainingLoans(dispatch);
+  const latePosition =
+    !freshPosition && (await context.locationTracker.requestPosition());
+  if (latePosition) {
+    patchCartRow(dispatch, cartType, item.id, latePosition);
+  }
+}
+
+/** A read that could not be stored must not leave the previous "Added" showing. */
+export function clearFailedScan({ dispatch, argument, hasSucceeded }) {
+  if (!hasSucceeded) {
+    dispatch(clearScanResult(argument.cartType));
   }
 }
 
@@ -47,18 +86,16 @@ export function applyCartRemoval({ dispatch, argument, hasSucceeded }) {
     patchCartRows(dispatch, cartType, rows =>
       rows.filter(row => !itemIds.includes(row.id)),
     );
+    rereadRemainingLoans(dispatch);
   }
 }
 
 export function applyReturnRowUpdate({ dispatch, argument, hasSucceeded }) {
   const { itemId, condition, note } = argument;
   if (hasSucceeded) {
-    patchCartRows(dispatch, 'check_in', rows =>
-      rows.map(row =>
-        row.id === itemId
-          ? { ...row, returnCondition: condition, returnNote: note }
-          : row,
-      ),
-    );
+    patchCartRow(dispatch, 'check_in', itemId, {
+      returnCondition: condition,
+      returnNote: note,
+    });
   }
 }

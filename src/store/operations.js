@@ -18,7 +18,9 @@ import {
   applyCartAddition,
   applyCartRemoval,
   applyReturnRowUpdate,
+  clearFailedScan,
   rereadRecords,
+  resetScreens,
   updateReminders,
 } from './effects';
 
@@ -31,7 +33,11 @@ const OPERATIONS = {
   getItemCounts: [getItemCounts],
   lookUpCode: [lookUpCode],
 
-  scanIntoCart: [cartAdditions.scanIntoCart, applyCartAddition],
+  scanIntoCart: [
+    cartAdditions.scanIntoCart,
+    applyCartAddition,
+    clearFailedScan,
+  ],
   addItemToCart: [cartAdditions.addItemToCart, applyCartAddition],
   checkInAndAdd: [
     cartAdditions.checkInAndAdd,
@@ -74,7 +80,7 @@ const OPERATIONS = {
   exportHistory: [dataExports.exportHistory],
 
   updateSettings: [updateSettings, updateReminders],
-  deleteAllData: [deleteAllData, rereadRecords],
+  deleteAllData: [deleteAllData, rereadRecords, resetScreens],
   ensurePermission: [permissions.ensurePermission],
   openSystemSettings: [permissions.openSystemSettings],
   playHaptic: [playHaptic],

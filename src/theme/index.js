@@ -32,7 +32,7 @@ export const tones = {
 };
 
 // One family a weight: Android synthesizes or ignores `fontWeight` on a bundled font.
-const fonts = {
+export const fonts = {
   regular: 'Mulish-Regular',
   semiBold: 'Mulish-SemiBold',
   bold: 'Mulish-Bold',

@@ -43,7 +43,7 @@ test('columns that match no header are chosen by hand, and Update changes a stor
   expect(getItemRow(context, 'LAP-0001').name).toBe('Chromebook');
 });
 
-test('a file that is not UTF-8 is refused with the remedy', async () => {
+test('a file that is not UTF-8 is refused, saying how to save it', async () => {
   const context = await startApp();
 
   await chooseImportFile(
@@ -99,7 +99,9 @@ test('settings are validated, reschedule reminders and survive a restart', async
 
 test('"Delete all data" acts only after two confirmations', async () => {
   const context = await startApp({ items, seedRecords });
-  await pressButtons('Check in', 'Menu', 'Settings');
+  await pressControl('Add item');
+  await enterText('Name', 'Unsaved');
+  await pressButtons('Menu', 'Settings');
 
   await pressButtons('Delete all data', 'Continue', 'Cancel');
   expect(queryRows(context, 'SELECT id FROM items')).toHaveLength(2);

@@ -20,14 +20,12 @@ import {
   checkOutTags,
   createTags,
   getItemRow,
+  listTransactions,
   queryRows,
 } from '../support/operations';
 
 const items = createTags(5);
 const [TAG_A, TAG_B, TAG_C] = items;
-
-const listTransactions = context =>
-  queryRows(context, 'SELECT * FROM item_transactions');
 
 test('five items go out in 3 taps and come back in 2', async () => {
   const context = await startApp({
@@ -175,24 +173,6 @@ test('recent borrowers complete what is typed', async () => {
   await pressControl('Workshop');
 
   expect(screen.getByLabelText('Borrower')).toHaveDisplayValue('Workshop');
-});
-
-test('a location request that never answers delays only the commit, by 5 s at most', async () => {
-  const context = await startApp({ items });
-  const { clock, location } = context.services;
-  location.resolvePosition = () => new Promise(() => {});
-
-  await fillCart(context, TAG_A, TAG_B);
-  expectText('Cart · 2 items');
-  clock.advanceTime(3000);
-  await pressControl('Check out now');
-  expect(listTransactions(context)).toEqual([]);
-  await runInApp(() => clock.advanceTime(2000));
-
-  expect(listTransactions(context)).toMatchObject([
-    { lat: null },
-    { lat: null },
-  ]);
 });
 
 test('an open Inventory turns "Due today" into overdue at midnight', async () => {

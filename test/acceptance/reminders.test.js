@@ -4,6 +4,7 @@ import {
   expectNoText,
   expectText,
   fillCart,
+  pressButtons,
   pressControl,
   runInApp,
   startApp,
@@ -95,4 +96,14 @@ test('renaming a lent item rewrites its notification', async () => {
   await pressControl('Save');
 
   expect(services.notifications.listScheduled()[0].body).toMatch(/^Chromebook/);
+});
+
+test('a notification tap closes an open confirmation', async () => {
+  const { services } = await startApp({ items, seedRecords });
+  await pressButtons(/Item LAP-0002/, 'More', 'Delete');
+
+  await runInApp(services.notifications.pressNotification);
+
+  expectNoText('Delete this item?');
+  expect(screen.getByRole('tab', { name: 'All, 2' })).toBeVisible();
 });

@@ -177,3 +177,31 @@ test('"Release items" frees the items and leaves only the PDF', async () => {
   expectNoText('Check out items');
   expectText('Generate PDF');
 });
+
+test('a scan result and a selection do not outlive a change on another screen', async () => {
+  const context = await openSheet('pending');
+  await drawSignature();
+  await pressButtons('Clear', 'Back', 'Select to export');
+  await pressControl('Inventory', 'tab');
+  await fillCart(context, TAG_A);
+
+  await pressButtons('Open sheet', 'Reject', 'Reject', 'Done');
+  expectNoText(/is pending on/);
+  await scanCodes(context, TAG_A);
+  await pressControl('Create request (JSON)');
+  await pressControl(/^Requests/, 'tab');
+
+  expectText('Export 1 pending as JSON');
+});
+
+test('a draft edit marks an item that is on another draft', async () => {
+  const context = await openSheet('draft', device =>
+    seedSheet(device, 'draft', [TAG_C]),
+  );
+
+  await pressControl('Edit');
+  await scanCodes(context, TAG_C);
+
+  expectText('On draft SH-0002');
+  expectNoText('On draft SH-0001');
+});

@@ -45,6 +45,7 @@ test('a sheet of 60 items is submitted, exported, signed and printed', async ({
 
   await app.pressButtons(/SH-0001/, 'Approve');
   await app.expectText('A signature is required to approve.');
+  await expect(page.locator('canvas')).toBeInViewport({ ratio: 0.9 });
   await app.enterText('Approver name', 'Site supervisor');
   await app.drawSignature();
   await app.pressButtons('Approve', 'Generate PDF');

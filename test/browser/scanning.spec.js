@@ -73,3 +73,28 @@ test('moving the clock past a reminder shows it, and a click opens the list', as
     );
   }
 });
+
+test('the second tap of a double tap does not reach what replaces the control', async ({
+  app,
+  page,
+}) => {
+  await app.startWithInventory(INVENTORY_CSV);
+  await app.fillCart('Field team B', 'LAP-0142', '4006381333931', 'CAM-0003');
+  await app.expectText('Cart · 3 items');
+  // Page timers stop, so a slow machine cannot stretch the gap between taps.
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 30000);
+
+  await app.getControl('Remove Thermal camera CAM-0003').hover();
+
+  for (let tapIndex = 0; tapIndex < 2; tapIndex += 1) {
+    await page.mouse.down();
+    await page.mouse.up();
+    await page.clock.runFor(150);
+    await app.expectText('Cart · 2 items');
+  }
+
+  await page.clock.resume();
+  await app.pressControl('Check out now');
+  await app.expectText('Checked out 2 items');
+});

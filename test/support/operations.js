@@ -115,3 +115,7 @@ export async function seedSheet(context, state, assetTags, details) {
   }
   return sheetId;
 }
+
+export function listTransactions(context) {
+  return queryRows(context, 'SELECT * FROM item_transactions');
+}

@@ -1,4 +1,5 @@
 import { useCallback, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useOperations } from '../../hooks/useRuntime';
 import { getIds } from '../../utils/arrays';
@@ -16,6 +17,8 @@ export function CartList({
   rows,
   summary,
   notices,
+  isSaving,
+  sheetId,
   ...listProps
 }) {
   const { removeCartItems } = useOperations();
@@ -29,8 +32,8 @@ export function CartList({
     [removeCartItems, cartType],
   );
   const rowProps = useMemo(
-    () => ({ cartType, onRemove: itemId => removeItems([itemId]) }),
-    [cartType, removeItems],
+    () => ({ sheetId, onRemove: itemId => removeItems([itemId]) }),
+    [sheetId, removeItems],
   );
 
   async function removeAllItems() {
@@ -48,10 +51,15 @@ export function CartList({
   return (
     <CardList
       {...scroll.listProps}
+      style={isSaving && styles.locked}
       header={
         <>
           {summary}
-          <ItemPicker cartType={cartType} {...scroll.pickerProps} />
+          <ItemPicker
+            cartType={cartType}
+            isSaving={isSaving}
+            {...scroll.pickerProps}
+          />
           {notices}
         </>
       }
@@ -68,3 +76,5 @@ export function CartList({
     />
   );
 }
+
+const styles = StyleSheet.create({ locked: { pointerEvents: 'none' } });

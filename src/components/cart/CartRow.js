@@ -1,9 +1,9 @@
 import { Chip, ConditionWarningChip, StatusChip } from '../chips';
 import { RowSummary } from '../RowSummary';
 
-/** An item that is about to be lent or put on a sheet. */
-export function CartRow({ row, cartType, onRemove }) {
-  const isOnOtherDraft = cartType === 'check_out' && row.sheetState === 'draft';
+/** An item that is about to be lent, or is on the draft `sheetId`. */
+export function CartRow({ row, sheetId, onRemove }) {
+  const isOnOtherDraft = row.sheetState === 'draft' && row.sheetId !== sheetId;
   return (
     <RowSummary
       title={row.name}

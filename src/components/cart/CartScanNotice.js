@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { ROUTES } from '../../config/routes';
 import { formatItemLabel } from '../../domain/itemStatus';
@@ -22,21 +22,24 @@ export function CartScanNotice({ cartType, hint, onResult }) {
   const operations = useOperations();
   const { confirmAction } = useDialogs();
   const action = useAction();
+  const { clearError } = action;
   const today = useSelector(selectToday);
   const result = useSelector(state => selectScanResult(state, cartType));
 
-  useEffect(
-    () => () => {
-      dispatch(clearScanResult(cartType));
-    },
-    [dispatch, cartType],
+  // The item may change on another screen, so a result ends with the visit.
+  useFocusEffect(
+    useCallback(
+      () => () => dispatch(clearScanResult(cartType)),
+      [dispatch, cartType],
+    ),
   );
 
   useEffect(() => {
+    clearError();
     if (result) {
       onResult();
     }
-  }, [result, onResult]);
+  }, [result, clearError, onResult]);
 
   async function takeOffSheet(item) {
     const isConfirmed = await confirmAction({

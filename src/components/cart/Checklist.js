@@ -1,4 +1,4 @@
-import { memo, useCallback, useEffect } from 'react';
+import { memo, useCallback, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { usePagedRows } from '../../hooks/usePagedRows';
@@ -49,6 +49,11 @@ export function Checklist({ cartType, onRead, onKeyboardShow }) {
   const { rows, loadNextPage } = usePagedRows(query);
   const cartItemIds = new Set(getIds(useCartRowsQuery(cartType).data ?? []));
   const isKeyboardVisible = useIsKeyboardVisible();
+  const listRef = useRef(null);
+
+  useEffect(() => {
+    listRef.current.scrollTo({ y: 0, animated: false });
+  }, [input.value]);
 
   useEffect(() => {
     if (isKeyboardVisible && input.ref.current.isFocused()) {
@@ -81,6 +86,7 @@ export function Checklist({ cartType, onRead, onKeyboardShow }) {
         {...input}
       />
       <ScrollView
+        ref={listRef}
         nestedScrollEnabled
         keyboardShouldPersistTaps="handled"
         onScroll={handleScroll}

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { useOperations } from '../../hooks/useRuntime';
 import { selectPermissions } from '../../store/deviceSlice';
 import { colors, sizes, spacing } from '../../theme';
-import { showErrorToast } from '../../utils/toasts';
+import { showErrorToast, showToast } from '../../utils/toasts';
 import { AppText } from '../AppText';
 import { Stack } from '../layout';
 import { PermissionNotice } from '../PermissionNotice';
@@ -40,18 +40,26 @@ function ModeTabs({ mode, onChange }) {
 /** Adds items to a cart with the camera or, in Manual mode, from a checklist. */
 export const ItemPicker = memo(function ItemPicker({
   cartType,
+  isSaving,
   onLayout,
   onResult,
   onSearchKeyboardShow,
 }) {
-  const { scanIntoCart } = useOperations();
+  const { playHaptic, scanIntoCart } = useOperations();
   const isCameraDenied = useSelector(selectPermissions).camera === 'denied';
   const [mode, setMode] = useState('scan');
   const isScanMode = mode === 'scan' && !isCameraDenied;
 
   const handleRead = useCallback(
-    code => scanIntoCart({ cartType, code }).catch(showErrorToast),
-    [scanIntoCart, cartType],
+    code => {
+      if (isSaving) {
+        playHaptic('warning');
+        showToast('Still saving. Scan that label again afterwards.', 'warning');
+      } else {
+        scanIntoCart({ cartType, code }).catch(showErrorToast);
+      }
+    },
+    [isSaving, playHaptic, scanIntoCart, cartType],
   );
 
   return (

@@ -10,24 +10,26 @@ const HINTS = {
   idle: 'Location on first scan',
   locating: 'Finding location…',
   recorded: 'Location recorded',
+  partial: 'Some have no GPS fix.',
   unavailable: 'No GPS fix. Type a place.',
   denied: 'Location is off. Type a place.',
 };
 
-function getHintName(rows, permissionStatus, locationStatus) {
+function getHintName(rows, permissionStatus, isLocating) {
   if (permissionStatus === 'denied') {
     return 'denied';
   }
-  if (rows.length === 0) {
+  if (rows.length === 0 || permissionStatus === 'undetermined') {
     return 'idle';
   }
-  if (locationStatus !== 'idle') {
-    return locationStatus;
+  const locatedCount = rows.filter(row => Number.isFinite(row.lat)).length;
+  if (locatedCount === rows.length) {
+    return 'recorded';
   }
-  // The rows were scanned before this launch.
-  return rows.some(row => Number.isFinite(row.lat))
-    ? 'recorded'
-    : 'unavailable';
+  if (isLocating) {
+    return 'locating';
+  }
+  return locatedCount > 0 ? 'partial' : 'unavailable';
 }
 
 /** Says whether the cart's scans have coordinates. */
@@ -35,7 +37,7 @@ export function LocationHint({ cartType }) {
   const hintName = getHintName(
     useCartRowsQuery(cartType).data ?? [],
     useSelector(selectPermissions).location,
-    useSelector(selectLocationStatus),
+    useSelector(selectLocationStatus) === 'locating',
   );
   return (
     <IconText

@@ -21,7 +21,7 @@ function describeStatus(item, today) {
 }
 
 /** The ways to make an unavailable item available for this check-out. */
-function listRemedies(item, { onCheckIn, onOpenSheet, onTakeOffSheet }) {
+function listRecoveryActions(item, { onCheckIn, onOpenSheet, onTakeOffSheet }) {
   if (item.status === 'checked_out') {
     return [{ label: 'Check in and add', onPress: () => onCheckIn(item.id) }];
   }
@@ -62,7 +62,7 @@ export function describeCartResult(result, { cartType, today, handlers }) {
       return {
         tone: 'warning',
         message: `${itemLabel} is ${describeStatus(item, today)}`,
-        actions: isReturn ? [] : listRemedies(item, handlers),
+        actions: isReturn ? [] : listRecoveryActions(item, handlers),
       };
   }
 }

@@ -12,11 +12,11 @@ export function usePickerScroll() {
     let picker = { y: 0, height: 0 };
     let listHeight = Infinity;
     let scrollOffset = 0;
-    let hasResult = false;
+    let hasScanned = false;
 
     function scrollToResult() {
       const offset = picker.y + picker.height + spacing.lg - listHeight;
-      if (hasResult && offset > scrollOffset) {
+      if (hasScanned && offset > scrollOffset) {
         listRef.current.scrollToOffset({ offset });
       }
     }
@@ -40,7 +40,7 @@ export function usePickerScroll() {
           }
         },
         onResult() {
-          hasResult = true;
+          hasScanned = true;
           scrollToResult();
         },
         onSearchKeyboardShow() {

@@ -40,6 +40,7 @@ export function DialogFrame({ title, isAnchored, onDismiss, children }) {
     <View
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label={title}
       onAccessibilityEscape={onDismiss}
       style={[styles.overlay, isAnchored && styles.anchoredOverlay]}

@@ -1,6 +1,10 @@
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { toCalendarDate, toLocalDate } from '../../domain/dueDates';
+import {
+  toCalendarDate,
+  toLocalDate,
+  toTimeOfDay,
+} from '../../domain/dueDates';
 import { DialogContext } from '../../hooks/useDialogs';
 import { showToast } from '../../utils/toasts';
 import { Fill } from '../layout';
@@ -23,17 +27,35 @@ function PickerDialog({ DateTimePicker, onClose, ...pickerProps }) {
   );
 }
 
-function createDialogs({ DateTimePicker, clock }, openDialog) {
+function createDialogs({ DateTimePicker, clock }, setDialog) {
+  let dialogCount = 0;
+  let resolveDialog = null;
+
+  function closeDialog(result) {
+    setDialog(null);
+    resolveDialog?.(result);
+  }
+
+  function openDialog(Dialog, props) {
+    closeDialog(null);
+    Keyboard.dismiss();
+    dialogCount += 1;
+    setDialog(<Dialog key={dialogCount} {...props} onClose={closeDialog} />);
+    return new Promise(resolve => {
+      resolveDialog = resolve;
+    });
+  }
+
   const openPicker = props =>
     openDialog(PickerDialog, { DateTimePicker, ...props });
-  const getToday = () => toCalendarDate(clock.getTime());
 
   return {
+    dismissDialog: () => closeDialog(null),
     confirmAction: props => openDialog(ConfirmDialog, props),
     chooseOption: props => openDialog(OptionsDialog, props),
 
     async pickDueDate(dueDate) {
-      const today = getToday();
+      const today = toCalendarDate(clock.getTime());
       const date = await openPicker({
         mode: 'date',
         title: 'Due date',
@@ -44,7 +66,7 @@ function createDialogs({ DateTimePicker, clock }, openDialog) {
     },
 
     async pickHour(title, hour) {
-      const value = toLocalDate(getToday(), hour);
+      const value = toTimeOfDay(hour);
       const date = await openPicker({ mode: 'time', title, value });
       return date && date.getHours();
     },
@@ -54,29 +76,7 @@ function createDialogs({ DateTimePicker, clock }, openDialog) {
 /** Shows one dialog at a time over `children`; see `useDialogs`. */
 export function DialogProvider({ services, children }) {
   const [dialog, setDialog] = useState(null);
-  const latestDialog = useRef({ key: 0 });
-
-  const dialogs = useMemo(
-    () =>
-      createDialogs(
-        services,
-        (Dialog, props) =>
-          new Promise(resolve => {
-            function closeDialog(result) {
-              setDialog(null);
-              resolve(result);
-            }
-
-            // A dialog that is replaced counts as dismissed.
-            latestDialog.current.resolve?.(null);
-            const key = latestDialog.current.key + 1;
-            latestDialog.current = { key, resolve };
-            Keyboard.dismiss();
-            setDialog(<Dialog key={key} {...props} onClose={closeDialog} />);
-          }),
-      ),
-    [services],
-  );
+  const dialogs = useMemo(() => createDialogs(services, setDialog), [services]);
 
   return (
     <DialogContext value={dialogs}>

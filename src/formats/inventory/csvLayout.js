@@ -6,7 +6,7 @@ import { mapItemColumns } from './columns';
 import {
   assertHasRows,
   assertValidQuotes,
-  SAVE_AS_CSV_REMEDY,
+  SAVE_AS_CSV_INSTRUCTION,
 } from './fileChecks';
 
 // In descending priority: a comma is the likeliest to be part of a value.
@@ -115,7 +115,7 @@ export function detectCsvLayout(text) {
     assertValidQuotes(parseSample(text, ',', SAMPLE_ROW_COUNT), 1);
     throw new AppError(
       `No delimiter found: candidates=${JSON.stringify(DELIMITERS)}`,
-      `This file has only one column, and the name and the asset tag each need their own. ${SAVE_AS_CSV_REMEDY}`,
+      `This file has only one column, and the name and the asset tag each need their own. ${SAVE_AS_CSV_INSTRUCTION}`,
     );
   }
   const { headerRow, sampleRows } = layout;

@@ -7,31 +7,31 @@ import { AppError } from '../../domain/AppError';
 import { formatNumber } from '../../utils/text';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
-const SPLIT_REMEDY = 'Split it into smaller files and import each one.';
+const SPLIT_INSTRUCTION = 'Split it into smaller files and import each one.';
 
-export const SAVE_AS_CSV_REMEDY =
+export const SAVE_AS_CSV_INSTRUCTION =
   'Open it in your spreadsheet app and save it as CSV UTF-8.';
 
 export function assertReadableFile({ name, size, text }) {
   if (text === null || size > MAX_IMPORT_BYTES) {
     throw new AppError(
       `File too large: name=${name} size=${size} maxBytes=${MAX_IMPORT_BYTES}`,
-      `This file is larger than ${MAX_IMPORT_MEGABYTES} MB. ${SPLIT_REMEDY}`,
+      `This file is larger than ${MAX_IMPORT_MEGABYTES} MB. ${SPLIT_INSTRUCTION}`,
     );
   }
   if (text.startsWith(ZIP_SIGNATURE)) {
     throw new AppError(
       `File is a ZIP container: name=${name}`,
-      `This file is a workbook (such as .xlsx) or an archive, not CSV or JSON. ${SAVE_AS_CSV_REMEDY}`,
+      `This file is a workbook (such as .xlsx) or an archive, not CSV or JSON. ${SAVE_AS_CSV_INSTRUCTION}`,
     );
   }
   if (text.includes('\uFFFD') || text.includes('\0')) {
-    const remedy = /\.json$/i.test(name)
+    const instruction = /\.json$/i.test(name)
       ? 'Open it in a text editor and save it as UTF-8.'
-      : SAVE_AS_CSV_REMEDY;
+      : SAVE_AS_CSV_INSTRUCTION;
     throw new AppError(
       `Text contains U+FFFD or NUL: name=${name}`,
-      `This file isn't UTF-8 text, so some characters can't be read. ${remedy}`,
+      `This file isn't UTF-8 text, so some characters can't be read. ${instruction}`,
     );
   }
 }
@@ -54,7 +54,7 @@ export function assertRowLimit(rowCount) {
     const limit = formatNumber(MAX_IMPORT_ROW_COUNT);
     throw new AppError(
       `Too many rows: rowCount>=${rowCount} maxRowCount=${MAX_IMPORT_ROW_COUNT}`,
-      `This file has more than ${limit} rows. ${SPLIT_REMEDY}`,
+      `This file has more than ${limit} rows. ${SPLIT_INSTRUCTION}`,
     );
   }
 }

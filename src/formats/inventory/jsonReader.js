@@ -10,7 +10,7 @@ const JSON_START_PATTERN = /^\s*(?:\{|\[\s*(?:[{["\]/]|null|\d+\s*,|$))/;
 const OBJECT_LINE_PATTERN = /^[ \t[]*\{\s*"\w[^"\n]*"\s*:/m;
 const SAMPLE_LENGTH = 1024;
 
-const LIST_REMEDY =
+const LIST_INSTRUCTION =
   'It needs one list, like [{"name": "Laptop", "assetTag": "LAP-0142"}].';
 
 export function isJsonText(text) {
@@ -47,7 +47,7 @@ function findRecords(document) {
       `Expected one array of objects: arrayCount=${lists.length}`,
       `This JSON file has ${
         lists.length ? 'several lists' : 'no list of items'
-      }. ${LIST_REMEDY}`,
+      }. ${LIST_INSTRUCTION}`,
     );
   }
   const [records] = lists;
@@ -56,7 +56,7 @@ function findRecords(document) {
   if (index !== -1) {
     throw new AppError(
       `Array element is not an object: index=${index}`,
-      `Entry ${index + 1} of this JSON file isn't an item. ${LIST_REMEDY}`,
+      `Entry ${index + 1} of this JSON file isn't an item. ${LIST_INSTRUCTION}`,
     );
   }
   return records;

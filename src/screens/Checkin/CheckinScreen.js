@@ -72,9 +72,10 @@ function CheckinContent({ cartType, rows, storedDetails }) {
         cartType={cartType}
         title="Returning"
         rows={rows}
+        isSaving={isRunning}
         RowComponent={ReturnRow}
         notices={<RemainingLoansNotice rows={rows} />}
-        footer={
+        panel={
           <>
             <FormTextField
               control={form.control}

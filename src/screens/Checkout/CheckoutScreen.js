@@ -61,6 +61,7 @@ function CheckoutContent({ cartType, rows, storedDetails }) {
         cartType={cartType}
         title="Cart"
         rows={rows}
+        isSaving={isRunning}
         RowComponent={CartRow}
         summary={<LoanDetailsCard cartType={cartType} control={form.control} />}
       />

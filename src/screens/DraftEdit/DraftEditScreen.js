@@ -39,6 +39,8 @@ function DraftEditContent({ cartType, rows, storedDetails, sheetId }) {
         cartType={cartType}
         title="On the sheet"
         rows={rows}
+        sheetId={sheetId}
+        isSaving={isRunning}
         RowComponent={CartRow}
         summary={<LoanDetailsCard cartType={cartType} control={form.control} />}
       />

@@ -26,7 +26,7 @@ export function InventoryScreen({ navigation, route }) {
   const query = useItemsInfiniteQuery({ filter, search });
   const countsQuery = useItemCountsQuery();
   const counts = countsQuery.data;
-  const { rows, loadNextPage } = usePagedRows(query);
+  const { rows, pagingProps } = usePagedRows(query);
   const isKeyboardVisible = useIsKeyboardVisible();
   const listRef = useRef(null);
   useScrollToTop(listRef);
@@ -97,8 +97,7 @@ export function InventoryScreen({ navigation, route }) {
         renderItem={renderItem}
         strictMode
         windowSize={3}
-        onEndReached={loadNextPage}
-        onEndReachedThreshold={1}
+        {...pagingProps}
         keyboardShouldPersistTaps="handled"
         // Clipping would detach the focused search field on Android.
         removeClippedSubviews={false}

@@ -59,14 +59,14 @@ function getEmptyText({ isLoading, isError }) {
 /** `header`, then the item's transactions, newest first. */
 export function HistoryList({ itemId, header }) {
   const query = useItemHistoryInfiniteQuery({ itemId });
-  const { rows, loadNextPage } = usePagedRows(query);
+  const { rows, pagingProps } = usePagedRows(query);
   return (
     <CardList
       header={header}
       title="History"
       rows={rows}
       RowComponent={HistoryRow}
-      onEndReached={loadNextPage}
+      {...pagingProps}
       emptyText={getEmptyText(query)}
     />
   );

@@ -4,10 +4,10 @@ import { describeUnknownCode, ScanNotice } from '../../components/ScanNotice';
 import { ScanPanel } from '../../components/ScanPanel';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { ROUTES } from '../../config/routes';
+import { formatItemLabel } from '../../domain/itemStatus';
 import { useCodeInput } from '../../hooks/useCodeInput';
 import { useOperations } from '../../hooks/useRuntime';
 import { replaceScreen } from '../../utils/routing';
-import { joinDetails } from '../../utils/text';
 import { showErrorToast, showToast } from '../../utils/toasts';
 
 export function LookupScreen({ navigation }) {
@@ -26,7 +26,7 @@ export function LookupScreen({ navigation }) {
         if (!item) {
           setUnknownResult(result);
         } else if (navigation.isFocused()) {
-          showToast(`Found ${joinDetails([item.name, item.assetTag])}`);
+          showToast(`Found ${formatItemLabel(item)}.`);
           openItem({ itemId: item.id });
         }
       }, showErrorToast),

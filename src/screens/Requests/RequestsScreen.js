@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Button, TextButton } from '../../components/buttons';
@@ -36,15 +37,13 @@ function SelectionButton({ pendingIds, selectedIds, onChange }) {
 
 export function RequestsScreen({ navigation }) {
   const query = useSheetsInfiniteQuery();
-  const { rows, loadNextPage } = usePagedRows(query);
+  const { rows, pagingProps } = usePagedRows(query);
   const { data: counts } = useSheetCountsQuery();
   const { data: pendingIds = [] } = usePendingSheetIdsQuery();
-  const [checkedIds, setCheckedIds] = useState(null);
-  // A checked sheet can stop being pending while this tab is in the background.
-  const selectedIds =
-    checkedIds && pendingIds.length > 0
-      ? pendingIds.filter(id => checkedIds.includes(id))
-      : null;
+  const [selectedIds, setSelectedIds] = useState(null);
+
+  // Sheets change on other screens, so a selection ends with the visit.
+  useFocusEffect(useCallback(() => () => setSelectedIds(null), []));
 
   const openSheet = useCallback(
     sheetId => navigation.navigate(ROUTES.sheetDetail, { sheetId }),
@@ -52,7 +51,7 @@ export function RequestsScreen({ navigation }) {
   );
   const toggleSheet = useCallback(
     sheetId =>
-      setCheckedIds(ids =>
+      setSelectedIds(ids =>
         ids.includes(sheetId)
           ? ids.filter(id => id !== sheetId)
           : [...ids, sheetId],
@@ -74,7 +73,7 @@ export function RequestsScreen({ navigation }) {
               <SelectionButton
                 pendingIds={pendingIds}
                 selectedIds={selectedIds}
-                onChange={setCheckedIds}
+                onChange={setSelectedIds}
               />
             )}
           </SplitRow>
@@ -108,7 +107,7 @@ export function RequestsScreen({ navigation }) {
         data={rows}
         renderItem={renderSheet}
         windowSize={3}
-        onEndReached={loadNextPage}
+        {...pagingProps}
         contentContainerStyle={layoutStyles.content}
         ListEmptyComponent={
           hasResult(query) ? emptyState : <QueryFallback query={query} />
@@ -118,7 +117,7 @@ export function RequestsScreen({ navigation }) {
         <ExportBar
           pendingCount={counts.pending}
           selectedIds={selectedIds}
-          onSelectionEnd={() => setCheckedIds(null)}
+          onSelectionEnd={() => setSelectedIds(null)}
         />
       )}
     </Screen>

@@ -1,5 +1,4 @@
 import { useController } from 'react-hook-form';
-import { useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { FormTextField, PickerField } from '../../components/fields';
@@ -8,15 +7,13 @@ import { Column, Columns } from '../../components/layout';
 import { RowSummary } from '../../components/RowSummary';
 import { Touchable } from '../../components/Touchable';
 import { formatTime } from '../../domain/dateLabels';
-import { toLocalDate } from '../../domain/dueDates';
+import { toTimeOfDay } from '../../domain/dueDates';
 import { useDialogs } from '../../hooks/useDialogs';
-import { selectToday } from '../../store/deviceSlice';
 import { sizes } from '../../theme';
 
 function ReminderTimeField({ control }) {
   const { field } = useController({ control, name: 'reminderHour' });
   const { pickHour } = useDialogs();
-  const today = useSelector(selectToday);
 
   async function changeHour() {
     field.onChange(
@@ -28,7 +25,7 @@ function ReminderTimeField({ control }) {
     <PickerField
       label="Reminder time"
       icon="Clock"
-      value={formatTime(toLocalDate(today, field.value))}
+      value={formatTime(toTimeOfDay(field.value))}
       onPress={changeHour}
     />
   );

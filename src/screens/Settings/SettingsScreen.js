@@ -14,7 +14,6 @@ import { useDialogs } from '../../hooks/useDialogs';
 import { useOperations } from '../../hooks/useRuntime';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { selectSettings } from '../../store/deviceSlice';
-import { openInventory } from '../../utils/routing';
 import { showToast } from '../../utils/toasts';
 import { PermissionsCard } from './PermissionsCard';
 import { PreferencesCard } from './PreferencesCard';
@@ -62,7 +61,6 @@ export function SettingsScreen() {
       setIsDeleting(true);
       await operations.deleteAllData().finally(() => setIsDeleting(false));
       showToast('All data deleted.');
-      exitScreen(openInventory);
     }
   }
 

@@ -24,8 +24,11 @@ export function DraftSheet({ sheet }) {
     [operations, sheetId],
   );
   const rowProps = useMemo(
-    () => ({ onRemove: itemId => runTask(() => removeItems([itemId])) }),
-    [runTask, removeItems],
+    () => ({
+      sheetId,
+      onRemove: itemId => runTask(() => removeItems([itemId])),
+    }),
+    [sheetId, runTask, removeItems],
   );
 
   async function submitDraft() {

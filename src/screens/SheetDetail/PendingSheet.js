@@ -27,8 +27,8 @@ export function PendingSheet({ sheet }) {
   const approverPadRef = useRef(null);
   const borrowerPadRef = useRef(null);
   const [hasBorrowerPad, setHasBorrowerPad] = useState(false);
-  // `none` until the first stroke, then `drawing` or `drawn`.
-  const [strokeState, setStrokeState] = useState('none');
+  const [isDrawing, setIsDrawing] = useState(false);
+  const [signedFields, setSignedFields] = useState({});
   const form = useForm({
     defaultValues: { approverName: '' },
     resolver: yupResolver(signOffSchema),
@@ -36,16 +36,24 @@ export function PendingSheet({ sheet }) {
   });
   const { dirtyFields, errors } = form.formState;
   useUnsavedChangesGuard(
-    Boolean(dirtyFields.approverName) || strokeState !== 'none',
+    Boolean(dirtyFields.approverName) ||
+      Object.values(signedFields).includes(true),
   );
 
-  const strokeHandlers = {
-    onStrokeStart: () => setStrokeState('drawing'),
-    onStrokeEnd() {
-      setStrokeState('drawn');
-      form.clearErrors('signaturePng');
-    },
-  };
+  function getSignatureProps(fieldName) {
+    const setIsSigned = isSigned =>
+      setSignedFields(fields => ({ ...fields, [fieldName]: isSigned }));
+    return {
+      errorMessage: errors[fieldName]?.message,
+      onClear: () => setIsSigned(false),
+      onStrokeStart: () => setIsDrawing(true),
+      onStrokeEnd() {
+        setIsDrawing(false);
+        setIsSigned(true);
+        form.clearErrors(fieldName);
+      },
+    };
+  }
 
   async function saveApproval(values) {
     await operations.approveSheet({ sheetId: sheet.id, values });
@@ -61,7 +69,7 @@ export function PendingSheet({ sheet }) {
     );
     await form.handleSubmit(saveApproval, () => {
       showToast("To approve, enter the approver's name and sign.", 'warning');
-      listRef.current.scrollToEnd();
+      listRef.current.scrollToPanel();
     })();
   }
 
@@ -109,16 +117,14 @@ export function PendingSheet({ sheet }) {
       <SignatureField
         padRef={approverPadRef}
         label="Signature"
-        errorMessage={errors.signaturePng?.message}
-        {...strokeHandlers}
+        {...getSignatureProps('signaturePng')}
       />
       {hasBorrowerPad ? (
         <SignatureField
           padRef={borrowerPadRef}
           label="Borrower's signature (optional)"
           clearLabel="Clear borrower's signature"
-          errorMessage={errors.borrowerSignaturePng?.message}
-          {...strokeHandlers}
+          {...getSignatureProps('borrowerSignaturePng')}
         />
       ) : (
         <TextButton
@@ -135,8 +141,8 @@ export function PendingSheet({ sheet }) {
         ref={listRef}
         sheet={sheet}
         summaryFooter={exportRow}
-        footer={signOffCard}
-        scrollEnabled={strokeState !== 'drawing'}
+        panel={signOffCard}
+        scrollEnabled={!isDrawing}
       />
       <ActionBar action={action}>
         <ButtonRow>

@@ -11,6 +11,7 @@ export function SignatureField({
   label,
   clearLabel,
   errorMessage,
+  onClear,
   ...padProps
 }) {
   const { SignaturePad } = useServices();
@@ -23,7 +24,10 @@ export function SignatureField({
         <TextButton
           label="Clear"
           aria-label={clearLabel}
-          onPress={() => padRef.current.clearSignature()}
+          onPress={() => {
+            padRef.current.clearSignature();
+            onClear();
+          }}
         />
       </SplitRow>
       <View style={[styles.pad, errorMessage && styles.invalid]}>

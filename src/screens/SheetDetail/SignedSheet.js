@@ -110,7 +110,7 @@ export function SignedSheet({ sheet }) {
       <SheetBody
         sheet={sheet}
         summaryFooter={<SheetProgress sheet={sheet} />}
-        footer={<ApprovalCard sheet={sheet} today={today} />}
+        panel={<ApprovalCard sheet={sheet} today={today} />}
       />
       <ActionBar action={action}>
         {canFulfill && (
