@@ -39,7 +39,7 @@ export function ExportBar({ pendingCount, selectedIds, onSelectionEnd }) {
           <Button label="Cancel" variant="secondary" onPress={onSelectionEnd} />
           <Button
             label={`Export ${selectedIds.length} selected`}
-            disabled={selectedIds.length === 0}
+            disabled={selectedIds.length === 0 || action.isRunning}
             onPress={() => exportSheets({ sheetIds: selectedIds, layout })}
           />
         </ButtonRow>
@@ -61,7 +61,7 @@ export function ExportBar({ pendingCount, selectedIds, onSelectionEnd }) {
             : 'Export pending as JSON'
         }
         icon="Share2"
-        disabled={pendingCount === 0}
+        disabled={pendingCount === 0 || action.isRunning}
         onPress={() => exportSheets()}
       />
     </ActionBar>
