@@ -110,3 +110,15 @@ test('"Delete all data" acts only after two confirmations', async () => {
   expectText('No items yet');
   expect(context.services.notifications.listScheduled()).toEqual([]);
 });
+
+test('an unquoted comma is a row error even when the last cell is blank', async () => {
+  const context = await startApp();
+
+  await chooseImportFile(
+    context,
+    'name,assetTag,notes\nCable 1,5m,CAB-1,\nDrill,T-1,\n',
+  );
+
+  expectText('1 valid row · 1 error');
+  expectText(/^Row 2: /);
+});

@@ -54,17 +54,20 @@ function hasLeadingSpace(cells) {
 }
 
 /**
- * True if an unquoted delimiter has split a value, as in: Laptop, 14in,LAP-1.
- * That takes two signs. One alone is a trailing delimiter, a column without a
- * header or a stray space.
+ * True if an unquoted delimiter may have split a value: Cable 1,5m,CAB-1.
+ * Cells that every row has beyond the header, up to `commonCellCount`, may be a
+ * trailing delimiter instead, so those take a second sign.
  */
-function hasSplitValue(cells, headerCells) {
+function hasSplitValue(cells, headerCells, commonCellCount) {
   const signs = [
     cells.length > headerCells.length,
     getFilledWidth(cells) > getFilledWidth(headerCells),
     hasLeadingSpace(cells) && !hasLeadingSpace(headerCells),
   ];
-  return signs.filter(Boolean).length >= 2;
+  return (
+    cells.length > Math.max(headerCells.length, commonCellCount) ||
+    signs.filter(Boolean).length >= 2
+  );
 }
 
 export async function readCsv(fileText) {
@@ -75,6 +78,9 @@ export async function readCsv(fileText) {
     .replace(SEPARATOR_LINE_PATTERN, '')
     .trimEnd();
   const layout = detectCsvLayout(text);
+  const commonCellCount = Math.min(
+    ...layout.sampleRows.map(({ cells }) => cells.length),
+  );
   const rows = [];
   let headerCells;
   let columnCount;
@@ -88,7 +94,11 @@ export async function readCsv(fileText) {
           headerCells = cells;
           columnCount = getFilledWidth(cells);
         } else if (!isRepeatedHeader(cells, headerCells)) {
-          const isMisaligned = hasSplitValue(cells, headerCells);
+          const isMisaligned = hasSplitValue(
+            cells,
+            headerCells,
+            commonCellCount,
+          );
           rows.push({ rowNumber, cells, isMisaligned });
           columnCount = Math.max(columnCount, getFilledWidth(cells));
         }
