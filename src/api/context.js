@@ -24,7 +24,7 @@ export async function createContext(services, onFatalError) {
     state: {
       settings,
       permissions: {},
-      locationStatus: 'idle',
+      isLocating: false,
       haveRemindersFailed: false,
     },
     onStateChange: null,

@@ -33,14 +33,12 @@ export function createLocationTracker(context) {
     }
     // The time spent on a permission prompt does not count against the fix.
     deadline = clock.getTime() + LOCATION_TIMEOUT_MS;
-    context.updateState({ locationStatus: 'locating' });
+    context.updateState({ isLocating: true });
     const position = await raceDeadline(
       location.getPosition().catch(() => null),
     );
     lastResult = { position, time: clock.getTime() };
-    context.updateState({
-      locationStatus: position ? 'recorded' : 'unavailable',
-    });
+    context.updateState({ isLocating: false });
     return position;
   }
 

@@ -18,7 +18,7 @@ export const deviceSlice = createSlice({
     selectToday: state => state.today,
     selectSettings: state => state.settings,
     selectPermissions: state => state.permissions,
-    selectLocationStatus: state => state.locationStatus,
+    selectIsLocating: state => state.isLocating,
     /** `failed`, `denied`, or null while reminders work. */
     selectReminderProblem(state) {
       if (state.permissions.notifications === 'denied') {
@@ -36,7 +36,7 @@ export const {
   selectToday,
   selectSettings,
   selectPermissions,
-  selectLocationStatus,
+  selectIsLocating,
   selectReminderProblem,
 } = deviceSlice.selectors;
 

@@ -20,6 +20,17 @@ export async function updateReminders({ context, result }) {
   await reconcileReminders(context);
 }
 
+/** Rows added during a location request get their coordinates when it ends. */
+export async function rereadAfterLocation({ dispatch, context }) {
+  const { locationTracker } = context;
+  if (
+    !locationTracker.getFreshPosition() &&
+    (await locationTracker.requestPosition())
+  ) {
+    rereadRecords({ dispatch });
+  }
+}
+
 export function resetScreens({ dispatch, hasSucceeded }) {
   if (hasSucceeded) {
     dispatch(recordDeletion());

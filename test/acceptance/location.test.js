@@ -107,3 +107,22 @@ test('"Check in and add" records the typed location', async () => {
     location_text: 'Store B',
   });
 });
+
+test('a fix that arrives after "Add them" shows as recorded for every row', async () => {
+  const context = await startApp({
+    items,
+    seedRecords: device => checkOutTags(device, items),
+  });
+  let resolvePosition;
+  context.services.location.resolvePosition = () =>
+    new Promise(resolve => {
+      resolvePosition = resolve;
+    });
+  await pressControl('Check in');
+  await scanCodes(context, TAG_A);
+  await pressControl('Add it');
+
+  await runInApp(() => resolvePosition(FAKE_POSITION));
+
+  expectText('Location recorded');
+});

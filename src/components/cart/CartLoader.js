@@ -2,7 +2,7 @@ import { useCartDetailsQuery, useCartRowsQuery } from '../../store/queries';
 import { hasResult, QueryFallback } from '../EmptyState';
 import { Screen } from '../Screen';
 
-/** Renders `Content` with the cart's `rows` and `storedDetails` once both load. */
+/** Renders `Content` with the `cart` once its rows and details have loaded. */
 export function CartLoader({ cartType, title, Content, ...contentProps }) {
   const rowsQuery = useCartRowsQuery(cartType);
   const detailsQuery = useCartDetailsQuery(cartType);
@@ -15,9 +15,11 @@ export function CartLoader({ cartType, title, Content, ...contentProps }) {
         <QueryFallback query={pendingQuery} />
       ) : (
         <Content
-          cartType={cartType}
-          rows={rowsQuery.data}
-          storedDetails={detailsQuery.data}
+          cart={{
+            cartType,
+            rows: rowsQuery.data,
+            storedDetails: detailsQuery.data,
+          }}
           {...contentProps}
         />
       )}

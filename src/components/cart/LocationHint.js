@@ -1,8 +1,5 @@
 import { useSelector } from 'react-redux';
-import {
-  selectLocationStatus,
-  selectPermissions,
-} from '../../store/deviceSlice';
+import { selectIsLocating, selectPermissions } from '../../store/deviceSlice';
 import { useCartRowsQuery } from '../../store/queries';
 import { IconText } from '../IconText';
 
@@ -37,7 +34,7 @@ export function LocationHint({ cartType }) {
   const hintName = getHintName(
     useCartRowsQuery(cartType).data ?? [],
     useSelector(selectPermissions).location,
-    useSelector(selectLocationStatus) === 'locating',
+    useSelector(selectIsLocating),
   );
   return (
     <IconText

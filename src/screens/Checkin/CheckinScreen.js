@@ -8,8 +8,7 @@ import { FormTextField } from '../../components/fields';
 import { Notice } from '../../components/Notice';
 import { locationSchema } from '../../domain/schemas';
 import { toComparisonKey } from '../../domain/textKeys';
-import { useCartAction } from '../../hooks/useCartAction';
-import { useCartForm } from '../../hooks/useCartForm';
+import { useCartCommit } from '../../hooks/useCartCommit';
 import { useOperations } from '../../hooks/useRuntime';
 import { useRemainingLoansQuery } from '../../store/queries';
 import { closeScreen } from '../../utils/routing';
@@ -48,17 +47,15 @@ function RemainingLoansNotice({ rows }) {
   );
 }
 
-function CheckinContent({ cartType, rows, storedDetails }) {
+function CheckinContent({ cart }) {
   const navigation = useNavigation();
   const { checkInItems } = useOperations();
-  const form = useCartForm(cartType, locationSchema, storedDetails);
-  const { createHandler, isRunning, barProps } = useCartAction({
-    cartType,
-    rows,
-    form,
-  });
+  const { form, createHandler, isRunning, listProps, barProps } = useCartCommit(
+    cart,
+    locationSchema,
+  );
   const countLabel =
-    rows.length > 0 ? formatCount(rows.length, 'item') : 'items';
+    cart.rows.length > 0 ? formatCount(cart.rows.length, 'item') : 'items';
 
   async function checkInList(values) {
     const { returnCount } = await checkInItems(values);
@@ -69,12 +66,10 @@ function CheckinContent({ cartType, rows, storedDetails }) {
   return (
     <>
       <CartList
-        cartType={cartType}
+        {...listProps}
         title="Returning"
-        rows={rows}
-        isSaving={isRunning}
         RowComponent={ReturnRow}
-        notices={<RemainingLoansNotice rows={rows} />}
+        notices={<RemainingLoansNotice rows={cart.rows} />}
         panel={
           <>
             <FormTextField
@@ -84,7 +79,7 @@ function CheckinContent({ cartType, rows, storedDetails }) {
               icon="MapPin"
               placeholder="Where they came back (optional)"
             />
-            <LocationHint cartType={cartType} />
+            <LocationHint cartType={cart.cartType} />
           </>
         }
       />

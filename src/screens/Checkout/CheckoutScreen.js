@@ -9,25 +9,22 @@ import { LoanDetailsCard } from '../../components/cart/LoanDetailsCard';
 import { ROUTES } from '../../config/routes';
 import { describeCheckout } from '../../domain/loanLabels';
 import { checkoutSchema } from '../../domain/schemas';
-import { useCartAction } from '../../hooks/useCartAction';
-import { useCartForm } from '../../hooks/useCartForm';
+import { useCartCommit } from '../../hooks/useCartCommit';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useOperations } from '../../hooks/useRuntime';
 import { selectToday } from '../../store/deviceSlice';
 import { closeScreen, replaceScreen } from '../../utils/routing';
 import { showToast } from '../../utils/toasts';
 
-function CheckoutContent({ cartType, rows, storedDetails }) {
+function CheckoutContent({ cart }) {
   const navigation = useNavigation();
   const operations = useOperations();
   const today = useSelector(selectToday);
   const isKeyboardVisible = useIsKeyboardVisible();
-  const form = useCartForm(cartType, checkoutSchema, storedDetails);
-  const { createHandler, isRunning, barProps } = useCartAction({
-    cartType,
-    rows,
-    form,
-  });
+  const { form, createHandler, isRunning, listProps, barProps } = useCartCommit(
+    cart,
+    checkoutSchema,
+  );
 
   async function checkOutCart(values) {
     showToast(describeCheckout(await operations.checkOutItems(values), today));
@@ -58,12 +55,12 @@ function CheckoutContent({ cartType, rows, storedDetails }) {
   return (
     <>
       <CartList
-        cartType={cartType}
+        {...listProps}
         title="Cart"
-        rows={rows}
-        isSaving={isRunning}
         RowComponent={CartRow}
-        summary={<LoanDetailsCard cartType={cartType} control={form.control} />}
+        summary={
+          <LoanDetailsCard cartType={cart.cartType} control={form.control} />
+        }
       />
       <ActionBar {...barProps}>
         <Button

@@ -6,22 +6,19 @@ import { CartLoader } from '../../components/cart/CartLoader';
 import { CartRow } from '../../components/cart/CartRow';
 import { LoanDetailsCard } from '../../components/cart/LoanDetailsCard';
 import { checkoutSchema } from '../../domain/schemas';
-import { useCartAction } from '../../hooks/useCartAction';
-import { useCartForm } from '../../hooks/useCartForm';
+import { useCartCommit } from '../../hooks/useCartCommit';
 import { useOperations } from '../../hooks/useRuntime';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { getIds } from '../../utils/arrays';
 import { showToast } from '../../utils/toasts';
 
-function DraftEditContent({ cartType, rows, storedDetails, sheetId }) {
+function DraftEditContent({ cart, sheetId }) {
   const { updateDraftSheet } = useOperations();
-  const form = useCartForm(cartType, checkoutSchema, storedDetails);
-  const { createHandler, isRunning, barProps } = useCartAction({
-    cartType,
-    rows,
-    form,
-  });
-  const itemIdList = getIds(rows).join();
+  const { form, createHandler, isRunning, listProps, barProps } = useCartCommit(
+    cart,
+    checkoutSchema,
+  );
+  const itemIdList = getIds(cart.rows).join();
   const [savedItemIdList] = useState(itemIdList);
   const exitScreen = useUnsavedChangesGuard(
     form.formState.isDirty || itemIdList !== savedItemIdList,
@@ -36,13 +33,13 @@ function DraftEditContent({ cartType, rows, storedDetails, sheetId }) {
   return (
     <>
       <CartList
-        cartType={cartType}
+        {...listProps}
         title="On the sheet"
-        rows={rows}
         sheetId={sheetId}
-        isSaving={isRunning}
         RowComponent={CartRow}
-        summary={<LoanDetailsCard cartType={cartType} control={form.control} />}
+        summary={
+          <LoanDetailsCard cartType={cart.cartType} control={form.control} />
+        }
       />
       <ActionBar {...barProps}>
         <Button

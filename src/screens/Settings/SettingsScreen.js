@@ -26,7 +26,7 @@ const FIRST_CONFIRMATION = {
   isDestructive: true,
 };
 
-// The buttons swap sides, so a double tap on Continue cannot delete.
+// The buttons swap sides, so even a slow second tap on Continue cannot delete.
 const SECOND_CONFIRMATION = {
   title: "This can't be undone",
   message: 'LendTag keeps no other copy. Delete everything now?',

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 import { showToast } from '../utils/toasts';
 import { useAction } from './useAction';
+import { useCartForm } from './useCartForm';
 import { useOperations } from './useRuntime';
 
 // An invalid text field takes the focus, which scrolls to it; this field cannot.
@@ -13,9 +14,11 @@ function reportDueDateError({ dueDate }) {
 
 /**
  * Commits a cart. `createHandler(task)` gives a press handler that validates
- * `form` and runs `task(values)`; `barProps` go on the ActionBar.
+ * `form` and runs `task(values)`. `listProps` go on the CartList and `barProps`
+ * on the ActionBar.
  */
-export function useCartAction({ cartType, rows, form }) {
+export function useCartCommit({ cartType, rows, storedDetails }, schema) {
+  const form = useCartForm(cartType, schema, storedDetails);
   const { removeCartItems } = useOperations();
   const action = useAction();
   const { clearError } = action;
@@ -31,8 +34,10 @@ export function useCartAction({ cartType, rows, form }) {
   }
 
   return {
+    form,
     isRunning: action.isRunning,
     createHandler,
+    listProps: { cartType, rows, isSaving: action.isRunning },
     barProps: {
       action,
       onRemoveItems: itemIds => removeCartItems({ cartType, itemIds }),
