@@ -78,11 +78,12 @@ test('the second tap of a double tap does not reach what replaces the control', 
   app,
   page,
 }) => {
+  // Before the page loads: the fake clearTimeout cannot cancel a native timer.
+  await page.clock.install();
   await app.startWithInventory(INVENTORY_CSV);
   await app.fillCart('Field team B', 'LAP-0142', '4006381333931', 'CAM-0003');
   await app.expectText('Cart · 3 items');
   // Page timers stop, so a slow machine cannot stretch the gap between taps.
-  await page.clock.install();
   await page.clock.pauseAt(Date.now() + 30000);
 
   await app.getControl('Remove Thermal camera CAM-0003').hover();
