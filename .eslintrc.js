@@ -18,10 +18,11 @@ const BASE_LAYERS = ['domain', 'config', 'utils'];
 
 // The directories of src/ that each layer may import, besides BASE_LAYERS.
 const LAYER_DEPENDENCIES = {
-  navigation: ['screens', 'components', 'hooks', 'store', 'theme'],
-  screens: ['components', 'hooks', 'store', 'theme'],
-  components: ['hooks', 'store', 'theme'],
-  hooks: ['store'],
+  navigation: ['screens', 'components', 'hooks', 'shell', 'store', 'theme'],
+  screens: ['components', 'hooks', 'shell', 'store', 'theme'],
+  components: ['hooks', 'shell', 'store', 'theme'],
+  hooks: ['shell', 'store'],
+  shell: [],
   store: ['api'],
   api: ['db', 'formats'],
   db: [],

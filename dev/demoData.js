@@ -1,13 +1,13 @@
-import { approveSheet, fulfillSheet } from '../src/api/approvals';
-import { scanIntoCart } from '../src/api/cartAdditions';
-import { updateReturnRow } from '../src/api/carts';
+import { approveSheet, fulfillSheet } from '../src/api/sheets/approvals';
+import { scanIntoCart } from '../src/api/carts/cartAdditions';
+import { updateReturnRow } from '../src/api/carts/carts';
 import { createContext } from '../src/api/context';
-import { createDraftSheet, submitSheet } from '../src/api/draftSheets';
-import { importItems } from '../src/api/inventoryImport';
-import { getItemCounts } from '../src/api/itemLists';
-import { retireItem } from '../src/api/items';
-import { checkInItems, checkOutItems } from '../src/api/loans';
-import { lookUpCode } from '../src/api/scanning';
+import { createDraftSheet, submitSheet } from '../src/api/sheets/draftSheets';
+import { importItems } from '../src/api/data/inventoryImport';
+import { getItemCounts } from '../src/api/items/itemLists';
+import { retireItem } from '../src/api/items/items';
+import { checkInItems, checkOutItems } from '../src/api/carts/cartCommits';
+import { lookUpCode } from '../src/api/items/scanning';
 import { addCalendarDays, toCalendarDate } from '../src/domain/dueDates';
 import { colors } from '../src/theme';
 

@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
 import { connectDatabase } from '../db/database';
-import { createLocationTracker } from './locationTracker';
-import { refreshPermissions } from './permissions';
-import { loadSettings } from './settings';
+import { createLocationTracker } from './support/locationTracker';
+import { refreshPermissions } from './preferences/permissions';
+import { loadSettings } from './preferences/settings';
 
 export { getDatabaseErrorType } from '../db/database';
 

@@ -6,7 +6,7 @@ import { ROUTES } from '../config/routes';
 import { useDialogs } from '../hooks/useDialogs';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { colors, sizes, spacing } from '../theme';
-import { closeScreen } from '../utils/routing';
+import { closeScreen } from '../shell/routing';
 import { AppText } from './AppText';
 import { IconButton } from './buttons';
 import { Icon } from './Icon';

@@ -1,5 +1,5 @@
 import { useOperations } from '../hooks/useRuntime';
-import { showErrorToast } from '../utils/toasts';
+import { showErrorToast } from '../shell/toasts';
 import { Notice } from './Notice';
 
 const NOTICES = {

@@ -1,5 +1,5 @@
 import { PAGE_SIZE } from '../config/limits';
-import { SHEET_NUMBER } from './itemView';
+import { SHEET_NUMBER } from './sheetView';
 import { insertRows } from './statements';
 
 const SELECT_TRANSACTIONS = `SELECT records.sequence AS sequence,

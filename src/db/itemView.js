@@ -1,5 +1,4 @@
-export const SHEET_NUMBER = `CASE WHEN sheets.sequence IS NOT NULL
-  THEN printf('SH-%04d', sheets.sequence) END`;
+import { ITEM_SHEET_COLUMNS } from './sheetView';
 
 /** An item with its active loan and its sheet, as lists and scans show it. */
 export const ITEM_VIEW_COLUMNS = `items.id AS id, items.name AS name,
@@ -7,8 +6,7 @@ export const ITEM_VIEW_COLUMNS = `items.id AS id, items.name AS name,
   items.status AS status, items.condition AS condition,
   items.sort_key AS sortKey, loans.due_date AS dueDate,
   checkouts.borrower AS borrower, checkouts.location_text AS loanLocationText,
-  sheets.id AS sheetId, ${SHEET_NUMBER} AS sheetNumber,
-  sheets.state AS sheetState, sheets.borrower AS sheetBorrower`;
+  ${ITEM_SHEET_COLUMNS}`;
 
 const ITEMS_WITH_LOANS = `items
   LEFT JOIN active_loans loans ON loans.item_id = items.id`;

@@ -1,42 +1,30 @@
-import { createSortKey, toSearchText } from '../domain/search';
-import { toComparisonKey, toUnpaddedKey } from '../domain/textKeys';
+import { ITEM_FIELDS } from '../domain/schemas';
+import { toLookupColumns } from './itemLookups';
+import {
+  insertItemWords,
+  toBorrowerSearchText,
+  toSearchColumns,
+} from './itemSearch';
 import { ITEM_VIEW_COLUMNS, ITEM_VIEW_TABLES } from './itemView';
 import { insertSearchWords } from './searchWords';
 import { executeWhereIn, insertRows, updateRows } from './statements';
 
-const FIELD_COLUMNS = `items.name AS name, items.asset_tag AS assetTag,
-  items.category AS category, items.home_location AS homeLocation,
-  items.serial AS serial, items.notes AS notes`;
+// `[field, column]` for each field of `itemSchema`; a column is its field in snake case.
+const FIELD_MAPPINGS = ITEM_FIELDS.map(field => [
+  field,
+  field.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`),
+]);
+
+export const FIELD_COLUMNS = FIELD_MAPPINGS.map(
+  ([field, column]) => `items.${column} AS ${field}`,
+).join(', ');
 
 function toFieldRow(item, timestamp) {
-  const { name, assetTag, category, homeLocation, serial } = item;
-  const assetTagKey = toComparisonKey(assetTag);
-  return {
-    id: item.id,
-    name,
-    asset_tag: assetTag,
-    asset_tag_key: assetTagKey,
-    unpadded_tag_key: toUnpaddedKey(assetTagKey),
-    category,
-    home_location: homeLocation,
-    serial,
-    serial_key: serial && toComparisonKey(serial),
-    notes: item.notes,
-    sort_key: createSortKey(name, assetTagKey),
-    search_text: toSearchText(name, assetTag, serial, category, homeLocation),
-    updated_at: timestamp,
-  };
-}
-
-// Tags and serials are left out, so that a search is never corrected to one.
-function insertItemWords(execute, items) {
-  return insertSearchWords(
-    execute,
-    items.map(item => ({
-      itemId: item.id,
-      values: [item.name, item.category, item.homeLocation],
-    })),
-  );
+  const row = { id: item.id, updated_at: timestamp };
+  FIELD_MAPPINGS.forEach(([field, column]) => {
+    row[column] = item[field];
+  });
+  return Object.assign(row, toLookupColumns(item), toSearchColumns(item));
 }
 
 /** An item restored from a backup has `loan`, which the caller also inserts. */
@@ -44,7 +32,10 @@ export async function insertItems(execute, items, timestamp) {
   const rows = items.map(item =>
     Object.assign(toFieldRow(item, timestamp), {
       status: item.status,
-      borrower_search_text: item.loan && toSearchText(item.loan.borrower),
+      condition: item.condition ?? 'ok',
+      borrower_search_text:
+        item.loan &&
+        toBorrowerSearchText([item.loan.borrower, item.loan.locationText]),
       created_at: timestamp,
     }),
   );
@@ -69,7 +60,7 @@ export async function updateItemStatuses(
     `UPDATE items SET status = ?, borrower_search_text = ?, updated_at = ?
       WHERE id IN`,
     itemIds,
-    [status, toSearchText(...searchValues), timestamp],
+    [status, toBorrowerSearchText(searchValues), timestamp],
   );
   await insertSearchWords(execute, [
     { itemId: itemIds[0], values: searchValues },
@@ -88,8 +79,7 @@ export function deleteItemRow(execute, itemId) {
 /** The item view with every field, or null. */
 export async function selectItem(execute, itemId) {
   const [item = null] = await execute(
-    `SELECT ${ITEM_VIEW_COLUMNS}, items.category AS category,
-        items.serial AS serial, items.notes AS notes,
+    `SELECT ${ITEM_VIEW_COLUMNS}, ${FIELD_COLUMNS},
         checkouts.at AS checkedOutAt, loans.checkout_id AS checkoutId,
         (SELECT COUNT(*) FROM active_loans
           WHERE checkout_id = loans.checkout_id) AS checkoutLoanCount
@@ -97,54 +87,4 @@ export async function selectItem(execute, itemId) {
     [itemId],
   );
   return item;
-}
-
-/** Returns `findItem(assetTag)` over the items that have one of `assetTags`. */
-async function createTagLookup(execute, columns, tables, assetTags) {
-  const items = await executeWhereIn(
-    execute,
-    `SELECT ${columns} FROM ${tables} WHERE items.asset_tag_key IN`,
-    assetTags.map(toComparisonKey),
-  );
-  const itemsByKey = new Map(
-    items.map(item => [toComparisonKey(item.assetTag), item]),
-  );
-  return assetTag => itemsByKey.get(toComparisonKey(assetTag));
-}
-
-/** The item view of the first of `assetTags` that exists, or null. */
-export async function selectItemByTags(execute, assetTags) {
-  const findItem = await createTagLookup(
-    execute,
-    ITEM_VIEW_COLUMNS,
-    ITEM_VIEW_TABLES,
-    assetTags,
-  );
-  return assetTags.map(findItem).find(Boolean) ?? null;
-}
-
-/** Returns `findItem(assetTag)`, which gives an item's id and six fields. */
-export function createFieldLookup(execute, assetTags) {
-  return createTagLookup(execute, `id, ${FIELD_COLUMNS}`, 'items', assetTags);
-}
-
-/** Up to two items whose serial, or tag but for leading zeros, is `code`. */
-export function selectSimilarItems(execute, code) {
-  const key = toComparisonKey(code);
-  return execute(
-    `SELECT id, name, asset_tag AS assetTag FROM items
-      WHERE serial_key = ? OR unpadded_tag_key = ? LIMIT 2`,
-    [key, toUnpaddedKey(key)],
-  );
-}
-
-export function selectItemsForExport(execute, afterSequence, rowCount) {
-  return execute(
-    `SELECT items.sequence AS sequence, ${FIELD_COLUMNS},
-        items.status AS status, checkouts.borrower AS borrower,
-        checkouts.at AS checkedOutAt, loans.due_date AS dueDate
-      FROM ${ITEM_VIEW_TABLES} WHERE items.sequence > ?
-      ORDER BY items.sequence LIMIT ${rowCount}`,
-    [afterSequence],
-  );
 }

@@ -1,5 +1,5 @@
 import { SHEET_STATES } from '../domain/sheetState';
-import { SHEET_NUMBER } from './itemView';
+import { SHEET_NUMBER } from './sheetView';
 import {
   executeWhereIn,
   insertRows,

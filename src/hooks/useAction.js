@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { showErrorToast } from '../utils/toasts';
+import { showErrorToast } from '../shell/toasts';
 
 /**
  * Runs one async task at a time, so a double tap acts once. `error` is the

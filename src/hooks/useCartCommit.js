@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
-import { showToast } from '../utils/toasts';
+import { showToast } from '../shell/toasts';
 import { useAction } from './useAction';
 import { useCartForm } from './useCartForm';
 import { useOperations } from './useRuntime';

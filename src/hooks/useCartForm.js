@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useSelector } from 'react-redux';
 import { selectDefaultDueDate, selectToday } from '../store/deviceSlice';
-import { showErrorToast } from '../utils/toasts';
+import { showErrorToast } from '../shell/toasts';
 import { useOperations } from './useRuntime';
 
 /**

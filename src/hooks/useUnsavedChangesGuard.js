@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { closeScreen } from '../utils/routing';
+import { closeScreen } from '../shell/routing';
 import { useDialogs } from './useDialogs';
 
 /** Asks before a changed form is left. Returns a function that leaves at once. */

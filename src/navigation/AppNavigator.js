@@ -5,11 +5,8 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 import { ROUTES } from '../config/routes';
-import { useDialogs } from '../hooks/useDialogs';
-import { useOperations, useServices } from '../hooks/useRuntime';
 import { CheckinScreen } from '../screens/Checkin/CheckinScreen';
 import { CheckoutScreen } from '../screens/Checkout/CheckoutScreen';
 import { DraftEditScreen } from '../screens/DraftEdit/DraftEditScreen';
@@ -21,11 +18,10 @@ import { LookupScreen } from '../screens/Lookup/LookupScreen';
 import { RequestsScreen } from '../screens/Requests/RequestsScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { SheetDetailScreen } from '../screens/SheetDetail/SheetDetailScreen';
-import { selectDeletionCount } from '../store/deviceSlice';
+import { selectNavigationKey } from '../store/deviceSlice';
 import { colors } from '../theme';
-import { openInventory } from '../utils/routing';
-import { showErrorToast } from '../utils/toasts';
 import { TabBar } from './TabBar';
+import { useNotificationNavigation } from './useNotificationNavigation';
 
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
@@ -50,34 +46,15 @@ function TabsScreen() {
   );
 }
 
-/** A tap on a reminder opens Overdue, or Checked out if nothing is overdue. */
-function useNotificationNavigation(navigationRef) {
-  const { notifications } = useServices();
-  const { getItemCounts } = useOperations();
-  const { dismissDialog } = useDialogs();
-
-  useEffect(() => {
-    const openLoans = counts =>
-      openInventory(
-        navigationRef,
-        counts.overdue > 0 ? 'overdue' : 'checked_out',
-      );
-    return notifications.subscribeToPress(() => {
-      dismissDialog();
-      getItemCounts().then(openLoans, showErrorToast);
-    });
-  }, [notifications, dismissDialog, getItemCounts, navigationRef]);
-}
-
 export function AppNavigator() {
   const navigationRef = useNavigationContainerRef();
-  const deletionCount = useSelector(selectDeletionCount);
+  const navigationKey = useSelector(selectNavigationKey);
   useNotificationNavigation(navigationRef);
 
   return (
     <NavigationContainer
       // Deleting all data also discards every open screen and form.
-      key={deletionCount}
+      key={navigationKey}
       ref={navigationRef}
       theme={THEME}
       documentTitle={DOCUMENT_TITLE}

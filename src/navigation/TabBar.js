@@ -3,7 +3,7 @@ import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { ROUTES } from '../config/routes';
-import { useSheetCountsQuery } from '../store/queries';
+import { useSheetCountsQuery } from '../store/subjects/sheets';
 import { colors, radii, sizes, spacing } from '../theme';
 
 const TAB_ICONS = {

@@ -9,12 +9,12 @@ export const deviceSlice = createSlice({
     updateDeviceState(state, { payload }) {
       Object.assign(state, payload);
     },
-    recordDeletion(state) {
-      state.deletionCount = (state.deletionCount ?? 0) + 1;
+    resetNavigation(state) {
+      state.navigationKey = (state.navigationKey ?? 0) + 1;
     },
   },
   selectors: {
-    selectDeletionCount: state => state.deletionCount,
+    selectNavigationKey: state => state.navigationKey,
     selectToday: state => state.today,
     selectSettings: state => state.settings,
     selectPermissions: state => state.permissions,
@@ -29,10 +29,10 @@ export const deviceSlice = createSlice({
   },
 });
 
-export const { recordDeletion, updateDeviceState } = deviceSlice.actions;
+export const { resetNavigation, updateDeviceState } = deviceSlice.actions;
 
 export const {
-  selectDeletionCount,
+  selectNavigationKey,
   selectToday,
   selectSettings,
   selectPermissions,

@@ -1,14 +1,12 @@
-import { original } from '@reduxjs/toolkit';
-import { ensurePermission } from '../api/permissions';
-import { reconcileReminders } from '../api/reminders';
-import { recordDeletion } from './deviceSlice';
-import { queries, RECORDS_TAG, REMAINING_LOANS_TAG } from './queries';
-import { clearScanResult, setScanResult } from './scanResultsSlice';
+import { reconcileReminders } from '../api/loans/reminders';
+import { ensurePermission } from '../api/preferences/permissions';
+import { resetNavigation } from './deviceSlice';
+import { queries, RECORDS_TAG } from './queries';
 
 // An effect runs after its operation, with `{ dispatch, context, argument,
 // result, hasSucceeded }`.
 
-export function rereadRecords({ dispatch }) {
+export function invalidateRecords({ dispatch }) {
   dispatch(queries.util.invalidateTags([RECORDS_TAG]));
 }
 
@@ -20,93 +18,8 @@ export async function updateReminders({ context, result }) {
   await reconcileReminders(context);
 }
 
-/** Rows added during a location request get their coordinates when it ends. */
-export async function rereadAfterLocation({ dispatch, context }) {
-  const { locationTracker } = context;
-  if (
-    !locationTracker.getFreshPosition() &&
-    (await locationTracker.requestPosition())
-  ) {
-    rereadRecords({ dispatch });
-  }
-}
-
 export function resetScreens({ dispatch, hasSucceeded }) {
   if (hasSucceeded) {
-    dispatch(recordDeletion());
-  }
-}
-
-// Cart edits patch the cached rows, so a scan rereads and re-renders no other row.
-function patchCartRows(dispatch, cartType, updateRows) {
-  dispatch(
-    queries.util.updateQueryData('cartRows', cartType, draft =>
-      updateRows(original(draft)),
-    ),
-  );
-}
-
-function rereadRemainingLoans(dispatch) {
-  dispatch(queries.util.invalidateTags([REMAINING_LOANS_TAG]));
-}
-
-function patchCartRow(dispatch, cartType, itemId, changes) {
-  patchCartRows(dispatch, cartType, rows =>
-    rows.map(row => (row.id === itemId ? { ...row, ...changes } : row)),
-  );
-}
-
-export async function applyCartAddition({
-  dispatch,
-  context,
-  argument,
-  result,
-}) {
-  const { cartType } = argument;
-  if (result) {
-    dispatch(setScanResult({ cartType, result }));
-  }
-  if (result?.outcome !== 'added') {
-    return;
-  }
-  const { item } = result;
-  const freshPosition = context.locationTracker.getFreshPosition();
-  patchCartRows(dispatch, cartType, rows => [
-    ...rows.filter(row => row.id !== item.id),
-    { ...item, ...freshPosition },
-  ]);
-  rereadRemainingLoans(dispatch);
-  const latePosition =
-    !freshPosition && (await context.locationTracker.requestPosition());
-  if (latePosition) {
-    patchCartRow(dispatch, cartType, item.id, latePosition);
-  }
-}
-
-/** A read that could not be stored must not leave the previous "Added" showing. */
-export function clearFailedScan({ dispatch, argument, hasSucceeded }) {
-  if (!hasSucceeded) {
-    dispatch(clearScanResult(argument.cartType));
-  }
-}
-
-export function applyCartRemoval({ dispatch, argument, hasSucceeded }) {
-  const { cartType, itemIds } = argument;
-  if (hasSucceeded) {
-    dispatch(clearScanResult(cartType));
-    patchCartRows(dispatch, cartType, rows =>
-      rows.filter(row => !itemIds.includes(row.id)),
-    );
-    rereadRemainingLoans(dispatch);
-  }
-}
-
-export function applyReturnRowUpdate({ dispatch, argument, hasSucceeded }) {
-  const { itemId, condition, note } = argument;
-  if (hasSucceeded) {
-    patchCartRow(dispatch, 'check_in', itemId, {
-      returnCondition: condition,
-      returnNote: note,
-    });
+    dispatch(resetNavigation());
   }
 }

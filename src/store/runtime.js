@@ -1,13 +1,13 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { createContext } from '../api/context';
-import { getItemCounts } from '../api/itemLists';
-import { refreshPermissions } from '../api/permissions';
-import { reconcileReminders } from '../api/reminders';
-import { getToday } from '../api/time';
+import { getItemCounts } from '../api/items/itemLists';
+import { refreshPermissions } from '../api/preferences/permissions';
+import { reconcileReminders } from '../api/loans/reminders';
+import { getToday } from '../api/support/time';
 import { getDueAt } from '../domain/dueDates';
 import { attemptTask } from '../utils/async';
 import { deviceSlice, updateDeviceState } from './deviceSlice';
-import { rereadRecords, updateReminders } from './effects';
+import { invalidateRecords, updateReminders } from './effects';
 import { bindOperations } from './operations';
 import { queries } from './queries';
 import { scanResultsSlice } from './scanResultsSlice';
@@ -79,7 +79,7 @@ export async function startRuntime(services, onFatalError) {
 
   const unsubscribe = subscribeToRefresh(context, () => {
     dispatch(updateDeviceState({ today: getToday(context) }));
-    rereadRecords({ dispatch });
+    invalidateRecords({ dispatch });
     refreshPermissions(context);
     reconcileReminders(context);
   });

@@ -1,5 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { retireItem } from '../../src/api/items';
+import { retireItem } from '../../src/api/items/items';
 import * as rowSummaryModule from '../../src/components/RowSummary';
 import { FAKE_POSITION } from '../fakes/services';
 import {

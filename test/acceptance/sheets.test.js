@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { retireItem } from '../../src/api/items';
+import { retireItem } from '../../src/api/items/items';
 import { FAKE_SIGNATURE_PNG } from '../fakes/services';
 import {
   confirmPicker,

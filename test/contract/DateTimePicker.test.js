@@ -1,11 +1,11 @@
-import { installPhone } from './phone';
+import { installNativeStubs } from './phone';
 
 const TODAY = new Date(2027, 0, 7);
 const DUE_DATE = new Date(2027, 0, 14);
 const SELECTED_DATE = new Date(2027, 0, 21, 8);
 
 function renderPicker(platform, props) {
-  const phone = installPhone(platform);
+  const phone = installNativeStubs(platform);
   const { render, fireEvent, act } = phone.loadTestingLibrary();
   const {
     initialWindowMetrics,

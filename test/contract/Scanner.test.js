@@ -1,11 +1,11 @@
-import { installPhone, PLATFORMS } from './phone';
+import { installNativeStubs, PLATFORMS } from './phone';
 
 describe.each(PLATFORMS)('Scanner on %s', platform => {
   let phone, camera, onRead, onError;
 
   beforeEach(async () => {
     jest.useFakeTimers();
-    phone = installPhone(platform);
+    phone = installNativeStubs(platform);
     const { Scanner } = require('../../src/device/Scanner');
     onRead = jest.fn();
     onError = jest.fn();

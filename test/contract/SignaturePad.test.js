@@ -1,5 +1,5 @@
 import { FAKE_SIGNATURE_PNG } from '../fakes/services';
-import { getRejectionAfter, installPhone, PLATFORMS } from './phone';
+import { getRejectionAfter, installNativeStubs, PLATFORMS } from './phone';
 
 describe.each(PLATFORMS)('SignaturePad on %s', platform => {
   const padRef = { current: null };
@@ -7,7 +7,7 @@ describe.each(PLATFORMS)('SignaturePad on %s', platform => {
 
   beforeEach(() => {
     jest.useFakeTimers();
-    phone = installPhone(platform);
+    phone = installNativeStubs(platform);
     dispatchCommand = jest
       .spyOn(
         jest.requireMock('react-native/Libraries/ReactNative/RendererProxy'),

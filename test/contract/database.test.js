@@ -1,6 +1,6 @@
 import fs from 'fs';
 import path from 'path';
-import { getRejectionAfter, installPhone, PLATFORMS } from './phone';
+import { getRejectionAfter, installNativeStubs, PLATFORMS } from './phone';
 
 const TIMEOUT_MS = 60000;
 
@@ -10,7 +10,7 @@ describe.each(PLATFORMS)('database on %s', platform => {
   beforeEach(() => {
     // The library keeps the setImmediate that it finds when it loads.
     jest.useFakeTimers({ advanceTimers: 1 });
-    phone = installPhone(platform);
+    phone = installNativeStubs(platform);
     sqlite = phone.modules.SQLite;
     filePath = path.join(sqlite.directory, 'lendtag.db');
     ({ openDatabase } = require('../../src/device/database'));

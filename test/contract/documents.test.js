@@ -1,12 +1,12 @@
 import fs from 'fs';
 import path from 'path';
-import { getRejectionAfter, installPhone, PLATFORMS } from './phone';
+import { getRejectionAfter, installNativeStubs, PLATFORMS } from './phone';
 
 describe.each(PLATFORMS)('documents on %s', platform => {
   let phone, modules, files, filePicker, share, pdf;
 
   beforeEach(() => {
-    phone = installPhone(platform);
+    phone = installNativeStubs(platform);
     ({ modules } = phone);
     ({ files } = require('../../src/device/files'));
     ({ filePicker } = require('../../src/device/filePicker'));

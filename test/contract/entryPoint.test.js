@@ -1,4 +1,4 @@
-import { installPhone, PLATFORMS } from './phone';
+import { installNativeStubs, PLATFORMS } from './phone';
 import { GPS_POSITION } from './stubs/geolocation';
 
 const ASSET_TAGS = ['LAP-0142'];
@@ -14,7 +14,7 @@ describe.each(PLATFORMS)(
         advanceTimers: true,
         doNotFake: ['setImmediate'],
       });
-      phone = installPhone(platform);
+      phone = installNativeStubs(platform);
       ({ services } = phone.loadApp()().props);
       operations = require('../support/operations');
       context = await require('../../src/api/context').createContext(services);
@@ -22,7 +22,7 @@ describe.each(PLATFORMS)(
     });
 
     async function getReconciledReminders() {
-      const { reconcileReminders } = require('../../src/api/reminders');
+      const { reconcileReminders } = require('../../src/api/loans/reminders');
       expect(await reconcileReminders(context)).toBe(true);
       return services.notifications.getScheduledNotifications();
     }
@@ -54,7 +54,7 @@ describe.each(PLATFORMS)(
         'approved',
         ASSET_TAGS,
       );
-      await require('../../src/api/sheetExports').shareSheetPdf(
+      await require('../../src/api/sheets/sheetExports').shareSheetPdf(
         context,
         sheetId,
       );
@@ -66,7 +66,7 @@ describe.each(PLATFORMS)(
         },
       ]);
 
-      await require('../../src/api/dataDeletion').deleteAllData(context);
+      await require('../../src/api/data/dataDeletion').deleteAllData(context);
       expect(phone.listFiles()).toEqual([
         expect.stringMatching(/lendtag\.db$/),
       ]);

@@ -1,4 +1,4 @@
-import { installPhone, PLATFORMS } from './phone';
+import { installNativeStubs, PLATFORMS } from './phone';
 import { GPS_POSITION } from './stubs/geolocation';
 
 const ASSET_TAG = 'LAP-0142';
@@ -9,7 +9,7 @@ global.IS_REACT_ACT_ENVIRONMENT = false;
 test.each(PLATFORMS)(
   'the app that index.js registers checks an item out and in on %s',
   async platform => {
-    const phone = installPhone(platform);
+    const phone = installNativeStubs(platform);
     const { NotifeeApiModule, RNHapticFeedback, SQLite } = phone.modules;
     const { configure, fireEvent, render, waitFor } =
       phone.loadTestingLibrary();

@@ -1,4 +1,4 @@
-import { getRejectionAfter, installPhone, PLATFORMS } from './phone';
+import { getRejectionAfter, installNativeStubs, PLATFORMS } from './phone';
 import { GPS_POSITION, NETWORK_POSITION } from './stubs/geolocation';
 
 describe.each(PLATFORMS)('location on %s', platform => {
@@ -7,7 +7,7 @@ describe.each(PLATFORMS)('location on %s', platform => {
   beforeEach(() => {
     jest.useFakeTimers();
     ({ RNCGeolocation: geolocation, RNPermissions: system } =
-      installPhone(platform).modules);
+      installNativeStubs(platform).modules);
     system.states = { location: 'granted', preciseLocation: 'granted' };
     ({ location } = require('../../src/device/location'));
   });

@@ -1,4 +1,4 @@
-import { installPhone, PLATFORMS } from './phone';
+import { installNativeStubs, PLATFORMS } from './phone';
 
 const EVENT_TYPES = { dismissed: 0, press: 1, delivered: 3 };
 
@@ -14,7 +14,7 @@ describe.each(PLATFORMS)('notifications on %s', platform => {
 
   beforeEach(async () => {
     jest.useFakeTimers({ now: Date.parse('2027-01-07T10:00:00Z') });
-    notifee = installPhone(platform).modules.NotifeeApiModule;
+    notifee = installNativeStubs(platform).modules.NotifeeApiModule;
     ({ notifications } = require('../../src/device/notifications'));
     require('../../src/device/notificationPresses').registerNotificationHandlers();
     listener = jest.fn();

@@ -1,7 +1,7 @@
-import { installPhone, PLATFORMS } from './phone';
+import { installNativeStubs, PLATFORMS } from './phone';
 
 function loadPermissions(platform, options) {
-  const { modules } = installPhone(platform, options);
+  const { modules } = installNativeStubs(platform, options);
   const { permissions } = require('../../src/device/permissions');
   return { modules, system: modules.RNPermissions, permissions };
 }

@@ -99,7 +99,7 @@ function createNativeModules(options) {
  * Starts a new module registry as `platform`, with stubs for the native
  * modules. Libraries, adapters and React must be required after this call.
  */
-export function installPhone(platform, { apiLevel = 36 } = {}) {
+export function installNativeStubs(platform, { apiLevel = 36 } = {}) {
   selectPlatform(platform);
   // The space exercises the percent-encoding of file URLs.
   const rootDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'lendtag app-'));

@@ -1,4 +1,4 @@
-import { installPhone, PLATFORMS } from './phone';
+import { installNativeStubs, PLATFORMS } from './phone';
 
 const HOUR_MS = 3600000;
 
@@ -6,7 +6,7 @@ describe.each(PLATFORMS)('system services on %s', platform => {
   let phone;
 
   beforeEach(() => {
-    phone = installPhone(platform);
+    phone = installNativeStubs(platform);
   });
 
   test('settingsStorage stores text and gives null for a missing key', async () => {

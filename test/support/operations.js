@@ -3,12 +3,15 @@ import {
   fulfillSheet,
   rejectSheet,
   releaseSheet,
-} from '../../src/api/approvals';
-import { scanIntoCart } from '../../src/api/cartAdditions';
+} from '../../src/api/sheets/approvals';
+import { scanIntoCart } from '../../src/api/carts/cartAdditions';
 import { createContext } from '../../src/api/context';
-import { createDraftSheet, submitSheet } from '../../src/api/draftSheets';
-import { importItems } from '../../src/api/inventoryImport';
-import { checkInItems, checkOutItems } from '../../src/api/loans';
+import {
+  createDraftSheet,
+  submitSheet,
+} from '../../src/api/sheets/draftSheets';
+import { importItems } from '../../src/api/data/inventoryImport';
+import { checkInItems, checkOutItems } from '../../src/api/carts/cartCommits';
 import { createFakeServices, FAKE_SIGNATURE_PNG } from '../fakes/services';
 
 export const DEFAULT_DETAILS = {

@@ -4,7 +4,7 @@ import { useDialogs } from '../../hooks/useDialogs';
 import { useOperations } from '../../hooks/useRuntime';
 import { getIds } from '../../utils/arrays';
 import { formatCount } from '../../utils/text';
-import { showErrorToast } from '../../utils/toasts';
+import { showErrorToast } from '../../shell/toasts';
 import { TextButton } from '../buttons';
 import { CardList } from '../CardList';
 import { ItemPicker } from './ItemPicker';

@@ -1,4 +1,7 @@
-import { useCartDetailsQuery, useCartRowsQuery } from '../../store/queries';
+import {
+  useCartDetailsQuery,
+  useCartRowsQuery,
+} from '../../store/subjects/carts';
 import { hasResult, QueryFallback } from '../EmptyState';
 import { Screen } from '../Screen';
 

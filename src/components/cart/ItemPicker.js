@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { useOperations } from '../../hooks/useRuntime';
 import { selectPermissions } from '../../store/deviceSlice';
 import { colors, sizes, spacing } from '../../theme';
-import { showErrorToast, showToast } from '../../utils/toasts';
+import { showErrorToast, showToast } from '../../shell/toasts';
 import { AppText } from '../AppText';
 import { Stack } from '../layout';
 import { PermissionNotice } from '../PermissionNotice';

@@ -6,7 +6,7 @@ import { formatWeekdayDate } from '../../domain/dateLabels';
 import { toComparisonKey } from '../../domain/textKeys';
 import { useDialogs } from '../../hooks/useDialogs';
 import { selectDefaultDueDate, selectToday } from '../../store/deviceSlice';
-import { useRecentBorrowersQuery } from '../../store/queries';
+import { useRecentBorrowersQuery } from '../../store/subjects/carts';
 import { spacing } from '../../theme';
 import { truncateText } from '../../utils/text';
 import { TextButton } from '../buttons';

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 import { selectIsLocating, selectPermissions } from '../../store/deviceSlice';
-import { useCartRowsQuery } from '../../store/queries';
+import { useCartRowsQuery } from '../../store/subjects/carts';
 import { IconText } from '../IconText';
 
 const HINTS = {

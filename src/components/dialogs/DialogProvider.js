@@ -6,7 +6,7 @@ import {
   toTimeOfDay,
 } from '../../domain/dueDates';
 import { DialogContext } from '../../hooks/useDialogs';
-import { showToast } from '../../utils/toasts';
+import { showToast } from '../../shell/toasts';
 import { Fill } from '../layout';
 import { ConfirmDialog } from './ConfirmDialog';
 import { OptionsDialog } from './OptionsDialog';

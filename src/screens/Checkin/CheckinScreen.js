@@ -10,10 +10,10 @@ import { locationSchema } from '../../domain/schemas';
 import { toComparisonKey } from '../../domain/textKeys';
 import { useCartCommit } from '../../hooks/useCartCommit';
 import { useOperations } from '../../hooks/useRuntime';
-import { useRemainingLoansQuery } from '../../store/queries';
-import { closeScreen } from '../../utils/routing';
+import { useRemainingLoansQuery } from '../../store/subjects/carts';
+import { closeScreen } from '../../shell/routing';
 import { formatCount } from '../../utils/text';
-import { showErrorToast, showToast } from '../../utils/toasts';
+import { showErrorToast, showToast } from '../../shell/toasts';
 import { ReturnRow } from './ReturnRow';
 
 /** What else is out with the most recently scanned borrower who has more. */

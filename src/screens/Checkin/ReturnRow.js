@@ -13,7 +13,7 @@ import { findValidationMessage, returnNoteSchema } from '../../domain/schemas';
 import { useOperations } from '../../hooks/useRuntime';
 import { selectToday } from '../../store/deviceSlice';
 import { spacing } from '../../theme';
-import { showErrorToast } from '../../utils/toasts';
+import { showErrorToast } from '../../shell/toasts';
 
 export function ReturnRow({ row, onRemove }) {
   const { updateReturnRow } = useOperations();

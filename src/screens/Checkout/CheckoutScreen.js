@@ -13,8 +13,8 @@ import { useCartCommit } from '../../hooks/useCartCommit';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useOperations } from '../../hooks/useRuntime';
 import { selectToday } from '../../store/deviceSlice';
-import { closeScreen, replaceScreen } from '../../utils/routing';
-import { showToast } from '../../utils/toasts';
+import { closeScreen, replaceScreen } from '../../shell/routing';
+import { showToast } from '../../shell/toasts';
 
 function CheckoutContent({ cart }) {
   const navigation = useNavigation();

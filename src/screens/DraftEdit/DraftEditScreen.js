@@ -10,7 +10,7 @@ import { useCartCommit } from '../../hooks/useCartCommit';
 import { useOperations } from '../../hooks/useRuntime';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { getIds } from '../../utils/arrays';
-import { showToast } from '../../utils/toasts';
+import { showToast } from '../../shell/toasts';
 
 function DraftEditContent({ cart, sheetId }) {
   const { updateDraftSheet } = useOperations();

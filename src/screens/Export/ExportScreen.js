@@ -7,7 +7,7 @@ import { Screen, ScrollBody } from '../../components/Screen';
 import { useAction } from '../../hooks/useAction';
 import { useOperations } from '../../hooks/useRuntime';
 import { formatCount } from '../../utils/text';
-import { showToast } from '../../utils/toasts';
+import { showToast } from '../../shell/toasts';
 
 export function ExportScreen() {
   const { exportInventory, exportHistory } = useOperations();

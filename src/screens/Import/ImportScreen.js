@@ -7,7 +7,7 @@ import {
   MAX_IMPORT_MEGABYTES,
   MAX_IMPORT_ROW_COUNT,
 } from '../../config/limits';
-import { openInventory } from '../../utils/routing';
+import { openInventory } from '../../shell/routing';
 import { formatNumber } from '../../utils/text';
 import { ColumnChooser } from './ColumnChooser';
 import {

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { listUnmappedFields } from '../../domain/itemFields';
 import { useAction } from '../../hooks/useAction';
 import { useOperations } from '../../hooks/useRuntime';
-import { showErrorToast } from '../../utils/toasts';
+import { showErrorToast } from '../../shell/toasts';
 
 /** The steps of an import: a `file`, its `preview`, then the `summary`. */
 export function useImportFlow() {

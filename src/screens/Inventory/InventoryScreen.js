@@ -10,7 +10,10 @@ import { ROUTES } from '../../config/routes';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { usePagedRows } from '../../hooks/usePagedRows';
 import { selectToday } from '../../store/deviceSlice';
-import { useItemCountsQuery, useItemsInfiniteQuery } from '../../store/queries';
+import {
+  useItemCountsQuery,
+  useItemsInfiniteQuery,
+} from '../../store/subjects/itemLists';
 import { sizes, spacing } from '../../theme';
 import { ActionCards } from './ActionCards';
 import { EmptyInventory, EmptyResults } from './EmptyInventory';

@@ -7,7 +7,7 @@ import { CONDITION_LABELS } from '../../domain/conditions';
 import { formatDate, formatDateTime } from '../../domain/dateLabels';
 import { usePagedRows } from '../../hooks/usePagedRows';
 import { selectToday } from '../../store/deviceSlice';
-import { useItemHistoryInfiniteQuery } from '../../store/queries';
+import { useItemHistoryInfiniteQuery } from '../../store/subjects/items';
 import { capitalizeText } from '../../utils/text';
 
 const COORDINATE_DIGIT_COUNT = 4;

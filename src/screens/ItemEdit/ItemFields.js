@@ -7,7 +7,7 @@ import { ScanPanel } from '../../components/ScanPanel';
 import { parseScannedCode } from '../../domain/scannedCodes';
 import { useOperations } from '../../hooks/useRuntime';
 import { sizes } from '../../theme';
-import { showToast } from '../../utils/toasts';
+import { showToast } from '../../shell/toasts';
 
 export function ItemFields({ form: { control, setValue } }) {
   const { playHaptic } = useOperations();

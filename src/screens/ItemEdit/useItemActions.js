@@ -5,7 +5,7 @@ import { formatItemLabel, requireTransition } from '../../domain/itemStatus';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useOperations } from '../../hooks/useRuntime';
 import { mapValues } from '../../utils/objects';
-import { showToast } from '../../utils/toasts';
+import { showToast } from '../../shell/toasts';
 
 const MORE_OPTIONS = {
   retire: {

@@ -7,8 +7,8 @@ import { ROUTES } from '../../config/routes';
 import { formatItemLabel } from '../../domain/itemStatus';
 import { useCodeInput } from '../../hooks/useCodeInput';
 import { useOperations } from '../../hooks/useRuntime';
-import { replaceScreen } from '../../utils/routing';
-import { showErrorToast, showToast } from '../../utils/toasts';
+import { replaceScreen } from '../../shell/routing';
+import { showErrorToast, showToast } from '../../shell/toasts';
 
 export function LookupScreen({ navigation }) {
   const { lookUpCode } = useOperations();

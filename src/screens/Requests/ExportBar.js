@@ -6,7 +6,7 @@ import { OptionGroup } from '../../components/OptionGroup';
 import { useAction } from '../../hooks/useAction';
 import { useOperations } from '../../hooks/useRuntime';
 import { formatCount } from '../../utils/text';
-import { showToast } from '../../utils/toasts';
+import { showToast } from '../../shell/toasts';
 
 const LAYOUT_LABELS = {
   array: 'All in one file',

@@ -17,7 +17,7 @@ import {
   usePendingSheetIdsQuery,
   useSheetCountsQuery,
   useSheetsInfiniteQuery,
-} from '../../store/queries';
+} from '../../store/subjects/sheets';
 import { sizes } from '../../theme';
 import { joinDetails } from '../../utils/text';
 import { ExportBar } from './ExportBar';

@@ -5,7 +5,7 @@ import { Chip } from '../../components/chips';
 import { RowSummary } from '../../components/RowSummary';
 import { useOperations } from '../../hooks/useRuntime';
 import { selectPermissions } from '../../store/deviceSlice';
-import { showErrorToast } from '../../utils/toasts';
+import { showErrorToast } from '../../shell/toasts';
 
 const PERMISSIONS = [
   { name: 'camera', title: 'Camera', purpose: 'Scans labels' },

@@ -14,7 +14,7 @@ import { useDialogs } from '../../hooks/useDialogs';
 import { useOperations } from '../../hooks/useRuntime';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { selectSettings } from '../../store/deviceSlice';
-import { showToast } from '../../utils/toasts';
+import { showToast } from '../../shell/toasts';
 import { PermissionsCard } from './PermissionsCard';
 import { PreferencesCard } from './PreferencesCard';
 

@@ -7,8 +7,8 @@ import { ROUTES } from '../../config/routes';
 import { useAction } from '../../hooks/useAction';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useOperations } from '../../hooks/useRuntime';
-import { closeScreen } from '../../utils/routing';
-import { showToast } from '../../utils/toasts';
+import { closeScreen } from '../../shell/routing';
+import { showToast } from '../../shell/toasts';
 import { SheetBody } from './SheetBody';
 
 export function DraftSheet({ sheet }) {

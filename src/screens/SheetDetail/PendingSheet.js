@@ -14,7 +14,7 @@ import { useDialogs } from '../../hooks/useDialogs';
 import { useOperations } from '../../hooks/useRuntime';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { spacing } from '../../theme';
-import { showToast } from '../../utils/toasts';
+import { showToast } from '../../shell/toasts';
 import { SheetBody } from './SheetBody';
 import { SignatureField } from './SignatureField';
 

@@ -15,7 +15,7 @@ import { useOperations } from '../../hooks/useRuntime';
 import { selectDefaultDueDate, selectToday } from '../../store/deviceSlice';
 import { sizes } from '../../theme';
 import { capitalizeText } from '../../utils/text';
-import { showToast } from '../../utils/toasts';
+import { showToast } from '../../shell/toasts';
 import { SheetBody } from './SheetBody';
 
 function SignatureImage({ label, png }) {

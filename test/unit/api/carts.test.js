@@ -3,7 +3,7 @@ import {
   checkInAndAdd,
   scanIntoCart,
   takeOffSheetAndAdd,
-} from '../../../src/api/cartAdditions';
+} from '../../../src/api/carts/cartAdditions';
 import {
   getCartDetails,
   getCartRows,
@@ -12,9 +12,9 @@ import {
   removeCartItems,
   saveCartDetails,
   updateReturnRow,
-} from '../../../src/api/carts';
+} from '../../../src/api/carts/carts';
 import { createContext } from '../../../src/api/context';
-import { checkInItems } from '../../../src/api/loans';
+import { checkInItems } from '../../../src/api/carts/cartCommits';
 import {
   checkOutTags,
   createSeededContext,

@@ -1,6 +1,6 @@
-import { deleteAllData } from '../../../src/api/dataDeletion';
-import { reconcileReminders } from '../../../src/api/reminders';
-import { updateSettings } from '../../../src/api/settings';
+import { deleteAllData } from '../../../src/api/data/dataDeletion';
+import { reconcileReminders } from '../../../src/api/loans/reminders';
+import { updateSettings } from '../../../src/api/preferences/settings';
 import { createTestContext } from '../../support/operations';
 import { createPopulatedContext } from '../support/populatedDatabase';
 import { dumpDatabase } from '../support/queries';

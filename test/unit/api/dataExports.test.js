@@ -1,7 +1,10 @@
-import { exportHistory, exportInventory } from '../../../src/api/dataExports';
-import { getItemCounts } from '../../../src/api/itemLists';
-import { getItem, retireItem } from '../../../src/api/items';
-import { reconcileReminders } from '../../../src/api/reminders';
+import {
+  exportHistory,
+  exportInventory,
+} from '../../../src/api/data/dataExports';
+import { getItemCounts } from '../../../src/api/items/itemLists';
+import { getItem, retireItem } from '../../../src/api/items/items';
+import { reconcileReminders } from '../../../src/api/loans/reminders';
 import { FAKE_POSITION } from '../../fakes/services';
 import {
   checkInTags,

@@ -1,9 +1,9 @@
 import {
   importItems,
   pickInventoryFile,
-} from '../../../src/api/inventoryImport';
-import { getItemCounts } from '../../../src/api/itemLists';
-import { getItem } from '../../../src/api/items';
+} from '../../../src/api/data/inventoryImport';
+import { getItemCounts } from '../../../src/api/items/itemLists';
+import { getItem } from '../../../src/api/items/items';
 import {
   checkOutTags,
   createTags,

@@ -1,6 +1,6 @@
-import { getItemCounts, listItems } from '../../../src/api/itemLists';
-import { retireItem, saveItem } from '../../../src/api/items';
-import { getToday } from '../../../src/api/time';
+import { getItemCounts, listItems } from '../../../src/api/items/itemLists';
+import { retireItem, saveItem } from '../../../src/api/items/items';
+import { getToday } from '../../../src/api/support/time';
 import { PAGE_SIZE } from '../../../src/config/limits';
 import { getDisplayStatus } from '../../../src/domain/itemStatus';
 import {

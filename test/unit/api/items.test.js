@@ -5,7 +5,7 @@ import {
   restoreItem,
   retireItem,
   saveItem,
-} from '../../../src/api/items';
+} from '../../../src/api/items/items';
 import {
   checkInTags,
   checkOutTags,

@@ -1,17 +1,17 @@
-import { scanIntoCart } from '../../../src/api/cartAdditions';
+import { scanIntoCart } from '../../../src/api/carts/cartAdditions';
 import {
   getCartDetails,
   getCartRows,
   saveCartDetails,
   updateReturnRow,
-} from '../../../src/api/carts';
-import { getItem, retireItem } from '../../../src/api/items';
+} from '../../../src/api/carts/carts';
+import { getItem, retireItem } from '../../../src/api/items/items';
 import {
-  changeDueDate,
   checkInItems,
   checkOutItems,
-} from '../../../src/api/loans';
-import { getSheet } from '../../../src/api/sheetLists';
+} from '../../../src/api/carts/cartCommits';
+import { changeDueDate } from '../../../src/api/loans/corrections';
+import { getSheet } from '../../../src/api/sheets/sheetLists';
 import {
   checkInTags,
   checkOutTags,

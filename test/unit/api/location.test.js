@@ -1,11 +1,14 @@
-import { fulfillSheet } from '../../../src/api/approvals';
-import { addItemToCart, checkInAndAdd } from '../../../src/api/cartAdditions';
+import { fulfillSheet } from '../../../src/api/sheets/approvals';
+import {
+  addItemToCart,
+  checkInAndAdd,
+} from '../../../src/api/carts/cartAdditions';
 import {
   loadDraftIntoCart,
   submitSheet,
   updateDraftSheet,
-} from '../../../src/api/draftSheets';
-import { checkInItems } from '../../../src/api/loans';
+} from '../../../src/api/sheets/draftSheets';
+import { checkInItems } from '../../../src/api/carts/cartCommits';
 import { yieldToEventLoop } from '../../../src/utils/async';
 import { FAKE_POSITION } from '../../fakes/services';
 import {

@@ -1,7 +1,7 @@
 import {
   ensurePermission,
   refreshPermissions,
-} from '../../../src/api/permissions';
+} from '../../../src/api/preferences/permissions';
 import { yieldToEventLoop } from '../../../src/utils/async';
 import { createTestContext } from '../../support/operations';
 

@@ -1,8 +1,8 @@
 import { createContext } from '../../../src/api/context';
-import { saveItem } from '../../../src/api/items';
-import { changeDueDate } from '../../../src/api/loans';
-import { reconcileReminders } from '../../../src/api/reminders';
-import { updateSettings } from '../../../src/api/settings';
+import { saveItem } from '../../../src/api/items/items';
+import { changeDueDate } from '../../../src/api/loans/corrections';
+import { reconcileReminders } from '../../../src/api/loans/reminders';
+import { updateSettings } from '../../../src/api/preferences/settings';
 import { addCalendarDays, toCalendarDate } from '../../../src/domain/dueDates';
 import { getNextReminderTime } from '../../../src/domain/notificationPlan';
 import {

@@ -1,9 +1,12 @@
 import Ajv from 'ajv';
 import requestSchema from '../../../docs/checkout-request.schema.json';
-import { discardDraftSheet } from '../../../src/api/draftSheets';
-import { retireItem, saveItem } from '../../../src/api/items';
-import { createRequest, exportRequests } from '../../../src/api/sheetExports';
-import { getSheet } from '../../../src/api/sheetLists';
+import { discardDraftSheet } from '../../../src/api/sheets/draftSheets';
+import { retireItem, saveItem } from '../../../src/api/items/items';
+import {
+  createRequest,
+  exportRequests,
+} from '../../../src/api/sheets/sheetExports';
+import { getSheet } from '../../../src/api/sheets/sheetLists';
 import {
   createSeededContext,
   createTags,

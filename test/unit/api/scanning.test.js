@@ -1,7 +1,7 @@
-import { scanIntoCart } from '../../../src/api/cartAdditions';
-import { retireItem } from '../../../src/api/items';
-import { lookUpCode } from '../../../src/api/scanning';
-import { updateSettings } from '../../../src/api/settings';
+import { scanIntoCart } from '../../../src/api/carts/cartAdditions';
+import { retireItem } from '../../../src/api/items/items';
+import { lookUpCode } from '../../../src/api/items/scanning';
+import { updateSettings } from '../../../src/api/preferences/settings';
 import { createFrameFilter } from '../../../src/domain/frameFilter';
 import {
   checkOutTags,

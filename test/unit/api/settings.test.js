@@ -1,5 +1,5 @@
 import { createContext } from '../../../src/api/context';
-import { updateSettings } from '../../../src/api/settings';
+import { updateSettings } from '../../../src/api/preferences/settings';
 import { createTestContext } from '../../support/operations';
 import { expectRefusal } from '../support/queries';
 

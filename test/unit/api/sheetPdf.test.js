@@ -1,8 +1,8 @@
-import { approveSheet } from '../../../src/api/approvals';
-import { exportHistory } from '../../../src/api/dataExports';
-import { deleteItem, saveItem } from '../../../src/api/items';
-import { shareSheetPdf } from '../../../src/api/sheetExports';
-import { getSheet } from '../../../src/api/sheetLists';
+import { approveSheet } from '../../../src/api/sheets/approvals';
+import { exportHistory } from '../../../src/api/data/dataExports';
+import { deleteItem, saveItem } from '../../../src/api/items/items';
+import { shareSheetPdf } from '../../../src/api/sheets/sheetExports';
+import { getSheet } from '../../../src/api/sheets/sheetLists';
 import {
   checkInTags,
   createSeededContext,

@@ -4,26 +4,26 @@ import {
   rejectSheet,
   releaseSheet,
   removeSheetItems,
-} from '../../../src/api/approvals';
-import { takeOffSheetAndAdd } from '../../../src/api/cartAdditions';
+} from '../../../src/api/sheets/approvals';
+import { takeOffSheetAndAdd } from '../../../src/api/carts/cartAdditions';
 import {
   createDraftSheet,
   discardDraftSheet,
   loadDraftIntoCart,
   submitSheet,
   updateDraftSheet,
-} from '../../../src/api/draftSheets';
-import { getItem, restoreItem, retireItem } from '../../../src/api/items';
+} from '../../../src/api/sheets/draftSheets';
+import { getItem, restoreItem, retireItem } from '../../../src/api/items/items';
 import {
   createRequest,
   exportRequests,
   shareSheetPdf,
-} from '../../../src/api/sheetExports';
+} from '../../../src/api/sheets/sheetExports';
 import {
   getSheet,
   getSheetCounts,
   listSheets,
-} from '../../../src/api/sheetLists';
+} from '../../../src/api/sheets/sheetLists';
 import {
   checkOutTags,
   createSeededContext,

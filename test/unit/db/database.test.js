@@ -1,5 +1,5 @@
 import { createContext, getDatabaseErrorType } from '../../../src/api/context';
-import { getItemCounts } from '../../../src/api/itemLists';
+import { getItemCounts } from '../../../src/api/items/itemLists';
 import { yieldToEventLoop } from '../../../src/utils/async';
 import { createFakeDatabaseFile } from '../../fakes/database';
 import { createFakeServices } from '../../fakes/services';

@@ -4,11 +4,11 @@ import {
   getCartDetails,
   getCartRows,
   getRecentBorrowers,
-} from '../../../src/api/carts';
-import { exportHistory } from '../../../src/api/dataExports';
-import { getItemCounts } from '../../../src/api/itemLists';
-import { getItem } from '../../../src/api/items';
-import { getSheet, listSheets } from '../../../src/api/sheetLists';
+} from '../../../src/api/carts/carts';
+import { exportHistory } from '../../../src/api/data/dataExports';
+import { getItemCounts } from '../../../src/api/items/itemLists';
+import { getItem } from '../../../src/api/items/items';
+import { getSheet, listSheets } from '../../../src/api/sheets/sheetLists';
 import { createFakeDatabaseFile } from '../../fakes/database';
 import {
   createTestContext,

@@ -1,25 +1,28 @@
 import { readdirSync } from 'fs';
 import path from 'path';
-import { addRemainingLoans } from '../../../src/api/cartAdditions';
+import { addRemainingLoans } from '../../../src/api/carts/cartAdditions';
 import {
   getCartDetails,
   getCartRows,
   getRecentBorrowers,
   getRemainingLoans,
-} from '../../../src/api/carts';
+} from '../../../src/api/carts/carts';
 import { createContext, getDatabaseErrorType } from '../../../src/api/context';
-import { exportHistory, exportInventory } from '../../../src/api/dataExports';
-import { importItems } from '../../../src/api/inventoryImport';
-import { getItemCounts, listItems } from '../../../src/api/itemLists';
-import { getItem } from '../../../src/api/items';
-import { checkInItems } from '../../../src/api/loans';
-import { reconcileReminders } from '../../../src/api/reminders';
-import { lookUpCode } from '../../../src/api/scanning';
+import {
+  exportHistory,
+  exportInventory,
+} from '../../../src/api/data/dataExports';
+import { importItems } from '../../../src/api/data/inventoryImport';
+import { getItemCounts, listItems } from '../../../src/api/items/itemLists';
+import { getItem } from '../../../src/api/items/items';
+import { checkInItems } from '../../../src/api/carts/cartCommits';
+import { reconcileReminders } from '../../../src/api/loans/reminders';
+import { lookUpCode } from '../../../src/api/items/scanning';
 import {
   getSheet,
   getSheetCounts,
   listSheets,
-} from '../../../src/api/sheetLists';
+} from '../../../src/api/sheets/sheetLists';
 import * as ids from '../../../src/utils/ids';
 import { createFakeDatabaseFile } from '../../fakes/database';
 import {

@@ -1,7 +1,10 @@
 import { createContext } from '../../../src/api/context';
-import { deleteAllData } from '../../../src/api/dataDeletion';
-import { exportHistory, exportInventory } from '../../../src/api/dataExports';
-import { updateSettings } from '../../../src/api/settings';
+import { deleteAllData } from '../../../src/api/data/dataDeletion';
+import {
+  exportHistory,
+  exportInventory,
+} from '../../../src/api/data/dataExports';
+import { updateSettings } from '../../../src/api/preferences/settings';
 import { assertEqual } from '../support/assertEqual';
 import { takeSharedFiles } from '../support/files';
 import { createModel, getStatus } from './inventoryModel';

@@ -1,10 +1,10 @@
-import { importItems } from '../../../src/api/inventoryImport';
+import { importItems } from '../../../src/api/data/inventoryImport';
 import {
   deleteItem,
   restoreItem,
   retireItem,
   saveItem,
-} from '../../../src/api/items';
+} from '../../../src/api/items/items';
 import { getItemId } from '../../support/operations';
 import {
   addItem,

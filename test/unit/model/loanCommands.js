@@ -3,13 +3,13 @@ import {
   addRemainingLoans,
   checkInAndAdd,
   scanIntoCart,
-} from '../../../src/api/cartAdditions';
-import { removeCartItems, updateReturnRow } from '../../../src/api/carts';
+} from '../../../src/api/carts/cartAdditions';
+import { removeCartItems, updateReturnRow } from '../../../src/api/carts/carts';
 import {
-  changeDueDate,
   checkInItems,
   checkOutItems,
-} from '../../../src/api/loans';
+} from '../../../src/api/carts/cartCommits';
+import { changeDueDate } from '../../../src/api/loans/corrections';
 import { assertEqual } from '../support/assertEqual';
 import {
   addToCart,

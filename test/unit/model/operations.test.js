@@ -1,4 +1,4 @@
-import { reconcileReminders } from '../../../src/api/reminders';
+import { reconcileReminders } from '../../../src/api/loans/reminders';
 import { AppError } from '../../../src/domain/AppError';
 import { createTestContext } from '../../support/operations';
 import { assertEqual } from '../support/assertEqual';

@@ -1,7 +1,7 @@
 import { createContext } from '../../../src/api/context';
-import { changeDueDate } from '../../../src/api/loans';
-import { reconcileReminders } from '../../../src/api/reminders';
-import { updateSettings } from '../../../src/api/settings';
+import { changeDueDate } from '../../../src/api/loans/corrections';
+import { reconcileReminders } from '../../../src/api/loans/reminders';
+import { updateSettings } from '../../../src/api/preferences/settings';
 import {
   checkInTags,
   checkOutTags,

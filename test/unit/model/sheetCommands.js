@@ -3,20 +3,23 @@ import {
   rejectSheet,
   releaseSheet,
   removeSheetItems,
-} from '../../../src/api/approvals';
+} from '../../../src/api/sheets/approvals';
 import {
   addItemToCart,
   takeOffSheetAndAdd,
-} from '../../../src/api/cartAdditions';
-import { removeCartItems } from '../../../src/api/carts';
+} from '../../../src/api/carts/cartAdditions';
+import { removeCartItems } from '../../../src/api/carts/carts';
 import {
   createDraftSheet,
   discardDraftSheet,
   loadDraftIntoCart,
   submitSheet,
   updateDraftSheet,
-} from '../../../src/api/draftSheets';
-import { createRequest, exportRequests } from '../../../src/api/sheetExports';
+} from '../../../src/api/sheets/draftSheets';
+import {
+  createRequest,
+  exportRequests,
+} from '../../../src/api/sheets/sheetExports';
 import { signSheet } from '../../support/operations';
 import { assertEqual } from '../support/assertEqual';
 import { takeSharedFiles } from '../support/files';

@@ -1,4 +1,4 @@
-import { listItems } from '../../../src/api/itemLists';
+import { listItems } from '../../../src/api/items/itemLists';
 import { queryRows } from '../../support/operations';
 import { assertEqual } from '../support/assertEqual';
 import { readAllPages } from '../support/queries';

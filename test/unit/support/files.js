@@ -2,7 +2,7 @@ import {
   importItems,
   pickInventoryFile,
   previewImport,
-} from '../../../src/api/inventoryImport';
+} from '../../../src/api/data/inventoryImport';
 
 export async function previewText(context, content) {
   context.services.filePicker.nextFile = { name: 'inventory', content };

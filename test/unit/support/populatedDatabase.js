@@ -1,9 +1,9 @@
-import { saveCartDetails, updateReturnRow } from '../../../src/api/carts';
-import { loadDraftIntoCart } from '../../../src/api/draftSheets';
-import { deleteItem, retireItem } from '../../../src/api/items';
-import { checkInItems } from '../../../src/api/loans';
-import { reconcileReminders } from '../../../src/api/reminders';
-import { exportRequests } from '../../../src/api/sheetExports';
+import { saveCartDetails, updateReturnRow } from '../../../src/api/carts/carts';
+import { loadDraftIntoCart } from '../../../src/api/sheets/draftSheets';
+import { deleteItem, retireItem } from '../../../src/api/items/items';
+import { checkInItems } from '../../../src/api/carts/cartCommits';
+import { reconcileReminders } from '../../../src/api/loans/reminders';
+import { exportRequests } from '../../../src/api/sheets/sheetExports';
 import {
   checkOutTags,
   createSeededContext,

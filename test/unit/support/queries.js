@@ -1,6 +1,6 @@
-import { getCartRows } from '../../../src/api/carts';
-import { listItems } from '../../../src/api/itemLists';
-import { listItemHistory } from '../../../src/api/items';
+import { getCartRows } from '../../../src/api/carts/carts';
+import { listItems } from '../../../src/api/items/itemLists';
+import { listItemHistory } from '../../../src/api/items/items';
 import { AppError } from '../../../src/domain/AppError';
 import { yieldToEventLoop } from '../../../src/utils/async';
 import { getItemId, queryRows } from '../../support/operations';

@@ -1,14 +1,15 @@
-import * as approvals from '../../../src/api/approvals';
-import * as cartAdditions from '../../../src/api/cartAdditions';
-import * as carts from '../../../src/api/carts';
-import { deleteAllData } from '../../../src/api/dataDeletion';
-import * as draftSheets from '../../../src/api/draftSheets';
-import { importItems } from '../../../src/api/inventoryImport';
-import * as items from '../../../src/api/items';
-import * as loans from '../../../src/api/loans';
-import { reconcileReminders } from '../../../src/api/reminders';
-import { updateSettings } from '../../../src/api/settings';
-import * as sheetExports from '../../../src/api/sheetExports';
+import * as approvals from '../../../src/api/sheets/approvals';
+import * as cartAdditions from '../../../src/api/carts/cartAdditions';
+import * as carts from '../../../src/api/carts/carts';
+import { deleteAllData } from '../../../src/api/data/dataDeletion';
+import * as draftSheets from '../../../src/api/sheets/draftSheets';
+import { importItems } from '../../../src/api/data/inventoryImport';
+import * as items from '../../../src/api/items/items';
+import * as cartCommits from '../../../src/api/carts/cartCommits';
+import * as corrections from '../../../src/api/loans/corrections';
+import { reconcileReminders } from '../../../src/api/loans/reminders';
+import { updateSettings } from '../../../src/api/preferences/settings';
+import * as sheetExports from '../../../src/api/sheets/sheetExports';
 import { DEFAULT_DETAILS, getItemId, SIGN_OFF } from '../../support/operations';
 import { getSheetId } from './populatedDatabase';
 
@@ -37,7 +38,7 @@ function bindSheet(runOperation, state) {
 
 function bindDueDateChange(isWholeCheckout) {
   return context =>
-    loans.changeDueDate(context, {
+    corrections.changeDueDate(context, {
       itemId: getItemId(context, 'LENT-1'),
       dueDate: '2027-02-01',
       isWholeCheckout,
@@ -92,8 +93,8 @@ export const WRITE_OPERATIONS = Object.entries({
       note: '',
     }),
 
-  checkOutItems: context => loans.checkOutItems(context, NEW_DETAILS),
-  checkInItems: loans.checkInItems,
+  checkOutItems: context => cartCommits.checkOutItems(context, NEW_DETAILS),
+  checkInItems: cartCommits.checkInItems,
   'changeDueDate, one item': bindDueDateChange(false),
   'changeDueDate, whole check-out': bindDueDateChange(true),
 

@@ -1,0 +1,55 @@
+import { MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT } from '../../config/limits';
+import { selectItemsForExport } from '../../db/inventoryRows';
+import { selectTransactionsForExport } from '../../db/itemTransactions';
+import { createHistoryWriter } from '../../formats/historyJson';
+import { createInventoryWriter } from '../../formats/inventory';
+import { createFileSeries } from '../support/fileSeries';
+import { shareFiles } from '../support/fileSharing';
+import { getToday } from '../support/time';
+
+const EXPORT_PAGE_SIZE = 250;
+
+/** Writes every row of `selectPage`, one page at a time, then shares the files. */
+async function exportRows(context, { subject, selectPage, writer, limits }) {
+  const series = createFileSeries(context.services.files, {
+    baseName: `lendtag-${subject}-${getToday(context)}`,
+    writer,
+    limits,
+  });
+  let rowCount = 0;
+  try {
+    let rows = [];
+    do {
+      const afterSequence = rows[rows.length - 1]?.sequence ?? 0;
+      rows = await context.database.runQuery(execute =>
+        selectPage(execute, afterSequence, EXPORT_PAGE_SIZE),
+      );
+      await series.writeRows(rows);
+      rowCount += rows.length;
+    } while (rows.length === EXPORT_PAGE_SIZE);
+    await series.closeFile();
+  } catch (error) {
+    await series.deleteFiles();
+    throw error;
+  }
+  await shareFiles(context, series.paths, writer.mimeType);
+  return { rowCount, fileCount: series.paths.length };
+}
+
+/** `format` is `csv` or `json`. Each file stays within the import limits. */
+export function exportInventory(context, format) {
+  return exportRows(context, {
+    subject: 'inventory',
+    selectPage: selectItemsForExport,
+    writer: createInventoryWriter(format),
+    limits: { rowCount: MAX_IMPORT_ROW_COUNT, byteCount: MAX_IMPORT_BYTES },
+  });
+}
+
+export function exportHistory(context) {
+  return exportRows(context, {
+    subject: 'history',
+    selectPage: selectTransactionsForExport,
+    writer: createHistoryWriter(),
+  });
+}

@@ -1,0 +1,24 @@
+import { AppError } from '../../domain/AppError';
+
+/** Runs `task`, which writes a file, and explains its failure to the custodian. */
+export async function runFileWrite(task) {
+  try {
+    return await task();
+  } catch (error) {
+    throw new AppError(
+      `File write failed: ${error.message}`,
+      "The file couldn't be written, so nothing was shared or changed. Free some storage and try again.",
+    );
+  }
+}
+
+export async function shareFiles({ services }, paths, mimeType) {
+  try {
+    await services.share.shareFiles({ paths, mimeType });
+  } catch (error) {
+    throw new AppError(
+      `Share failed: ${error.message}`,
+      "The share sheet couldn't open, so nothing was exported. Try again.",
+    );
+  }
+}

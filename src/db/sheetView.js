@@ -1,0 +1,7 @@
+export const SHEET_NUMBER = `CASE WHEN sheets.sequence IS NOT NULL
+  THEN printf('SH-%04d', sheets.sequence) END`;
+
+/** What an item view says of the sheet that drafts or reserves the item. */
+export const ITEM_SHEET_COLUMNS = `sheets.id AS sheetId,
+  ${SHEET_NUMBER} AS sheetNumber, sheets.state AS sheetState,
+  sheets.borrower AS sheetBorrower`;

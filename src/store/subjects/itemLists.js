@@ -1,0 +1,14 @@
+import { getItemCounts, listItems } from '../../api/items/itemLists';
+import { definePagedQuery, defineQuery, queries } from '../queries';
+
+export const ITEM_LIST_OPERATIONS = {
+  getItemCounts: [getItemCounts],
+};
+
+export const { useItemsInfiniteQuery, useItemCountsQuery } =
+  queries.injectEndpoints({
+    endpoints: build => ({
+      items: definePagedQuery(build, listItems),
+      itemCounts: defineQuery(build, getItemCounts),
+    }),
+  });

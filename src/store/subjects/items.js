@@ -1,0 +1,26 @@
+import * as items from '../../api/items/items';
+import { lookUpCode } from '../../api/items/scanning';
+import * as corrections from '../../api/loans/corrections';
+import { invalidateRecords, updateReminders } from '../effects';
+import { definePagedQuery, defineQuery, queries } from '../queries';
+
+export const ITEM_OPERATIONS = {
+  saveItem: [items.saveItem, invalidateRecords, updateReminders],
+  retireItem: [items.retireItem, invalidateRecords],
+  restoreItem: [items.restoreItem, invalidateRecords],
+  deleteItem: [items.deleteItem, invalidateRecords],
+  lookUpCode: [lookUpCode],
+  changeDueDate: [
+    corrections.changeDueDate,
+    invalidateRecords,
+    updateReminders,
+  ],
+};
+
+export const { useItemQuery, useItemHistoryInfiniteQuery } =
+  queries.injectEndpoints({
+    endpoints: build => ({
+      item: defineQuery(build, items.getItem),
+      itemHistory: definePagedQuery(build, items.listItemHistory),
+    }),
+  });

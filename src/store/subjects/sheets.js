@@ -1,0 +1,36 @@
+import * as approvals from '../../api/sheets/approvals';
+import * as draftSheets from '../../api/sheets/draftSheets';
+import * as sheetExports from '../../api/sheets/sheetExports';
+import * as sheetLists from '../../api/sheets/sheetLists';
+import { invalidateRecords, updateReminders } from '../effects';
+import { definePagedQuery, defineQuery, queries } from '../queries';
+
+export const SHEET_OPERATIONS = {
+  createDraftSheet: [draftSheets.createDraftSheet, invalidateRecords],
+  loadDraftIntoCart: [draftSheets.loadDraftIntoCart],
+  updateDraftSheet: [draftSheets.updateDraftSheet, invalidateRecords],
+  discardDraftSheet: [draftSheets.discardDraftSheet, invalidateRecords],
+  submitSheet: [draftSheets.submitSheet, invalidateRecords],
+  removeSheetItems: [approvals.removeSheetItems, invalidateRecords],
+  approveSheet: [approvals.approveSheet, invalidateRecords],
+  rejectSheet: [approvals.rejectSheet, invalidateRecords],
+  releaseSheet: [approvals.releaseSheet, invalidateRecords],
+  fulfillSheet: [approvals.fulfillSheet, invalidateRecords, updateReminders],
+  createRequest: [sheetExports.createRequest, invalidateRecords],
+  exportRequests: [sheetExports.exportRequests, invalidateRecords],
+  shareSheetPdf: [sheetExports.shareSheetPdf],
+};
+
+export const {
+  useSheetsInfiniteQuery,
+  useSheetCountsQuery,
+  useSheetQuery,
+  usePendingSheetIdsQuery,
+} = queries.injectEndpoints({
+  endpoints: build => ({
+    sheets: definePagedQuery(build, sheetLists.listSheets),
+    sheetCounts: defineQuery(build, sheetLists.getSheetCounts),
+    sheet: defineQuery(build, sheetLists.getSheet),
+    pendingSheetIds: defineQuery(build, sheetLists.getPendingSheetIds),
+  }),
+});
