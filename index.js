@@ -13,6 +13,7 @@ import { filePicker } from './src/device/filePicker';
 import { files } from './src/device/files';
 import { haptics } from './src/device/haptics';
 import { location } from './src/device/location';
+import { logger } from './src/device/logger';
 import { registerNotificationHandlers } from './src/device/notificationPresses';
 import { notifications } from './src/device/notifications';
 import { pdf } from './src/device/pdf';
@@ -37,6 +38,7 @@ const services = {
   filePicker,
   share,
   pdf,
+  logger,
   Scanner,
   SignaturePad,
   DateTimePicker,

@@ -6,6 +6,7 @@ import { filePicker } from './filePicker';
 import { createFiles } from './files';
 import { createHaptics } from './haptics';
 import { createLocation } from './location';
+import { logger } from './logger';
 import { createNotifications } from './notifications';
 import { createPdfService } from './pdf';
 import { createPermissions } from './permissions';
@@ -36,6 +37,7 @@ export function createBrowserServices() {
     filePicker,
     share: createShare(files, pdf),
     pdf,
+    logger,
     Scanner,
     SignaturePad,
     DateTimePicker,

@@ -15,7 +15,8 @@ export async function createContext(services, onFatalError) {
   const settings = await loadSettings(services.settingsStorage);
   const context = {
     services,
-    database: await connectDatabase(services.openDatabase, onFatalError),
+    database: await connectDatabase(services, onFatalError),
+    dataMutex: new Mutex(),
     permissionMutex: new Mutex(),
     reminderMutex: new Mutex(),
     settingsMutex: new Mutex(),

@@ -8,6 +8,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
@@ -22,6 +23,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Menu from 'lucide-react-native/icons/menu';
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
 import PackageOpen from 'lucide-react-native/icons/package-open';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Search from 'lucide-react-native/icons/search';
@@ -36,6 +38,7 @@ import ToggleRight from 'lucide-react-native/icons/toggle-right';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import User from 'lucide-react-native/icons/user';
+import Wrench from 'lucide-react-native/icons/wrench';
 import X from 'lucide-react-native/icons/x';
 import Zap from 'lucide-react-native/icons/zap';
 import ZapOff from 'lucide-react-native/icons/zap-off';
@@ -55,6 +58,7 @@ const ICONS = {
   CameraOff,
   Check,
   ChevronDown,
+  ChevronRight,
   ChevronUp,
   CircleAlert,
   ClipboardList,
@@ -69,6 +73,7 @@ const ICONS = {
   Menu,
   MessageSquarePlus,
   PackageOpen,
+  Pencil,
   Plus,
   ScanBarcode,
   Search,
@@ -83,6 +88,7 @@ const ICONS = {
   Trash2,
   TriangleAlert,
   User,
+  Wrench,
   X,
   Zap,
   ZapOff,

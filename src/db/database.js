@@ -17,7 +17,7 @@ export function getDatabaseErrorType(error) {
     : 'unavailable';
 }
 
-function createDatabase(driver, onFatalError) {
+function createDatabase(driver, logger, onFatalError) {
   const mutex = new Mutex();
 
   async function execute(sql, parameters = []) {
@@ -46,7 +46,9 @@ function createDatabase(driver, onFatalError) {
         return result;
       } catch (error) {
         // ROLLBACK fails when SQLite has already ended the transaction.
-        await attemptTask(() => execute('ROLLBACK'));
+        await attemptTask(logger, 'rollBackTransaction', () =>
+          execute('ROLLBACK'),
+        );
         throw error;
       }
     });
@@ -72,8 +74,8 @@ async function migrateDatabase(database) {
   }
   if (storedVersion < MIGRATIONS.length) {
     await database.runTransaction(async execute => {
-      for (const statement of MIGRATIONS.slice(storedVersion).flat()) {
-        await execute(statement);
+      for (const step of MIGRATIONS.slice(storedVersion).flat()) {
+        await (typeof step === 'string' ? execute(step) : step(execute));
       }
       await execute(`PRAGMA user_version = ${MIGRATIONS.length}`);
     });
@@ -84,13 +86,13 @@ async function migrateDatabase(database) {
  * Opens and migrates the database. `onFatalError` reports a later error after
  * which the connection must not be used.
  */
-export async function connectDatabase(openDatabase, onFatalError) {
-  const database = createDatabase(await openDatabase(), onFatalError);
+export async function connectDatabase({ openDatabase, logger }, onFatalError) {
+  const database = createDatabase(await openDatabase(), logger, onFatalError);
   try {
     await migrateDatabase(database);
     return database;
   } catch (error) {
-    await attemptTask(database.close);
+    await attemptTask(logger, 'closeDatabase', database.close);
     throw error;
   }
 }

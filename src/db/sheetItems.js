@@ -1,4 +1,5 @@
 import { ITEM_VIEW_COLUMNS, ITEM_VIEW_TABLES } from './itemView';
+import { listPositionColumns, toPositionColumns } from './positions';
 import { executeWhereIn, insertRows } from './statements';
 
 /** Replaces the sheet's rows with copies of `items`, and assigns those to it. */
@@ -12,8 +13,7 @@ export async function replaceSheetItems(execute, sheetId, items) {
       item_id: item.id,
       item_name: item.name,
       asset_tag: item.assetTag,
-      lat: item.lat,
-      lng: item.lng,
+      ...toPositionColumns(item),
     })),
   );
   await insertRows(
@@ -63,7 +63,7 @@ export async function selectSheetItems(execute, sheetIds) {
 /** Current views of the items assigned to the sheet, with their scan positions. */
 export function selectAssignedItems(execute, sheetId) {
   return execute(
-    `SELECT ${ITEM_VIEW_COLUMNS}, sheet_items.lat AS lat, sheet_items.lng AS lng
+    `SELECT ${ITEM_VIEW_COLUMNS}, ${listPositionColumns('sheet_items')}
       FROM sheet_items CROSS JOIN ${ITEM_VIEW_TABLES}
       WHERE sheet_items.sheet_id = ? AND items.id = sheet_items.item_id
         AND assignments.sheet_id = sheet_items.sheet_id

@@ -29,8 +29,10 @@ export function useStartup(services) {
     startup.then(runtime => reportOutcome({ runtime }), reportError);
     return () => {
       isCurrent = false;
-      previousShutdown.current = attemptTask(async () =>
-        (await startup).stop(),
+      previousShutdown.current = attemptTask(
+        services.logger,
+        'stopRuntime',
+        async () => (await startup).stopRuntime(),
       );
     };
   }, [services, attempt]);

@@ -63,7 +63,7 @@ function subscribeToRefresh(context, listener) {
 async function restoreReminders(context) {
   await reconcileReminders(context);
   if (context.state.permissions.notifications === 'undetermined') {
-    await attemptTask(async () => {
+    await attemptTask(context.services.logger, 'restoreReminders', async () => {
       const { checked_out: loanCount } = await getItemCounts(context);
       await updateReminders({ context, result: { loanCount } });
     });
@@ -89,7 +89,7 @@ export async function startRuntime(services, onFatalError) {
     store,
     operations: bindOperations(context, dispatch),
     restoreReminders: () => restoreReminders(context),
-    stop() {
+    stopRuntime() {
       unsubscribe();
       return context.database.close();
     },

@@ -3,12 +3,13 @@ export function yieldToEventLoop() {
   return new Promise(resolve => setTimeout(resolve, 0));
 }
 
-/** Awaits `task` and returns whether it succeeded, discarding its error. */
-export async function attemptTask(task) {
+/** Awaits `task` and returns whether it succeeded. Its error goes to `logger`. */
+export async function attemptTask(logger, operationName, task) {
   try {
     await task();
     return true;
-  } catch {
+  } catch (error) {
+    logger.logError(operationName, error);
     return false;
   }
 }

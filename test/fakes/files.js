@@ -1,6 +1,6 @@
 import { Buffer } from 'buffer';
 
-/** The `files`, `filePicker`, `share` and `pdf` services over one cache. */
+/** The `files`, `filePicker` and `pdf` services over one cache. */
 export function createFakeFileServices() {
   const contents = new Map();
 
@@ -13,6 +13,7 @@ export function createFakeFileServices() {
 
   const files = {
     contents,
+    readFile,
     writeError: null,
     appendError: null,
     async writeFile(fileName, text) {
@@ -57,25 +58,10 @@ export function createFakeFileServices() {
     },
   };
 
-  const share = {
-    shareError: null,
-    /** `{ fileName, mimeType, text }` of each shared file, oldest first. */
-    sharedFiles: [],
-    async shareFiles({ paths, mimeType }) {
-      if (share.shareError) {
-        throw share.shareError;
-      }
-      for (const path of paths) {
-        const fileName = path.split('/').pop();
-        share.sharedFiles.push({ fileName, mimeType, text: readFile(path) });
-      }
-    },
-  };
-
   // The file holds the HTML; the browser tests render it to a real PDF.
   const pdf = {
     createPdf: ({ html, fileName }) => files.writeFile(fileName, html),
   };
 
-  return { files, filePicker, share, pdf };
+  return { files, filePicker, pdf };
 }

@@ -1,7 +1,9 @@
 import { createFakeClock } from './clock';
 import { createFakeDatabaseFile } from './database';
 import { createFakeFileServices } from './files';
+import { createFakeLogger } from './logger';
 import { createFakeNotifications } from './notifications';
+import { createFakeShare } from './share';
 
 export const FAKE_POSITION = { lat: 52.5163, lng: 13.3777 };
 
@@ -105,6 +107,7 @@ export function createFakeServices({
 } = {}) {
   const clock = createFakeClock(startTime);
   const permissions = createFakePermissions(permissionStatuses);
+  const fileServices = createFakeFileServices();
   return {
     databaseFile,
     openDatabase: databaseFile.openDatabase,
@@ -117,6 +120,8 @@ export function createFakeServices({
     location: createFakeLocation(permissions),
     notifications: createFakeNotifications(clock),
     haptics: createFakeHaptics(),
-    ...createFakeFileServices(),
+    logger: createFakeLogger(),
+    share: createFakeShare(fileServices.files),
+    ...fileServices,
   };
 }

@@ -38,7 +38,7 @@ async function insertWithPosition(context, execute, cartType, items) {
     locationTracker.requestPosition().then(
       position =>
         position &&
-        attemptTask(() =>
+        attemptTask(context.services.logger, 'storePosition', () =>
           database.runTransaction(executeUpdate =>
             updateCartRows(executeUpdate, cartType, itemIds, {
               lat: position.lat,

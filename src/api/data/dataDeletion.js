@@ -9,9 +9,15 @@ export async function deleteAllData(context) {
   const { database, services } = context;
   await database.runTransaction(deleteAllRows);
   const results = {
-    settings: await attemptTask(() => resetSettings(context)),
-    cache: await attemptTask(() => services.files.clearCache()),
-    archives: await attemptTask(() => services.deleteDatabaseArchives()),
+    settings: await attemptTask(services.logger, 'resetSettings', () =>
+      resetSettings(context),
+    ),
+    cache: await attemptTask(services.logger, 'clearCache', () =>
+      services.files.clearCache(),
+    ),
+    archives: await attemptTask(services.logger, 'deleteDatabaseArchives', () =>
+      services.deleteDatabaseArchives(),
+    ),
     notifications: await reconcileReminders(context),
   };
   const failedSteps = Object.keys(results).filter(step => !results[step]);

@@ -11,7 +11,7 @@ const EXPORT_PAGE_SIZE = 250;
 
 /** Writes every row of `selectPage`, one page at a time, then shares the files. */
 async function exportRows(context, { subject, selectPage, writer, limits }) {
-  const series = createFileSeries(context.services.files, {
+  const series = createFileSeries(context.services, {
     baseName: `lendtag-${subject}-${getToday(context)}`,
     writer,
     limits,

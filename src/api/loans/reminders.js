@@ -78,14 +78,18 @@ async function updateNotifications(context, loanGroups, settings) {
  */
 export function reconcileReminders(context) {
   return context.reminderMutex.runExclusive(async () => {
-    const hasSucceeded = await attemptTask(async () => {
-      const loanGroups = await context.database.runQuery(selectLoanGroups);
-      const { settings } = context.state;
-      await runAllTasks([
-        () => updateReminderRows(context, loanGroups, settings),
-        () => updateNotifications(context, loanGroups, settings),
-      ]);
-    });
+    const hasSucceeded = await attemptTask(
+      context.services.logger,
+      'reconcileReminders',
+      async () => {
+        const loanGroups = await context.database.runQuery(selectLoanGroups);
+        const { settings } = context.state;
+        await runAllTasks([
+          () => updateReminderRows(context, loanGroups, settings),
+          () => updateNotifications(context, loanGroups, settings),
+        ]);
+      },
+    );
     context.updateState({ haveRemindersFailed: !hasSucceeded });
     return hasSucceeded;
   });

@@ -7,7 +7,7 @@ import { formatSheetHtml } from '../../formats/sheetHtml';
 import { getIds } from '../../utils/arrays';
 import { attemptTask } from '../../utils/async';
 import { commitCart } from '../carts/carts';
-import { insertDraft, submitDraft } from './draftSheets';
+import { insertDraft, submitDraft } from '../steps/drafts';
 import { runFileWrite, shareFiles } from '../support/fileSharing';
 import { parseCheckoutDetails } from '../support/loanDetails';
 import { getPendingSheetIds } from './sheetLists';
@@ -97,8 +97,10 @@ export async function createRequest(context, values) {
       ];
     },
   );
-  const isExported = await attemptTask(() =>
-    shareRequestFiles(context, [sheet], paths),
+  const isExported = await attemptTask(
+    context.services.logger,
+    'shareRequestFiles',
+    () => shareRequestFiles(context, [sheet], paths),
   );
   return { sheetId: sheet.id, number: sheet.number, isExported };
 }

@@ -11,7 +11,10 @@ function countBytes(text) {
  * Streams rows through `writer` into a file, and starts another whenever a row
  * would take it past the optional `limits`: `{ rowCount, byteCount }`.
  */
-export function createFileSeries(files, { baseName, writer, limits }) {
+export function createFileSeries(
+  { files, logger },
+  { baseName, writer, limits },
+) {
   const paths = [];
   let file = createFile();
 
@@ -69,7 +72,9 @@ export function createFileSeries(files, { baseName, writer, limits }) {
 
   function deleteFiles() {
     return Promise.all(
-      paths.map(path => attemptTask(() => files.deleteFile(path))),
+      paths.map(path =>
+        attemptTask(logger, 'deleteFile', () => files.deleteFile(path)),
+      ),
     );
   }
 

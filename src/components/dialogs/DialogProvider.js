@@ -50,6 +50,7 @@ function createDialogs({ DateTimePicker, clock }, setDialog) {
     openDialog(PickerDialog, { DateTimePicker, ...props });
 
   return {
+    openDialog,
     dismissDialog: () => closeDialog(null),
     confirmAction: props => openDialog(ConfirmDialog, props),
     chooseOption: props => openDialog(OptionsDialog, props),

@@ -34,7 +34,11 @@ async function runWithFailure(
     }
     statements.push(sql);
   };
-  const hasSucceeded = await attemptTask(() => runOperation(context));
+  const hasSucceeded = await attemptTask(
+    context.services.logger,
+    'runOperation',
+    () => runOperation(context),
+  );
   databaseFile.beforeExecute = null;
   return {
     ...result,

@@ -1,10 +1,5 @@
-/**
- * MIGRATIONS[n] takes `PRAGMA user_version` from n to n + 1. A released entry
- * is never edited. Each string is one statement that runs on SQLite 3.8.7.
- */
-export const MIGRATIONS = [
-  [
-    `CREATE TABLE items (
+export const VERSION_1 = [
+  `CREATE TABLE items (
       sequence INTEGER PRIMARY KEY,
       id TEXT NOT NULL UNIQUE,
       name TEXT NOT NULL,
@@ -26,25 +21,25 @@ export const MIGRATIONS = [
       updated_at TEXT NOT NULL,
       notes TEXT
     )`,
-    'CREATE INDEX items_by_status ON items (status, sort_key)',
-    `CREATE INDEX items_for_search
+  'CREATE INDEX items_by_status ON items (status, sort_key)',
+  `CREATE INDEX items_for_search
       ON items (sort_key, status, search_text, borrower_search_text)`,
-    'CREATE INDEX items_by_unpadded_tag ON items (unpadded_tag_key)',
-    'CREATE INDEX items_by_serial ON items (serial_key)',
+  'CREATE INDEX items_by_unpadded_tag ON items (unpadded_tag_key)',
+  'CREATE INDEX items_by_serial ON items (serial_key)',
 
-    // item_id is one item that had the word, and may no longer have it.
-    `CREATE TABLE search_words (
+  // item_id is one item that had the word, and may no longer have it.
+  `CREATE TABLE search_words (
       word TEXT NOT NULL PRIMARY KEY,
       item_id TEXT NOT NULL
     ) WITHOUT ROWID`,
 
-    `CREATE TABLE borrowers (
+  `CREATE TABLE borrowers (
       sequence INTEGER PRIMARY KEY,
       borrower_key TEXT NOT NULL UNIQUE,
       name TEXT NOT NULL
     )`,
 
-    `CREATE TABLE approval_sheets (
+  `CREATE TABLE approval_sheets (
       sequence INTEGER PRIMARY KEY AUTOINCREMENT,
       id TEXT NOT NULL UNIQUE,
       state TEXT NOT NULL CHECK
@@ -63,10 +58,10 @@ export const MIGRATIONS = [
       CHECK ((state IN ('approved', 'fulfilled')) = (approver_name IS NOT NULL
         AND signature_png IS NOT NULL AND signed_at IS NOT NULL))
     )`,
-    'CREATE INDEX approval_sheets_by_state ON approval_sheets (state)',
+  'CREATE INDEX approval_sheets_by_state ON approval_sheets (state)',
 
-    // item_id is not a foreign key here or in item_transactions: both outlive the item.
-    `CREATE TABLE sheet_items (
+  // item_id is not a foreign key here or in item_transactions: both outlive the item.
+  `CREATE TABLE sheet_items (
       sequence INTEGER PRIMARY KEY,
       sheet_id TEXT NOT NULL REFERENCES approval_sheets (id) ON DELETE CASCADE,
       item_id TEXT NOT NULL,
@@ -77,19 +72,19 @@ export const MIGRATIONS = [
       UNIQUE (sheet_id, item_id)
     )`,
 
-    // The one sheet that lists an item as a draft or reserves it.
-    `CREATE TABLE sheet_assignments (
+  // The one sheet that lists an item as a draft or reserves it.
+  `CREATE TABLE sheet_assignments (
       item_id TEXT NOT NULL PRIMARY KEY REFERENCES items (id),
       sheet_id TEXT NOT NULL,
       FOREIGN KEY (sheet_id, item_id)
         REFERENCES sheet_items (sheet_id, item_id) ON DELETE CASCADE
     )`,
-    `CREATE INDEX sheet_assignments_by_sheet
+  `CREATE INDEX sheet_assignments_by_sheet
       ON sheet_assignments (sheet_id, item_id)`,
 
-    // Rows are joined by sequence: an index on the random id would cost each
-    // row of a commit one more page write.
-    `CREATE TABLE item_transactions (
+  // Rows are joined by sequence: an index on the random id would cost each
+  // row of a commit one more page write.
+  `CREATE TABLE item_transactions (
       sequence INTEGER PRIMARY KEY,
       id TEXT NOT NULL,
       item_id TEXT NOT NULL,
@@ -106,10 +101,10 @@ export const MIGRATIONS = [
       sheet_id TEXT REFERENCES approval_sheets (id),
       note TEXT
     )`,
-    'CREATE INDEX item_transactions_by_item ON item_transactions (item_id)',
-    'CREATE INDEX item_transactions_by_sheet ON item_transactions (sheet_id)',
+  'CREATE INDEX item_transactions_by_item ON item_transactions (item_id)',
+  'CREATE INDEX item_transactions_by_sheet ON item_transactions (sheet_id)',
 
-    `CREATE TABLE active_loans (
+  `CREATE TABLE active_loans (
       item_id TEXT NOT NULL PRIMARY KEY REFERENCES items (id),
       transaction_sequence INTEGER NOT NULL UNIQUE
         REFERENCES item_transactions (sequence),
@@ -119,17 +114,17 @@ export const MIGRATIONS = [
       due_date TEXT NOT NULL,
       sort_key TEXT NOT NULL
     )`,
-    `CREATE INDEX active_loans_by_due_date
+  `CREATE INDEX active_loans_by_due_date
       ON active_loans (due_date, sort_key, item_id)`,
-    'CREATE INDEX active_loans_by_checkout ON active_loans (checkout_id)',
-    'CREATE INDEX active_loans_by_borrower ON active_loans (borrower_key)',
+  'CREATE INDEX active_loans_by_checkout ON active_loans (checkout_id)',
+  'CREATE INDEX active_loans_by_borrower ON active_loans (borrower_key)',
 
-    // The copy lets one index order loans by due date, then by name.
-    `CREATE TRIGGER copy_sort_key AFTER UPDATE OF sort_key ON items BEGIN
+  // The copy lets one index order loans by due date, then by name.
+  `CREATE TRIGGER copy_sort_key AFTER UPDATE OF sort_key ON items BEGIN
       UPDATE active_loans SET sort_key = NEW.sort_key WHERE item_id = NEW.id;
     END`,
 
-    `CREATE TABLE reminders (
+  `CREATE TABLE reminders (
       item_id TEXT NOT NULL PRIMARY KEY
         REFERENCES active_loans (item_id) ON DELETE CASCADE,
       transaction_id TEXT NOT NULL,
@@ -137,7 +132,7 @@ export const MIGRATIONS = [
       fire_at TEXT NOT NULL
     )`,
 
-    `CREATE TABLE cart_details (
+  `CREATE TABLE cart_details (
       cart_type TEXT NOT NULL PRIMARY KEY
         CHECK (cart_type IN ('check_out', 'check_in', 'draft')),
       borrower TEXT,
@@ -146,7 +141,7 @@ export const MIGRATIONS = [
       purpose TEXT
     )`,
 
-    `CREATE TABLE cart_items (
+  `CREATE TABLE cart_items (
       sequence INTEGER PRIMARY KEY,
       cart_type TEXT NOT NULL
         CHECK (cart_type IN ('check_out', 'check_in', 'draft')),
@@ -157,5 +152,4 @@ export const MIGRATIONS = [
       note TEXT,
       UNIQUE (cart_type, item_id)
     )`,
-  ],
 ];

@@ -1,0 +1,3 @@
+export const logger = {
+  logError: (operationName, error) => console.warn(operationName, error),
+};
