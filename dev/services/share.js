@@ -21,6 +21,15 @@ export function createShare(files, pdf) {
           await downloadFile({ fileName, text, mimeType });
         }
       }
+      return { isCancelled: false };
+    },
+    async shareText({ message, subject }) {
+      await downloadFile({
+        fileName: `${subject}.txt`,
+        text: message,
+        mimeType: 'text/plain',
+      });
+      return { isCancelled: false };
     },
   };
 }

@@ -1,14 +1,21 @@
+import { Platform } from 'react-native';
 import Share from 'react-native-share';
 
+async function openShareSheet(options) {
+  const { success } = await Share.open({ ...options, failOnCancel: false });
+  // Android reports some completed shares as cancelled.
+  return { isCancelled: Platform.OS === 'ios' && !success };
+}
+
 export const share = {
-  async shareFiles({ paths, mimeType }) {
+  shareFiles({ paths, mimeType, subject }) {
     const urls = paths.map(path => `file://${encodeURI(path)}`);
-    // The result is unused: Android reports some completed shares as cancelled.
-    await Share.open({
+    return openShareSheet({
       // `urls` sends ACTION_SEND_MULTIPLE, which fewer Android apps accept.
       ...(urls.length === 1 ? { url: urls[0] } : { urls }),
       type: mimeType,
-      failOnCancel: false,
+      subject,
     });
   },
+  shareText: ({ message, subject }) => openShareSheet({ message, subject }),
 };

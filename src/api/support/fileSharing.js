@@ -12,9 +12,10 @@ export async function runFileWrite(task) {
   }
 }
 
-export async function shareFiles({ services }, paths, mimeType) {
+/** Resolves to `{ isCancelled }`, which only iOS can report as true. */
+export async function shareFiles({ services }, paths, mimeType, subject) {
   try {
-    await services.share.shareFiles({ paths, mimeType });
+    return await services.share.shareFiles({ paths, mimeType, subject });
   } catch (error) {
     throw new AppError(
       `Share failed: ${error.message}`,
