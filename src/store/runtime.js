@@ -1,13 +1,12 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { createContext } from '../api/context';
-import { getItemCounts } from '../api/items/itemLists';
 import { refreshPermissions } from '../api/preferences/permissions';
 import { reconcileReminders } from '../api/loans/reminders';
 import { getToday } from '../api/support/time';
 import { getDueAt } from '../domain/dueDates';
 import { attemptTask } from '../utils/async';
 import { deviceSlice, updateDeviceState } from './deviceSlice';
-import { invalidateRecords, updateReminders } from './effects';
+import { invalidateRecords, requestNotificationPermission } from './effects';
 import { bindOperations } from './operations';
 import { queries } from './queries';
 import { scanResultsSlice } from './scanResultsSlice';
@@ -62,12 +61,9 @@ function subscribeToRefresh(context, listener) {
 /** Also asks for notifications if the app closed before that was answered. */
 async function restoreReminders(context) {
   await reconcileReminders(context);
-  if (context.state.permissions.notifications === 'undetermined') {
-    await attemptTask(context.services.logger, 'restoreReminders', async () => {
-      const { checked_out: loanCount } = await getItemCounts(context);
-      await updateReminders({ context, result: { loanCount } });
-    });
-  }
+  await attemptTask(context.services.logger, 'restoreReminders', () =>
+    requestNotificationPermission({ context }),
+  );
 }
 
 /** Opens the database and builds the store and the operations over it. */
