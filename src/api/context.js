@@ -17,6 +17,7 @@ export async function createContext(services, onFatalError) {
     services,
     database: await connectDatabase(services, onFatalError),
     dataMutex: new Mutex(),
+    pdfMutex: new Mutex(),
     permissionMutex: new Mutex(),
     reminderMutex: new Mutex(),
     settingsMutex: new Mutex(),

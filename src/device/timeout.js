@@ -26,3 +26,20 @@ export function applyTimeout(promise, timeoutMs, operation) {
     clearInterval(intervalId),
   );
 }
+
+/**
+ * Calls back after `durationMs` of running time, and returns a cancel function.
+ * Ticks are counted because one long timer would expire while the app is
+ * suspended, and fire on resume ahead of the native result.
+ */
+export function scheduleTimeout(durationMs, callback) {
+  let elapsedMs = 0;
+  const intervalId = setInterval(() => {
+    elapsedMs += TICK_INTERVAL_MS;
+    if (elapsedMs >= durationMs) {
+      clearInterval(intervalId);
+      callback();
+    }
+  }, TICK_INTERVAL_MS);
+  return () => clearInterval(intervalId);
+}
