@@ -144,3 +144,7 @@ export function importItems(context, { items, duplicatePolicy, onProgress }) {
     }),
   );
 }
+
+export function dismissImportSummary(context) {
+  context.updateState({ importSummary: null });
+}
