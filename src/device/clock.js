@@ -1,8 +1,12 @@
+import { scheduleTimeout } from './timeout';
+
 // Timers follow neither device sleep nor a change of the system time.
 const MAX_TIMER_DELAY_MS = 30000;
 
 export const clock = {
   getTime: () => Date.now(),
+
+  scheduleTimeout,
 
   scheduleCallback(time, callback) {
     let timeoutId;
