@@ -1,6 +1,7 @@
 .scanner {
   position: absolute;
   inset: 0;
+  overflow: hidden;
   background: var(--colors-viewfinder);
 }
 
@@ -13,7 +14,7 @@
 
 .scanner p {
   position: absolute;
-  inset: auto 0 var(--spacing-xs);
+  inset: auto 0 var(--spacing-md);
   margin: 0;
   color: var(--colors-fieldBorder);
   font: var(--typography-label);

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { createFrameFilter } from '../../src/domain/frameFilter';
 import { subscribeToEmittedScans } from './emittedScans';
 import { scanWebcam } from './webcam';
 import './Scanner.css';
@@ -9,12 +10,22 @@ const HINTS_BY_ERROR_NAME = {
   NotAllowedError: 'Webcam blocked by the browser',
 };
 
-export function Scanner({ isTorchOn, onRead, onError }) {
+export function Scanner({ isPaused, isTorchOn, zoomFactor, onRead, onError }) {
   const videoRef = useRef(null);
+  const [isNewRead] = useState(createFrameFilter);
   const [track, setTrack] = useState(null);
   const [hint, setHint] = useState(null);
 
-  const handleRead = useEffectEvent(code => onRead(code));
+  const handleEmittedScan = useEffectEvent(code => {
+    if (!isPaused) {
+      onRead(code);
+    }
+  });
+  const handleFrame = useEffectEvent(code => {
+    if (isNewRead(code, performance.now(), isPaused)) {
+      onRead(code);
+    }
+  });
   const handleError = useEffectEvent(error => {
     if (error.name in HINTS_BY_ERROR_NAME) {
       setHint(HINTS_BY_ERROR_NAME[error.name]);
@@ -23,7 +34,7 @@ export function Scanner({ isTorchOn, onRead, onError }) {
     }
   });
 
-  useEffect(() => subscribeToEmittedScans(code => handleRead(code)), []);
+  useEffect(() => subscribeToEmittedScans(code => handleEmittedScan(code)), []);
 
   useEffect(() => {
     const controller = new AbortController();
@@ -31,7 +42,7 @@ export function Scanner({ isTorchOn, onRead, onError }) {
       video: videoRef.current,
       signal: controller.signal,
       onStart: setTrack,
-      onRead: code => handleRead(code),
+      onFrame: code => handleFrame(code),
     }).catch(error => {
       if (!controller.signal.aborted) {
         handleError(error);
@@ -50,7 +61,13 @@ export function Scanner({ isTorchOn, onRead, onError }) {
 
   return (
     <div className="scanner">
-      <video ref={videoRef} aria-hidden muted playsInline />
+      <video
+        ref={videoRef}
+        style={{ scale: zoomFactor }}
+        aria-hidden
+        muted
+        playsInline
+      />
       {hint && <p>{hint}</p>}
     </div>
   );

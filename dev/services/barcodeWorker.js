@@ -1,9 +1,21 @@
+import { expose } from 'comlink';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import decoderUrl from 'zxing-wasm/reader/zxing_reader.wasm?url';
-import { serveWorkerMethods } from '../utils/workerRpc';
 
 const READER_OPTIONS = {
-  formats: ['EAN13', 'EAN8', 'UPCA', 'UPCE', 'Code128', 'Code39', 'QRCode'],
+  formats: [
+    'Codabar',
+    'Code128',
+    'Code39',
+    'Code93',
+    'DataMatrix',
+    'EAN13',
+    'EAN8',
+    'ITF',
+    'QRCode',
+    'UPCA',
+    'UPCE',
+  ],
   textMode: 'Plain',
 };
 
@@ -13,7 +25,8 @@ prepareZXingModule({ overrides: { locateFile: () => decoderUrl } });
 const canvas = new OffscreenCanvas(1, 1);
 const context = canvas.getContext('2d', { willReadFrequently: true });
 
-serveWorkerMethods({
+expose({
+  /** Gives each code with its center's offset from the frame's, in pixels. */
   async decodeFrame(bitmap) {
     const { width, height } = bitmap;
     Object.assign(canvas, { width, height });
@@ -21,6 +34,10 @@ serveWorkerMethods({
     bitmap.close();
     const pixels = context.getImageData(0, 0, width, height);
     const barcodes = await readBarcodes(pixels, READER_OPTIONS);
-    return barcodes.map(barcode => barcode.text);
+    return barcodes.map(({ text, position: { topLeft, bottomRight } }) => ({
+      code: text,
+      offsetX: (topLeft.x + bottomRight.x - width) / 2,
+      offsetY: (topLeft.y + bottomRight.y - height) / 2,
+    }));
   },
 });

@@ -1,36 +1,53 @@
-import { createFrameFilter } from '../../src/domain/frameFilter';
-import { createWorkerClient } from '../utils/workerRpc';
+import { transfer, wrap } from 'comlink';
 
 const FRAME_INTERVAL_MS = 100;
 const VIDEO_CONSTRAINTS = { facingMode: 'environment', width: 1280 };
 
-const callDecoder = createWorkerClient(
-  () =>
-    new Worker(new URL('./barcodeWorker.js', import.meta.url), {
-      type: 'module',
-    }),
-);
+let decoder;
 
 export async function hasWebcam() {
   const devices = await navigator.mediaDevices.enumerateDevices();
   return devices.some(device => device.kind === 'videoinput');
 }
 
-async function decodeFrames({ video, signal, onRead }) {
-  const isNewRead = createFrameFilter();
+/** Of the labels whose center is visible, the one nearest the middle. */
+function findAimedLabel(labels, video) {
+  // The video's rectangle includes its zoom transform; its parent clips it.
+  const { width, height } = video.getBoundingClientRect();
+  const viewfinder = video.parentElement.getBoundingClientRect();
+  const scale = Math.max(width / video.videoWidth, height / video.videoHeight);
+  const getDistance = ({ offsetX, offsetY }) => Math.hypot(offsetX, offsetY);
+  return labels
+    .filter(
+      ({ offsetX, offsetY }) =>
+        Math.abs(offsetX) * scale < viewfinder.width / 2 &&
+        Math.abs(offsetY) * scale < viewfinder.height / 2,
+    )
+    .sort((first, second) => getDistance(first) - getDistance(second))[0];
+}
+
+async function decodeFrames({ video, signal, onFrame }) {
+  decoder ??= wrap(
+    new Worker(new URL('./barcodeWorker.js', import.meta.url), {
+      type: 'module',
+    }),
+  );
   while (!signal.aborted) {
     const bitmap = await createImageBitmap(video);
-    for (const code of await callDecoder('decodeFrame', bitmap, [bitmap])) {
-      if (!signal.aborted && isNewRead(code, performance.now())) {
-        onRead(code);
-      }
+    const labels = await decoder.decodeFrame(transfer(bitmap, [bitmap]));
+    const label = findAimedLabel(labels, video);
+    if (label && !signal.aborted) {
+      onFrame(label.code);
     }
     await new Promise(resolve => setTimeout(resolve, FRAME_INTERVAL_MS));
   }
 }
 
-/** Plays the webcam in `video` and reports reads until `signal` aborts. */
-export async function scanWebcam({ video, signal, onStart, onRead }) {
+/**
+ * Plays the webcam in `video` until `signal` aborts, and calls `onFrame(code)`
+ * for each frame that has a label in the viewfinder.
+ */
+export async function scanWebcam({ video, signal, onStart, onFrame }) {
   const stream = await navigator.mediaDevices.getUserMedia({
     video: VIDEO_CONSTRAINTS,
   });
@@ -40,7 +57,7 @@ export async function scanWebcam({ video, signal, onStart, onRead }) {
     video.srcObject = stream;
     await video.play();
     onStart(track);
-    await decodeFrames({ video, signal, onRead });
+    await decodeFrames({ video, signal, onFrame });
   } finally {
     track.stop();
   }

@@ -1,7 +1,20 @@
+import fs from 'fs';
+import path from 'path';
 import { installNativeStubs, PLATFORMS } from './phone';
 
+const COMMON_TYPES =
+  'codabar code-128 code-39 code-93 data-matrix ean-13 ean-8 qr upc-e';
+const EXPECTED_TYPES = {
+  android: `${COMMON_TYPES} itf upc-a`.split(' '),
+  ios: `${COMMON_TYPES} interleaved-2of5 itf-14`.split(' '),
+};
+const TYPE_ENUM_PATHS = {
+  android: 'android/src/main/java/com/rncamerakit/CodeFormat.kt',
+  ios: 'ios/ReactNativeCameraKit/CodeFormat.swift',
+};
+
 describe.each(PLATFORMS)('Scanner on %s', platform => {
-  let phone, camera, onRead, onError;
+  let phone, camera, onRead, onError, setProps;
 
   beforeEach(async () => {
     jest.useFakeTimers();
@@ -9,21 +22,42 @@ describe.each(PLATFORMS)('Scanner on %s', platform => {
     const { Scanner } = require('../../src/device/Scanner');
     onRead = jest.fn();
     onError = jest.fn();
-    await phone
+    const createScanner = props => (
+      <Scanner
+        isTorchOn
+        zoomFactor={1}
+        onRead={onRead}
+        onError={onError}
+        {...props}
+      />
+    );
+    const { rerenderAsync } = await phone
       .loadTestingLibrary()
-      .renderAsync(<Scanner isTorchOn onRead={onRead} onError={onError} />);
+      .renderAsync(createScanner());
+    setProps = props => rerenderAsync(createScanner(props));
     camera = await phone.findNativeView('CKCamera');
   });
 
-  test('scans every symbology over the whole preview', () => {
+  test('covers its view and has no native frame, as the patch requires', () => {
     expect(camera.props).toMatchObject({
       scanBarcode: true,
       resizeMode: 'cover',
-      allowedBarcodeTypes: expect.arrayContaining(
-        'qr code-128 code-39 ean-13 ean-8 upc-a upc-e'.split(' '),
-      ),
     });
     expect(camera.props.showFrame).toBeFalsy();
+  });
+
+  test('names every symbology as the native enum does', () => {
+    const enumSource = fs.readFileSync(
+      path.join(
+        __dirname,
+        '../../node_modules/react-native-camera-kit',
+        TYPE_ENUM_PATHS[platform],
+      ),
+      'utf8',
+    );
+    const types = camera.props.allowedBarcodeTypes;
+    expect(types).toEqual(EXPECTED_TYPES[platform]);
+    expect(types.filter(type => !enumSource.includes(`"${type}"`))).toEqual([]);
   });
 
   test('reads a label held in view once, and another label at once', async () => {
@@ -50,6 +84,47 @@ describe.each(PLATFORMS)('Scanner on %s', platform => {
     expect(camera.props.torchMode).toBe(platform === 'android' ? 'off' : 'on');
     await phone.emitViewEvent('CKCamera', 'onZoom', { zoom: 1 });
     expect(camera.props.torchMode).toBe('on');
+  });
+
+  test('sends the torch and zoom again on return to the foreground', async () => {
+    const { act } = phone.loadTestingLibrary();
+    await phone.emitViewEvent('CKCamera', 'onZoom', { zoom: 1 });
+    await setProps({ zoomFactor: 2 });
+    expect(camera.props).toMatchObject({ torchMode: 'on', zoom: 2 });
+    act(() => phone.emitAppState('background'));
+    expect(camera.props).toMatchObject({ torchMode: 'off', zoom: 1 });
+    act(() => phone.emitAppState('active'));
+    expect(camera.props).toMatchObject({ torchMode: 'on', zoom: 2 });
+  });
+
+  test('a pause keeps the camera mounted, and neither repeats nor loses a held label', async () => {
+    await phone.emitCameraRead('LAP-0142');
+    await setProps({ isPaused: true });
+    for (let frameIndex = 0; frameIndex < 4; frameIndex += 1) {
+      jest.advanceTimersByTime(500);
+      await phone.emitCameraRead('LAP-0142');
+      await phone.emitCameraRead('CAM-0003');
+    }
+    expect(onRead.mock.calls.flat()).toEqual(['LAP-0142']);
+    await setProps({ isPaused: false });
+    await phone.emitCameraRead('LAP-0142');
+    await phone.emitCameraRead('CAM-0003');
+    expect(onRead.mock.calls.flat()).toEqual(['LAP-0142', 'CAM-0003']);
+    expect((await phone.findNativeView('CKCamera')) === camera).toBe(true);
+  });
+
+  test('a rotation mounts a new camera and does not repeat a held label', async () => {
+    const { Dimensions } = require('react-native');
+    const { width, height, ...metrics } = Dimensions.get('window');
+    await phone.emitCameraRead('LAP-0142');
+    phone.loadTestingLibrary().act(() =>
+      Dimensions.set({
+        window: { ...metrics, width: height, height: width },
+      }),
+    );
+    expect((await phone.findNativeView('CKCamera')) === camera).toBe(false);
+    await phone.emitCameraRead('LAP-0142');
+    expect(onRead).toHaveBeenCalledTimes(1);
   });
 
   test('reports a camera failure as an Error', async () => {
