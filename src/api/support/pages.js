@@ -1,10 +1,10 @@
 import { PAGE_SIZE } from '../../config/limits';
 
-/** A page of a list. `nextCursor` is null on the last page. */
-export function createPage(rows, createCursor) {
+/** A page of at most `rowCount` rows. `nextCursor` is null on the last page. */
+export function createPage(rows, createCursor, rowCount = PAGE_SIZE) {
   return {
     rows,
     nextCursor:
-      rows.length === PAGE_SIZE ? createCursor(rows[PAGE_SIZE - 1]) : null,
+      rows.length === rowCount ? createCursor(rows[rowCount - 1]) : null,
   };
 }
