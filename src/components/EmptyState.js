@@ -1,4 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { invalidateRecords } from '../store/effects';
 import { colors, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Button, ButtonRow } from './buttons';
@@ -39,16 +41,18 @@ export function LoadingState() {
 
 /** What stands in for the result of `query` while it loads or after it fails. */
 export function QueryFallback({ query }) {
+  const dispatch = useDispatch();
   if (!query.isError) {
     return <LoadingState />;
   }
+  // Retry rereads every query, because one cause usually fails several.
   return (
     <EmptyState
       icon="CircleAlert"
       title="This couldn't be loaded"
-      message="Your records haven't been changed. Try again."
+      message="Everything that you saved is still stored. Try again."
     >
-      <Button label="Retry" onPress={query.refetch} />
+      <Button label="Retry" onPress={() => invalidateRecords({ dispatch })} />
     </EmptyState>
   );
 }
@@ -63,6 +67,29 @@ export function RecordFallback({ query }) {
     />
   ) : (
     <QueryFallback query={query} />
+  );
+}
+
+/**
+ * Renders `children(record)` for a query whose result is null once its record
+ * is gone. After a failed reread the content is hidden but stays mounted, so
+ * that typed text and a drawn signature are still there after Retry.
+ */
+export function RecordLoader({ query, children: renderRecord }) {
+  const record = query.data ?? query.staleData;
+  return (
+    <>
+      {record && (
+        <View
+          collapsable={false}
+          aria-hidden={!query.data}
+          style={query.data ? styles.content : styles.hidden}
+        >
+          {renderRecord(record)}
+        </View>
+      )}
+      {!query.data && <RecordFallback query={query} />}
+    </>
   );
 }
 
@@ -87,4 +114,13 @@ const styles = StyleSheet.create({
     backgroundColor: colors.tint,
   },
   text: { textAlign: 'center' },
+  content: { flex: 1 },
+  // `display: 'none'` would destroy the native views on iOS.
+  hidden: {
+    position: 'absolute',
+    inset: 0,
+    opacity: 0,
+    pointerEvents: 'none',
+    visibility: 'hidden',
+  },
 });
