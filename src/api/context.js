@@ -1,8 +1,13 @@
 import { Mutex } from 'async-mutex';
 import { connectDatabase } from '../db/database';
+import { settingsSchema } from '../domain/schemas';
+import {
+  refreshPermissions,
+  UNKNOWN_PERMISSIONS,
+} from './preferences/permissions';
+import { applyBackupSettings, retrySettingsLoad } from './preferences/settings';
+import { guardServices } from './support/guardedServices';
 import { createLocationTracker } from './support/locationTracker';
-import { refreshPermissions } from './preferences/permissions';
-import { loadSettings } from './preferences/settings';
 
 export { getDatabaseErrorType } from '../db/database';
 
@@ -11,8 +16,8 @@ export { getDatabaseErrorType } from '../db/database';
  * first parameter. `context.state` is what operations know about the device;
  * `context.onStateChange` receives each new value.
  */
-export async function createContext(services, onFatalError) {
-  const settings = await loadSettings(services.settingsStorage);
+export async function createContext(deviceServices, onFatalError) {
+  const services = guardServices(deviceServices);
   const context = {
     services,
     database: await connectDatabase(services, onFatalError),
@@ -23,11 +28,14 @@ export async function createContext(services, onFatalError) {
     settingsMutex: new Mutex(),
     // A force-stop drops alarms that stay listed, so each launch recreates them.
     areAlarmsTrusted: false,
+    hasBackupSettings: false,
     state: {
-      settings,
-      permissions: {},
+      settings: settingsSchema.getDefault(),
+      areSettingsLoaded: false,
+      permissions: UNKNOWN_PERMISSIONS,
       isLocating: false,
       haveRemindersFailed: false,
+      importSummary: null,
     },
     onStateChange: null,
     updateState(changes) {
@@ -36,6 +44,9 @@ export async function createContext(services, onFatalError) {
     },
   };
   context.locationTracker = createLocationTracker(context);
-  await refreshPermissions(context);
+  await Promise.all([
+    retrySettingsLoad(context).then(() => applyBackupSettings(context)),
+    refreshPermissions(context),
+  ]);
   return context;
 }

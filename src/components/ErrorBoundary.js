@@ -8,6 +8,10 @@ export class ErrorBoundary extends Component {
     return { hasError: true };
   }
 
+  componentDidCatch(error) {
+    this.props.logger?.logError('renderScreen', error);
+  }
+
   render() {
     const { Fallback, children } = this.props;
     return this.state.hasError ? (

@@ -1,7 +1,10 @@
+import { formatLogEntry } from '../utils/errorLog';
+
 export const logger = {
-  // React Native sends console output to logcat and to the iOS unified log.
+  // React Native sends every console level to logcat and the iOS unified log,
+  // in release builds too, but iOS stores only this one on disk.
   logError(operationName, error) {
     // eslint-disable-next-line no-console
-    console.warn(`${operationName} failed: ${error.message}`);
+    console.error(formatLogEntry(operationName, error));
   },
 };

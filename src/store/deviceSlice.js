@@ -17,7 +17,9 @@ export const deviceSlice = createSlice({
     selectNavigationKey: state => state.navigationKey,
     selectToday: state => state.today,
     selectSettings: state => state.settings,
+    selectAreSettingsLoaded: state => state.areSettingsLoaded,
     selectPermissions: state => state.permissions,
+    selectImportSummary: state => state.importSummary,
     selectIsLocating: state => state.isLocating,
     /** `failed`, `denied`, or null while reminders work. */
     selectReminderProblem(state) {
@@ -35,7 +37,9 @@ export const {
   selectNavigationKey,
   selectToday,
   selectSettings,
+  selectAreSettingsLoaded,
   selectPermissions,
+  selectImportSummary,
   selectIsLocating,
   selectReminderProblem,
 } = deviceSlice.selectors;

@@ -1,4 +1,4 @@
-import { mapValues } from '../utils/objects';
+import { attemptTask } from '../utils/async';
 import { CART_OPERATIONS } from './subjects/carts';
 import { DATA_OPERATIONS } from './subjects/data';
 import { ITEM_LIST_OPERATIONS } from './subjects/itemLists';
@@ -16,20 +16,35 @@ const OPERATIONS = {
   ...SHEET_OPERATIONS,
 };
 
-/** Returns OPERATIONS as async functions of one argument. */
+/**
+ * Returns OPERATIONS as async functions of one argument. The error of an
+ * operation or of one of its effects is logged under the operation's name.
+ */
 export function bindOperations(context, dispatch) {
-  function bindOperation([operation, ...effects]) {
+  const { logger } = context.services;
+
+  function bindOperation(name, [operation, ...effects]) {
     return async argument => {
       const call = { dispatch, context, argument, hasSucceeded: false };
       try {
         call.result = await operation(context, argument);
         call.hasSucceeded = true;
         return call.result;
+      } catch (error) {
+        logger.logError(name, error);
+        throw error;
       } finally {
-        effects.forEach(runEffect => runEffect(call));
+        effects.forEach(runEffect =>
+          attemptTask(logger, name, () => runEffect(call)),
+        );
       }
     };
   }
 
-  return mapValues(OPERATIONS, bindOperation);
+  return Object.fromEntries(
+    Object.entries(OPERATIONS).map(([name, entry]) => [
+      name,
+      bindOperation(name, entry),
+    ]),
+  );
 }

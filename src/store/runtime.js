@@ -1,7 +1,8 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { createContext } from '../api/context';
-import { refreshPermissions } from '../api/preferences/permissions';
 import { reconcileReminders } from '../api/loans/reminders';
+import { refreshPermissions } from '../api/preferences/permissions';
+import { retrySettingsLoad } from '../api/preferences/settings';
 import { getToday } from '../api/support/time';
 import { getDueAt } from '../domain/dueDates';
 import { attemptTask } from '../utils/async';
@@ -58,9 +59,16 @@ function subscribeToRefresh(context, listener) {
   };
 }
 
+/** Rereads what the device holds, then plans reminders with it. */
+async function refreshDeviceState(context) {
+  refreshPermissions(context);
+  await retrySettingsLoad(context);
+  await reconcileReminders(context);
+}
+
 /** Also asks for notifications if the app closed before that was answered. */
 async function restoreReminders(context) {
-  await reconcileReminders(context);
+  await refreshDeviceState(context);
   await attemptTask(context.services.logger, 'restoreReminders', () =>
     requestNotificationPermission({ context }),
   );
@@ -76,12 +84,11 @@ export async function startRuntime(services, onFatalError) {
   const unsubscribe = subscribeToRefresh(context, () => {
     dispatch(updateDeviceState({ today: getToday(context) }));
     invalidateRecords({ dispatch });
-    refreshPermissions(context);
-    reconcileReminders(context);
+    refreshDeviceState(context);
   });
 
   return {
-    services,
+    services: context.services,
     store,
     operations: bindOperations(context, dispatch),
     restoreReminders: () => restoreReminders(context),

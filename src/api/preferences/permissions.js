@@ -1,32 +1,32 @@
-const PERMISSION_NAMES = ['camera', 'location', 'notifications'];
+import { attemptTask } from '../../utils/async';
 
-/** Calls a member of the permissions service. A failure is recorded as a denial. */
-async function updatePermission(context, name, methodName) {
-  let status = 'denied';
-  try {
-    status = await context.services.permissions[methodName](name);
-    return status;
-  } finally {
-    const { permissions } = context.state;
-    if (permissions[name] !== status) {
-      context.updateState({ permissions: { ...permissions, [name]: status } });
-    }
+/** A status is `unknown` until the device has reported it. */
+export const UNKNOWN_PERMISSIONS = {
+  camera: 'unknown',
+  location: 'unknown',
+  notifications: 'unknown',
+};
+
+function setStatus(context, name, status) {
+  const { permissions } = context.state;
+  if (permissions[name] !== status) {
+    context.updateState({ permissions: { ...permissions, [name]: status } });
   }
 }
 
-function updatePermissionOrDeny(context, name, methodName) {
-  return updatePermission(context, name, methodName).catch(() => 'denied');
-}
-
-/** Rejects when the status cannot be read. */
-export function refreshPermission(context, name) {
-  return updatePermission(context, name, 'getStatus');
+/** Rejects, and keeps the last known status, when the status cannot be read. */
+export async function refreshPermission(context, name) {
+  const status = await context.services.permissions.getStatus(name);
+  setStatus(context, name, status);
+  return status;
 }
 
 export function refreshPermissions(context) {
   return Promise.all(
-    PERMISSION_NAMES.map(name =>
-      updatePermissionOrDeny(context, name, 'getStatus'),
+    Object.keys(UNKNOWN_PERMISSIONS).map(name =>
+      attemptTask(context.services.logger, 'refreshPermission', () =>
+        refreshPermission(context, name),
+      ),
     ),
   );
 }
@@ -36,11 +36,17 @@ export async function ensurePermission(context, name) {
   if (context.state.permissions[name] === 'granted') {
     return true;
   }
+  const { logger, permissions } = context.services;
   return context.permissionMutex.runExclusive(async () => {
-    let status = await updatePermissionOrDeny(context, name, 'getStatus');
-    if (status === 'undetermined') {
-      status = await updatePermissionOrDeny(context, name, 'requestPermission');
-    }
+    let status = 'unknown';
+    await attemptTask(logger, 'ensurePermission', async () => {
+      const currentStatus = await refreshPermission(context, name);
+      status =
+        currentStatus === 'undetermined'
+          ? await permissions.requestPermission(name)
+          : currentStatus;
+    });
+    setStatus(context, name, status);
     return status === 'granted';
   });
 }

@@ -1,32 +1,89 @@
+import {
+  deleteBackupSettings,
+  selectBackupSettings,
+} from '../../db/backupProperties';
 import { parseValues, settingsSchema } from '../../domain/schemas';
+import { attemptTask } from '../../utils/async';
 
 const SETTINGS_KEY = 'settings';
 
-export async function loadSettings(settingsStorage) {
+function setSettings(context, settings) {
+  context.updateState({ settings, areSettingsLoaded: true });
+}
+
+function parseSettings(logger, storedText) {
   try {
-    const storedText = await settingsStorage.getItem(SETTINGS_KEY);
     return parseValues(settingsSchema, JSON.parse(storedText) ?? {});
-  } catch {
-    // Unreadable preferences must not lock the custodian out of the records.
+  } catch (error) {
+    logger.logError('parseSettings', error);
     return settingsSchema.getDefault();
   }
 }
 
+/** Reads the stored settings, unless an earlier read succeeded. */
+async function loadSettings(context) {
+  const { logger, settingsStorage } = context.services;
+  if (!context.state.areSettingsLoaded) {
+    const storedText = await settingsStorage.getItem(SETTINGS_KEY);
+    setSettings(context, parseSettings(logger, storedText));
+  }
+}
+
+async function storeSettings(context, settings) {
+  await context.services.settingsStorage.setItem(
+    SETTINGS_KEY,
+    JSON.stringify(settings),
+  );
+  if (context.hasBackupSettings) {
+    await context.database.runTransaction(deleteBackupSettings);
+    context.hasBackupSettings = false;
+  }
+}
+
+/**
+ * Never rejects, because unreadable settings must not lock the custodian out of
+ * the records. The defaults apply until `state.areSettingsLoaded`.
+ */
+export function retrySettingsLoad(context) {
+  return attemptTask(context.services.logger, 'loadSettings', () =>
+    context.settingsMutex.runExclusive(() => loadSettings(context)),
+  );
+}
+
+/** Merges `changes` into the stored settings; rejects if those cannot be read. */
 export function updateSettings(context, changes) {
   return context.settingsMutex.runExclusive(async () => {
+    await loadSettings(context);
     const settings = parseValues(settingsSchema, {
       ...context.state.settings,
       ...changes,
     });
-    await context.services.settingsStorage.setItem(
-      SETTINGS_KEY,
-      JSON.stringify(settings),
-    );
-    context.updateState({ settings });
+    await storeSettings(context, settings);
+    setSettings(context, settings);
   });
 }
 
-export async function resetSettings(context) {
-  await context.services.settingsStorage.removeItem(SETTINGS_KEY);
-  context.updateState({ settings: settingsSchema.getDefault() });
+/**
+ * Adopts the settings of a restored backup. They stay in the database until
+ * they are stored, so an interrupted restore completes at the next launch.
+ */
+export function applyBackupSettings(context) {
+  return context.settingsMutex.runExclusive(async () => {
+    const changes = await context.database.runQuery(selectBackupSettings);
+    context.hasBackupSettings = changes !== null;
+    if (changes) {
+      const settings = { ...context.state.settings, ...changes };
+      setSettings(context, settings);
+      await attemptTask(context.services.logger, 'storeSettings', () =>
+        storeSettings(context, settings),
+      );
+    }
+  });
+}
+
+export function resetSettings(context) {
+  return context.settingsMutex.runExclusive(async () => {
+    await context.services.settingsStorage.removeItem(SETTINGS_KEY);
+    setSettings(context, settingsSchema.getDefault());
+  });
 }

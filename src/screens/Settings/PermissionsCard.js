@@ -4,8 +4,8 @@ import { Card } from '../../components/Card';
 import { Chip } from '../../components/chips';
 import { RowSummary } from '../../components/RowSummary';
 import { useOperations } from '../../hooks/useRuntime';
-import { selectPermissions } from '../../store/deviceSlice';
 import { showErrorToast } from '../../shell/toasts';
+import { selectPermissions } from '../../store/deviceSlice';
 
 const PERMISSIONS = [
   { name: 'camera', title: 'Camera', purpose: 'Scans labels' },
@@ -21,6 +21,7 @@ const STATUS_CHIPS = {
   granted: { label: 'Allowed', tone: 'success' },
   denied: { label: 'Denied', tone: 'danger' },
   undetermined: { label: 'Not asked yet', tone: 'neutral' },
+  unknown: { label: "Couldn't check", tone: 'warning' },
 };
 
 export function PermissionsCard() {

@@ -53,9 +53,21 @@ test('a refresh reads the changes made in the system settings', async () => {
   expect(context.state.permissions).toEqual(statuses);
 });
 
-test('a status that cannot be read counts as a denial', async () => {
+test('a failed refresh keeps the last known status', async () => {
+  await ensurePermission(context, 'camera');
   permissions.getStatus = () => Promise.reject(new Error('No activity'));
   await refreshPermissions(context);
-  expect(context.state.permissions.camera).toBe('denied');
-  expect(await ensurePermission(context, 'location')).toBe(false);
+  expect(context.state.permissions).toEqual({
+    ...NEVER_ASKED,
+    camera: 'granted',
+  });
 });
+
+test.each(['getStatus', 'requestPermission'])(
+  'a permission is unknown, not denied, when %s fails',
+  async methodName => {
+    permissions[methodName] = () => Promise.reject(new Error('No activity'));
+    expect(await ensurePermission(context, 'camera')).toBe(false);
+    expect(context.state.permissions.camera).toBe('unknown');
+  },
+);

@@ -1,0 +1,101 @@
+const REDACTED = '***';
+const MAX_MESSAGE_LENGTH = 500;
+const MAX_CAUSE_COUNT = 4;
+const MAX_FRAME_COUNT = 8;
+
+const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+/gu;
+
+// Forms in which a library's message holds a value that was not its argument.
+const VALUE_PATTERNS = [
+  /(["“„«]|(?<![\p{L}\p{N}])['‘])[^]*["”“»'’]/gu, // quoted text
+  /\b(content|data|file|https?):\S+/g, // a URI, which can name a file
+  /\B\/[^\n:]*\/[^\n:]*/g, // a path, which can contain spaces
+  /[A-Za-z\d+/]{48,}=*/g, // base64
+  /-?\d+\.\d{3,}/g, // a coordinate
+];
+
+const loggedErrors = new WeakSet();
+const inputsByError = new WeakMap();
+
+export function toError(value) {
+  return typeof value?.message === 'string' ? value : new Error(String(value));
+}
+
+/** Records the `input` of the call that threw `error`, whose message may quote it. */
+export function recordErrorInput(error, input) {
+  inputsByError.set(error, input);
+}
+
+function listWords(value) {
+  return typeof value === 'object'
+    ? Object.values(value ?? {}).flatMap(listWords)
+    : String(value ?? '')
+        .toLowerCase()
+        .match(WORD_PATTERN) ?? [];
+}
+
+function redactMessage(message, inputWords) {
+  return VALUE_PATTERNS.reduce(
+    (text, pattern) => text.replace(pattern, REDACTED),
+    message,
+  )
+    .replace(WORD_PATTERN, word =>
+      inputWords.has(word.toLowerCase()) ? REDACTED : word,
+    )
+    .slice(0, MAX_MESSAGE_LENGTH);
+}
+
+/** The frames of a stack trace, without the message that precedes them. */
+function getStackFrames({ message, stack }) {
+  return String(stack)
+    .replace(message, '')
+    .split('\n')
+    .filter(line => /^ {4}at .*\d\)?$/.test(line))
+    .slice(0, MAX_FRAME_COUNT)
+    .join('\n');
+}
+
+/** A copy of `error` and its causes that holds none of the custodian's data. */
+function redactError(error) {
+  const chain = [error];
+  while (chain.at(-1).cause && chain.length <= MAX_CAUSE_COUNT) {
+    chain.push(toError(chain.at(-1).cause));
+  }
+  const inputWords = new Set(
+    listWords(chain.map(link => inputsByError.get(link))),
+  );
+  return chain.reduceRight(
+    (cause, link) => ({
+      name: link.name ?? 'Error',
+      message: redactMessage(link.message, inputWords),
+      stack: getStackFrames(link),
+      cause,
+    }),
+    undefined,
+  );
+}
+
+/** Wraps the logger service so that it receives each error once, redacted. */
+export function guardLogger(logger) {
+  return {
+    ...logger,
+    logError(operationName, thrownValue) {
+      const error = toError(thrownValue);
+      if (!loggedErrors.has(error)) {
+        loggedErrors.add(error);
+        logger.logError(operationName, redactError(error));
+      }
+    },
+  };
+}
+
+function formatError({ name, message, stack, cause }) {
+  return `${name}: ${message}\n${
+    cause ? `Caused by ${formatError(cause)}` : stack
+  }`;
+}
+
+/** The text of a redacted `error`: each cause, then the innermost one's stack. */
+export function formatLogEntry(operationName, error) {
+  return `LendTag ${operationName} failed: ${formatError(error)}`.trimEnd();
+}
