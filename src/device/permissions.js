@@ -7,6 +7,9 @@ import {
   requestMultiple,
   RESULTS,
 } from 'react-native-permissions';
+import { attemptTask } from '../utils/async';
+import { guardLogger } from '../utils/errorLog';
+import { logger } from './logger';
 import { REMINDER_CHANNEL } from './notifications';
 import { settingsStorage } from './settingsStorage';
 
@@ -60,16 +63,39 @@ const HANDLERS = {
 // refusal is stored until the next grant. An expired one-time grant has none.
 const getRefusalKey = name => `permissionRefused.${name}`;
 
+// Takes precedence over the stored value, whose write may have failed.
+const refusalsByName = new Map();
+
+/** The write is not awaited, so that no status depends on the storage. */
+function recordRefusal(name, isRefused) {
+  if (IS_ANDROID && refusalsByName.get(name) !== isRefused) {
+    refusalsByName.set(name, isRefused);
+    attemptTask(guardLogger(logger), 'recordRefusal', () =>
+      isRefused
+        ? settingsStorage.setItem(getRefusalKey(name), 'true')
+        : settingsStorage.removeItem(getRefusalKey(name)),
+    );
+  }
+}
+
+async function hasRefusal(name) {
+  let storedText = null;
+  if (IS_ANDROID && !refusalsByName.has(name)) {
+    await attemptTask(guardLogger(logger), 'readRefusal', async () => {
+      storedText = await settingsStorage.getItem(getRefusalKey(name));
+    });
+  }
+  return refusalsByName.get(name) ?? storedText !== null;
+}
+
 async function getStatus(name) {
   const status = await HANDLERS[name].readStatus();
-  if (!(await settingsStorage.getItem(getRefusalKey(name)))) {
-    return status;
+  if (status === 'granted') {
+    recordRefusal(name, false);
   }
-  if (status !== 'granted') {
-    return 'denied';
-  }
-  await settingsStorage.removeItem(getRefusalKey(name));
-  return status;
+  return status === 'undetermined' && (await hasRefusal(name))
+    ? 'denied'
+    : status;
 }
 
 export const permissions = {
@@ -77,13 +103,9 @@ export const permissions = {
 
   async requestPermission(name) {
     await HANDLERS[name].showPrompt();
-    if ((await getStatus(name)) === 'granted') {
-      return 'granted';
-    }
-    if (IS_ANDROID) {
-      await settingsStorage.setItem(getRefusalKey(name), 'true');
-    }
-    return 'denied';
+    const isGranted = (await HANDLERS[name].readStatus()) === 'granted';
+    recordRefusal(name, !isGranted);
+    return isGranted ? 'granted' : 'denied';
   },
 
   openSettings: () => openSettings(),
