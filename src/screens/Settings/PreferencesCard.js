@@ -1,15 +1,21 @@
 import { useController } from 'react-hook-form';
+import { Switch } from 'react-native';
+import { useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { FormTextField, PickerField } from '../../components/fields';
-import { Icon } from '../../components/Icon';
 import { Column, Columns } from '../../components/layout';
+import { Notice } from '../../components/Notice';
 import { RowSummary } from '../../components/RowSummary';
 import { Touchable } from '../../components/Touchable';
 import { formatTime } from '../../domain/dateLabels';
 import { toTimeOfDay } from '../../domain/dueDates';
 import { useDialogs } from '../../hooks/useDialogs';
-import { sizes } from '../../theme';
+import { useOperations } from '../../hooks/useRuntime';
+import { selectAreSettingsLoaded } from '../../store/deviceSlice';
+import { colors, tones } from '../../theme';
+
+const TRACK_COLORS = { false: tones.neutral.text, true: tones.success.text };
 
 function ReminderTimeField({ control }) {
   const { field } = useController({ control, name: 'reminderHour' });
@@ -33,21 +39,25 @@ function ReminderTimeField({ control }) {
 
 function HapticsSwitch({ control }) {
   const { field } = useController({ control, name: 'haptics' });
+  // The switch is smaller than a touch target, so its whole row toggles it.
   return (
     <Touchable
-      role="switch"
-      aria-label="Haptics"
-      aria-checked={field.value}
+      role="none"
+      accessible={false}
+      tabIndex={-1}
       onPress={() => field.onChange(!field.value)}
     >
       <RowSummary
         title="Haptics"
         details={[field.value ? 'On' : 'Off', 'A buzz for each scan']}
         accessory={
-          <Icon
-            name={field.value ? 'ToggleRight' : 'ToggleLeft'}
-            color={field.value ? 'success' : 'secondary'}
-            size={sizes.listRow}
+          <Switch
+            accessibilityLabel="Haptics"
+            value={field.value}
+            onValueChange={field.onChange}
+            trackColor={TRACK_COLORS}
+            thumbColor={colors.card}
+            ios_backgroundColor={TRACK_COLORS.false}
           />
         }
       />
@@ -55,9 +65,22 @@ function HapticsSwitch({ control }) {
   );
 }
 
+function UnreadSettingsNotice() {
+  const { retrySettingsLoad } = useOperations();
+  return useSelector(selectAreSettingsLoaded) ? null : (
+    <Notice
+      role="alert"
+      tone="warning"
+      message="Your settings couldn't be read, so these defaults are in use."
+      actions={[{ label: 'Retry', onPress: retrySettingsLoad }]}
+    />
+  );
+}
+
 export function PreferencesCard({ control }) {
   return (
     <Card title="Loans and reminders">
+      <UnreadSettingsNotice />
       <Columns>
         <Column>
           <FormTextField
