@@ -2,6 +2,7 @@ import { createPersistentStore } from '../utils/valueStore';
 
 // setTimeout overflows at 24.8 days and pauses while the computer sleeps.
 const MAX_TIMEOUT_MS = 60000;
+const GRACE_PERIOD_MS = 1000;
 
 /** The system time plus a persistent offset: it keeps running once moved. */
 export function createClock() {
@@ -37,17 +38,30 @@ export function createClock() {
     }
   }
 
+  function scheduleCallback(time, callback) {
+    const timer = { time, callback };
+    timers.add(timer);
+    resetTimeout();
+    return () => {
+      timers.delete(timer);
+    };
+  }
+
   return {
     offsetStore,
     getTime,
     runDueCallbacks,
+    scheduleCallback,
 
-    scheduleCallback(time, callback) {
-      const timer = { time, callback };
-      timers.add(timer);
-      resetTimeout();
+    scheduleTimeout(durationMs, callback) {
+      let graceTimeoutId;
+      // The grace period lets a call that is about to answer survive `setTime`.
+      const cancelCallback = scheduleCallback(getTime() + durationMs, () => {
+        graceTimeoutId = setTimeout(callback, GRACE_PERIOD_MS);
+      });
       return () => {
-        timers.delete(timer);
+        cancelCallback();
+        clearTimeout(graceTimeoutId);
       };
     },
 

@@ -1,4 +1,10 @@
-import { memo, useCallback, useImperativeHandle, useRef } from 'react';
+import {
+  memo,
+  useCallback,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
@@ -42,7 +48,10 @@ export function CardList({
 }) {
   const listRef = useRef(null);
   const panelOffset = useRef(0);
-  const isPanelFirst = Boolean(panel) && rows.length > INITIAL_ROW_COUNT;
+  // Decided once, because moving the panel would remount it.
+  const [isPanelFirst] = useState(
+    Boolean(panel) && rows.length > INITIAL_ROW_COUNT,
+  );
 
   useImperativeHandle(ref, () => ({
     scrollToOffset: options => listRef.current.scrollToOffset(options),

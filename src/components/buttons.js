@@ -1,5 +1,5 @@
 import { Children } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, radii, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Gradient } from './Gradient';
@@ -13,14 +13,22 @@ export function Button({
   variant = 'primary',
   icon,
   isCompact,
+  isBusy,
+  disabled,
   ...props
 }) {
   const isOutlined = variant === 'secondary';
   const color = isOutlined ? 'primary' : 'onPrimary';
   return (
-    <Touchable style={[styles.pill, isOutlined && styles.outline]} {...props}>
+    <Touchable
+      aria-busy={isBusy}
+      disabled={disabled || isBusy}
+      style={[styles.pill, isOutlined && styles.outline]}
+      {...props}
+    >
       <Gradient name={variant} />
-      {icon && <Icon name={icon} color={color} />}
+      {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
+      {icon && !isBusy && <Icon name={icon} color={color} />}
       <AppText
         variant={isCompact ? 'detailStrong' : 'title'}
         color={color}

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { CONDITION_WARNINGS } from '../domain/conditions';
+import { CONDITION_LABELS } from '../domain/conditions';
 import { STATUS_LABELS } from '../domain/itemStatus';
 import { SHEET_STATE_LABELS } from '../domain/sheetState';
 import { radii, spacing, tones } from '../theme';
@@ -12,6 +12,7 @@ export const STATUS_TONES = {
   checked_out: 'info',
   overdue: 'danger',
   retired: 'neutral',
+  lost: 'danger',
 };
 
 export const CONDITION_TONES = {
@@ -48,10 +49,11 @@ export function SheetStateChip({ state }) {
   );
 }
 
-/** Renders nothing for an item that was last returned OK. */
+/** Renders nothing for an item that is OK. */
 export function ConditionWarningChip({ condition }) {
-  const label = CONDITION_WARNINGS[condition];
-  return label ? <Chip label={label} tone="warning" /> : null;
+  return condition === 'ok' ? null : (
+    <Chip label={CONDITION_LABELS[condition]} tone="warning" />
+  );
 }
 
 export const toneBackgrounds = StyleSheet.create(

@@ -55,6 +55,8 @@ export function TextField({
           placeholderTextColor={colors.placeholder}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
+          // iOS keeps a multiline input above the keyboard only if it does not scroll.
+          scrollEnabled={!inputProps.multiline}
           style={styles.input}
           {...inputProps}
         />
@@ -123,7 +125,6 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: sizes.touchTarget,
-    maxHeight: sizes.textArea,
     paddingLeft: 0,
     paddingRight: spacing.xs,
     paddingVertical: spacing.md,

@@ -1,30 +1,80 @@
-import { toComparisonKey } from '../domain/textKeys';
-import { insertRows } from './statements';
+import { toBorrowerKey } from '../domain/textKeys';
+import { executeWhereIn, insertRows } from './statements';
 
 const RECENT_BORROWER_COUNT = 8;
 
-export function insertBorrowers(execute, names) {
-  const rows = names.map(name => ({
-    borrower_key: toComparisonKey(name),
-    name,
-  }));
-  return insertRows(execute, 'borrowers', rows, 'INSERT OR IGNORE');
+/** Stores those of `names` that are new. Returns `findStoredName(name)`. */
+export async function insertBorrowers(execute, names) {
+  const rows = names.map(name => ({ borrower_key: toBorrowerKey(name), name }));
+  await insertRows(execute, 'borrowers', rows, 'INSERT OR IGNORE');
+  const storedRows = await executeWhereIn(
+    execute,
+    'SELECT borrower_key, name FROM borrowers WHERE borrower_key IN',
+    rows.map(row => row.borrower_key),
+  );
+  const namesByKey = new Map(
+    storedRows.map(row => [row.borrower_key, row.name]),
+  );
+  return name => namesByKey.get(toBorrowerKey(name));
+}
+
+/** The stored spelling of `typedName`, or that name if it is new. */
+export async function selectBorrowerName(execute, typedName) {
+  const [row] = await execute(
+    'SELECT name FROM borrowers WHERE borrower_key = ?',
+    [toBorrowerKey(typedName)],
+  );
+  return row?.name ?? typedName;
 }
 
 /** Makes `typedName` the most recent borrower and returns its stored spelling. */
 export async function recordBorrower(execute, typedName) {
-  const key = toComparisonKey(typedName);
-  const [{ name } = { name: typedName }] = await execute(
-    'SELECT name FROM borrowers WHERE borrower_key = ?',
+  const findStoredName = await insertBorrowers(execute, [typedName]);
+  await execute(
+    `UPDATE borrowers SET sequence = (SELECT MAX(sequence) + 1 FROM borrowers)
+      WHERE borrower_key = ?`,
+    [toBorrowerKey(typedName)],
+  );
+  return findStoredName(typedName);
+}
+
+/**
+ * As `recordBorrower`, for a name typed over `previousName`: a new spelling of
+ * the same borrower replaces the stored one.
+ */
+export async function recordCorrectedBorrower(
+  execute,
+  typedName,
+  previousName,
+) {
+  const key = toBorrowerKey(typedName);
+  if (typedName !== previousName && key === toBorrowerKey(previousName)) {
+    await execute('UPDATE borrowers SET name = ? WHERE borrower_key = ?', [
+      typedName,
+      key,
+    ]);
+  }
+  return recordBorrower(execute, typedName);
+}
+
+/** Deletes the borrower `name` unless a valid transaction or a sheet has it. */
+export async function deleteUnusedBorrower(execute, name) {
+  const key = toBorrowerKey(name);
+  const [itemTransaction] = await execute(
+    'SELECT sequence FROM valid_transactions WHERE borrower_key = ? LIMIT 1',
     [key],
   );
-  await execute('DELETE FROM borrowers WHERE borrower_key = ?', [key]);
-  await insertBorrowers(execute, [name]);
-  return name;
+  if (itemTransaction) {
+    return;
+  }
+  const sheets = await execute('SELECT DISTINCT borrower FROM approval_sheets');
+  if (!sheets.some(sheet => toBorrowerKey(sheet.borrower) === key)) {
+    await execute('DELETE FROM borrowers WHERE borrower_key = ?', [key]);
+  }
 }
 
 export async function selectRecentBorrowers(execute, typedText) {
-  const key = toComparisonKey(typedText);
+  const key = toBorrowerKey(typedText);
   const rows = await execute(
     `SELECT name FROM borrowers ${key && 'WHERE instr(borrower_key, ?)'}
       ORDER BY sequence DESC LIMIT ${RECENT_BORROWER_COUNT}`,

@@ -1,49 +1,78 @@
-import { PAGE_SIZE } from '../config/limits';
-import { SHEET_NUMBER } from './sheetView';
-import { insertRows } from './statements';
+import { toBorrowerKey } from '../domain/textKeys';
+import { ITEM_VIEW_COLUMNS, ITEM_VIEW_TABLES } from './itemView';
+import { toPositionColumns } from './positions';
+import { executeWhereIn, insertRows } from './statements';
 
-const SELECT_TRANSACTIONS = `SELECT records.sequence AS sequence,
-    records.id AS id, item_id AS itemId, item_name AS itemName,
-    asset_tag AS assetTag, type, records.borrower AS borrower,
-    records.due_date AS dueDate, at, lat, lng,
-    records.location_text AS locationText, condition, note,
-    sheet_id AS sheetId, ${SHEET_NUMBER} AS sheetNumber
-  FROM item_transactions records
-  LEFT JOIN approval_sheets sheets ON sheets.id = records.sheet_id`;
+/** Joins `latest`, each item's newest transaction that is not undone. */
+const LATEST_TRANSACTION_JOIN = `CROSS JOIN item_transactions latest
+  ON latest.sequence = (SELECT sequence FROM valid_transactions
+    WHERE item_id = items.id ORDER BY sequence DESC LIMIT 1)`;
 
 export function insertItemTransactions(execute, type, itemTransactions) {
-  const rows = itemTransactions.map(itemTransaction => ({
+  const rows = itemTransactions.map(({ item, ...itemTransaction }) => ({
     id: itemTransaction.id,
-    item_id: itemTransaction.item.id,
-    item_name: itemTransaction.item.name,
-    asset_tag: itemTransaction.item.assetTag,
+    commit_id: itemTransaction.commitId,
+    item_id: item.id,
+    item_name: item.name,
+    asset_tag: item.assetTag,
     type,
     borrower: itemTransaction.borrower,
+    borrower_key: toBorrowerKey(itemTransaction.borrower),
     due_date: itemTransaction.dueDate,
     at: itemTransaction.at,
-    lat: itemTransaction.item.lat,
-    lng: itemTransaction.item.lng,
     location_text: itemTransaction.locationText,
-    condition: itemTransaction.condition,
+    condition: item.condition,
+    condition_note: item.conditionNote,
     sheet_id: itemTransaction.sheetId,
     note: itemTransaction.note,
+    ...toPositionColumns(item),
   }));
   return insertRows(execute, 'item_transactions', rows);
 }
 
-/** One page of an item's history, newest first. */
-export function selectHistoryPage(execute, itemId, beforeSequence) {
-  return execute(
-    `${SELECT_TRANSACTIONS} WHERE item_id = ? AND records.sequence < ?
-      ORDER BY records.sequence DESC LIMIT ${PAGE_SIZE}`,
-    [itemId, beforeSequence ?? Number.MAX_SAFE_INTEGER],
+/** Each item's newest valid transaction, under its borrower's current spelling. */
+export function selectLatestTransactions(execute, itemIds) {
+  return executeWhereIn(
+    execute,
+    `SELECT items.id AS itemId, latest.sequence AS sequence, latest.type AS type,
+        borrowers.name AS borrower,
+        latest.location_text AS locationText,
+        COALESCE(latest.condition, 'ok') AS condition,
+        latest.condition_note AS conditionNote
+      FROM items ${LATEST_TRANSACTION_JOIN}
+      CROSS JOIN borrowers ON borrowers.borrower_key = latest.borrower_key
+      WHERE items.id IN`,
+    itemIds,
   );
 }
 
-export function selectTransactionsForExport(execute, afterSequence, rowCount) {
+/**
+ * Views of the items that have a valid transaction in the commit. `returnedBy`
+ * is the borrower of the check-in in the item's latest commit, if that has one.
+ */
+export function selectCommitItems(execute, commitId) {
   return execute(
-    `${SELECT_TRANSACTIONS} WHERE records.sequence > ?
-      ORDER BY records.sequence LIMIT ${rowCount}`,
-    [afterSequence],
+    `SELECT ${ITEM_VIEW_COLUMNS}, latest.sequence AS latestSequence,
+        latest.type AS latestType, latest.commit_id AS latestCommitId,
+        (SELECT borrower FROM valid_transactions WHERE item_id = items.id
+          AND +commit_id = latest.commit_id AND type = 'check_in') AS returnedBy
+      FROM ${ITEM_VIEW_TABLES} ${LATEST_TRANSACTION_JOIN}
+      WHERE items.id IN
+        (SELECT item_id FROM valid_transactions WHERE commit_id = ?)`,
+    [commitId],
   );
 }
+
+/** The item's newest valid transaction that has a location, or null. */
+export async function selectLastSighting(execute, itemId) {
+  const [sighting = null] = await execute(
+    `SELECT sequence, at, lat, lng, location_text AS locationText
+      FROM valid_transactions
+      WHERE item_id = ? AND (lat IS NOT NULL OR location_text IS NOT NULL)
+      ORDER BY sequence DESC LIMIT 1`,
+    [itemId],
+  );
+  return sighting;
+}
+
+export { selectTransactionsForExport } from './history';

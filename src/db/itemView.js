@@ -1,11 +1,16 @@
 import { ITEM_SHEET_COLUMNS } from './sheetView';
 
+const NOTES_PREVIEW_LENGTH = 120;
+
 /** An item with its active loan and its sheet, as lists and scans show it. */
 export const ITEM_VIEW_COLUMNS = `items.id AS id, items.name AS name,
   items.asset_tag AS assetTag, items.home_location AS homeLocation,
   items.status AS status, items.condition AS condition,
   items.sort_key AS sortKey, loans.due_date AS dueDate,
-  checkouts.borrower AS borrower, checkouts.location_text AS loanLocationText,
+  items.condition_note AS conditionNote, items.lost_by AS lostBy,
+  substr(items.notes, 1, ${NOTES_PREVIEW_LENGTH}) AS notesPreview,
+  loans.transaction_sequence AS loanSequence, loans.borrower_key AS borrowerKey,
+  borrowers.name AS borrower, checkouts.location_text AS loanLocationText,
   ${ITEM_SHEET_COLUMNS}`;
 
 const ITEMS_WITH_LOANS = `items
@@ -15,6 +20,7 @@ const ITEMS_WITH_LOANS = `items
 export const ITEM_VIEW_JOINS = `
   LEFT JOIN item_transactions checkouts
     ON checkouts.sequence = loans.transaction_sequence
+  LEFT JOIN borrowers ON borrowers.borrower_key = loans.borrower_key
   LEFT JOIN sheet_assignments assignments ON assignments.item_id = items.id
   LEFT JOIN approval_sheets sheets ON sheets.id = assignments.sheet_id`;
 

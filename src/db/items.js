@@ -27,7 +27,7 @@ function toFieldRow(item, timestamp) {
   return Object.assign(row, toLookupColumns(item), toSearchColumns(item));
 }
 
-/** An item restored from a backup has `loan`, which the caller also inserts. */
+/** An item restored from an export has `loan`, which the caller also inserts. */
 export async function insertItems(execute, items, timestamp) {
   const rows = items.map(item =>
     Object.assign(toFieldRow(item, timestamp), {
@@ -53,14 +53,14 @@ export async function updateItemFields(execute, items, timestamp) {
 export async function updateItemStatuses(
   execute,
   itemIds,
-  { status, searchValues, timestamp },
+  { status, searchValues, lostBy, timestamp },
 ) {
   await executeWhereIn(
     execute,
-    `UPDATE items SET status = ?, borrower_search_text = ?, updated_at = ?
-      WHERE id IN`,
+    `UPDATE items SET status = ?, borrower_search_text = ?, lost_by = ?,
+      updated_at = ? WHERE id IN`,
     itemIds,
-    [status, toBorrowerSearchText(searchValues), timestamp],
+    [status, toBorrowerSearchText(searchValues), lostBy, timestamp],
   );
   await insertSearchWords(execute, [
     { itemId: itemIds[0], values: searchValues },
@@ -68,7 +68,11 @@ export async function updateItemStatuses(
 }
 
 export function updateItemConditions(execute, items) {
-  const rows = items.map(({ id, condition }) => ({ id, condition }));
+  const rows = items.map(({ id, condition, conditionNote }) => ({
+    id,
+    condition,
+    condition_note: conditionNote,
+  }));
   return updateRows(execute, 'items', rows);
 }
 
@@ -81,8 +85,9 @@ export async function selectItem(execute, itemId) {
   const [item = null] = await execute(
     `SELECT ${ITEM_VIEW_COLUMNS}, ${FIELD_COLUMNS},
         checkouts.at AS checkedOutAt, loans.checkout_id AS checkoutId,
-        (SELECT COUNT(*) FROM active_loans
-          WHERE checkout_id = loans.checkout_id) AS checkoutLoanCount
+        (SELECT COUNT(*) FROM active_loans INDEXED BY active_loans_by_checkout
+          WHERE checkout_id = loans.checkout_id
+            AND borrower_key = loans.borrower_key) AS checkoutLoanCount
       FROM ${ITEM_VIEW_TABLES} WHERE items.id = ?`,
     [itemId],
   );

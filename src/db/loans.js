@@ -1,26 +1,36 @@
-import { toComparisonKey } from '../domain/textKeys';
+import { toBorrowerKey } from '../domain/textKeys';
 import { insertItemTransactions } from './itemTransactions';
-import { executeWhereIn, executeWithValues } from './statements';
+import { ITEM_VIEW_COLUMNS, ITEM_VIEW_JOINS } from './itemView';
+import { executeWhereIn } from './statements';
+
+const INSERT_LOANS = `INSERT INTO active_loans (item_id, transaction_sequence,
+    transaction_id, checkout_id, borrower_key, due_date, sort_key)
+  SELECT item_id, checkouts.sequence, checkouts.id, commit_id, borrower_key,
+    due_date, sort_key
+  FROM item_transactions checkouts CROSS JOIN items ON items.id = item_id`;
 
 /** Stores `checkouts`, which are item transactions with a `checkoutId`. */
 export async function insertLoans(execute, checkouts) {
-  await insertItemTransactions(execute, 'check_out', checkouts);
-  await executeWithValues(
+  if (checkouts.length === 0) {
+    return;
+  }
+  await insertItemTransactions(
     execute,
-    checkouts.map(checkout => ({
-      item_id: checkout.item.id,
-      transaction_id: checkout.id,
-      checkout_id: checkout.checkoutId,
-      borrower_key: toComparisonKey(checkout.borrower),
-      due_date: checkout.dueDate,
-    })),
-    (columnList, values) => `INSERT INTO active_loans
-        (item_id, transaction_id, checkout_id, borrower_key, due_date, sort_key,
-          transaction_sequence)
-      WITH loans ${columnList} AS (${values})
-      SELECT loans.*, (SELECT sort_key FROM items WHERE id = loans.item_id),
-        (SELECT MAX(sequence) FROM item_transactions WHERE item_id = loans.item_id)
-      FROM loans`,
+    'check_out',
+    checkouts.map(checkout => ({ ...checkout, commitId: checkout.checkoutId })),
+  );
+  await execute(
+    `${INSERT_LOANS} WHERE checkouts.sequence >
+      (SELECT MAX(sequence) FROM item_transactions) - ${checkouts.length}`,
+  );
+}
+
+/** Makes the stored check-outs with `sequences` active again. */
+export function reinsertLoans(execute, sequences) {
+  return executeWhereIn(
+    execute,
+    `${INSERT_LOANS} WHERE checkouts.sequence IN`,
+    sequences,
   );
 }
 
@@ -32,21 +42,49 @@ export function deleteLoans(execute, itemIds) {
   );
 }
 
-/** Updates the loan of `item`, or every active loan of its check-out. */
-export async function updateLoanDueDates(
-  execute,
-  { item, isWholeCheckout, dueDate },
-) {
-  const [column, value] = isWholeCheckout
-    ? ['checkout_id', item.checkoutId]
-    : ['item_id', item.id];
-  await execute(`UPDATE active_loans SET due_date = ? WHERE ${column} = ?`, [
-    dueDate,
-    value,
-  ]);
-  await execute(
-    `UPDATE item_transactions SET due_date = ? WHERE sequence IN
-      (SELECT transaction_sequence FROM active_loans WHERE ${column} = ?)`,
-    [dueDate, value],
+/** Views of what the borrower of `item` still has from the same check-out. */
+export function selectCheckoutItems(execute, { checkoutId, borrowerKey }) {
+  return execute(
+    `SELECT ${ITEM_VIEW_COLUMNS}
+      FROM active_loans loans INDEXED BY active_loans_by_checkout
+      CROSS JOIN items ON items.id = loans.item_id ${ITEM_VIEW_JOINS}
+      WHERE loans.checkout_id = ? AND loans.borrower_key = ?`,
+    [checkoutId, borrowerKey],
+  );
+}
+
+function updateByLoan(execute, items, sql, parameters) {
+  const sequences = items.map(item => item.loanSequence);
+  return executeWhereIn(execute, sql, sequences, parameters);
+}
+
+export async function updateLoanDueDates(execute, items, dueDate) {
+  await updateByLoan(
+    execute,
+    items,
+    'UPDATE active_loans SET due_date = ? WHERE transaction_sequence IN',
+    [dueDate],
+  );
+  await updateByLoan(
+    execute,
+    items,
+    'UPDATE item_transactions SET due_date = ? WHERE sequence IN',
+    [dueDate],
+  );
+}
+
+export async function updateLoanBorrowers(execute, items, borrower) {
+  const key = toBorrowerKey(borrower);
+  await updateByLoan(
+    execute,
+    items,
+    'UPDATE active_loans SET borrower_key = ? WHERE transaction_sequence IN',
+    [key],
+  );
+  await updateByLoan(
+    execute,
+    items,
+    'UPDATE item_transactions SET borrower = ?, borrower_key = ? WHERE sequence IN',
+    [borrower, key],
   );
 }

@@ -1,4 +1,4 @@
-import { toComparisonKey } from '../domain/textKeys';
+import { toBorrowerKey } from '../domain/textKeys';
 
 const RETURN_LIST_ITEM_IDS = `SELECT item_id FROM cart_items
   WHERE cart_type = 'check_in'`;
@@ -20,7 +20,7 @@ export async function selectRemainingItemIds(execute, borrower) {
     `SELECT item_id AS itemId FROM active_loans
       WHERE borrower_key = ? AND item_id NOT IN (${RETURN_LIST_ITEM_IDS})
       ORDER BY sort_key DESC`,
-    [toComparisonKey(borrower)],
+    [toBorrowerKey(borrower)],
   );
   return rows.map(row => row.itemId);
 }

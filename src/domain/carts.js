@@ -22,7 +22,7 @@ export const SCAN_OUTCOME_HAPTICS = {
 };
 
 function isEligibleForCart(cartType, item) {
-  return canTransition(CART_TRANSITIONS[cartType], item.status);
+  return canTransition(CART_TRANSITIONS[cartType], item);
 }
 
 export function getScanOutcome({ cartType, item, isInCart, isCartFull }) {

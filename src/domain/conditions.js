@@ -4,8 +4,20 @@ export const CONDITION_LABELS = {
   missing_part: 'Missing part',
 };
 
-/** Shown on an item until a later check-in records OK. */
-export const CONDITION_WARNINGS = {
-  damaged: 'Returned damaged',
-  missing_part: 'Returned with a part missing',
-};
+/** "Damaged: cracked hood", or null for an item that is OK. */
+export function describeDefect({ condition, conditionNote }) {
+  if (condition === 'ok') {
+    return null;
+  }
+  const label = CONDITION_LABELS[condition];
+  return conditionNote ? `${label}: ${conditionNote}` : label;
+}
+
+/** An item's condition after a report. An unchanged defect keeps its last note. */
+export function applyConditionReport(item, condition, note) {
+  const previousNote = condition === item.condition ? item.conditionNote : null;
+  return {
+    condition,
+    conditionNote: condition === 'ok' ? null : note || previousNote,
+  };
+}

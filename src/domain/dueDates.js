@@ -41,6 +41,11 @@ export function getDueAt(dueDate) {
   return new Date(toLocalDate(dueDate, 24).getTime() - 1);
 }
 
+/** `dueAt` as files state it: ISO 8601 with the local offset. */
+export function formatDueAt(dueDate) {
+  return formatISO(getDueAt(dueDate));
+}
+
 export function isOverdue(dueDate, today) {
   return dueDate < today;
 }

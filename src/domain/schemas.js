@@ -8,12 +8,13 @@ import {
 } from '../config/limits';
 import { formatNumber } from '../utils/text';
 import { AppError } from './AppError';
+import { CONDITION_LABELS } from './conditions';
 import { isCalendarDate } from './dueDates';
 import { ITEM_FIELD_LABELS } from './itemFields';
 import { trimCode } from './textKeys';
 
 // The iOS bridge truncates a string at NUL. U+FFFD, which a lone surrogate also
-// becomes in UTF-8, would get the backup refused on import.
+// becomes in UTF-8, would get an export refused on import.
 const UNSTORABLE_CHARACTER = /[\0\ufffd\p{Cs}]/u;
 
 function findTextProblem(text, maxLength) {
@@ -27,7 +28,7 @@ function findTextProblem(text, maxLength) {
 }
 
 /** Trimmed text with LF line endings; a missing value becomes the empty string. */
-function createTextSchema(label, maxLength = MAX_TEXT_LENGTH) {
+export function createTextSchema(label, maxLength = MAX_TEXT_LENGTH) {
   return string()
     .default('')
     .transform(value => (value ?? '').trim().replace(/\r\n?/g, '\n'))
@@ -68,15 +69,23 @@ export const locationSchema = object({
   locationText: createTextSchema('Location'),
 });
 
-export const checkoutSchema = object({
+export const borrowerSchema = object({
   borrower: createTextSchema('Borrower').required('Enter the borrower.'),
-  purpose: createTextSchema('Purpose', MAX_LONG_TEXT_LENGTH),
-})
+});
+
+export const checkoutSchema = borrowerSchema
+  .shape({
+    purpose: createTextSchema('Purpose', MAX_LONG_TEXT_LENGTH),
+  })
   .concat(dueDateSchema)
   .concat(locationSchema);
 
 export const returnNoteSchema = object({
   note: createTextSchema('Note', MAX_LONG_TEXT_LENGTH),
+});
+
+export const conditionSchema = returnNoteSchema.shape({
+  condition: string().required().oneOf(Object.keys(CONDITION_LABELS)),
 });
 
 const pngSchema = string()

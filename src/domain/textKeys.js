@@ -1,4 +1,4 @@
-/** The form in which asset tags, serials and borrowers are compared. */
+/** The form in which asset tags and serials are compared. */
 export function toComparisonKey(text) {
   return text.trim().normalize('NFC').toLowerCase();
 }
@@ -13,4 +13,25 @@ const VISIBLE_RANGE = /[^\s\p{Cc}\p{Cf}](?:[^]*[^\s\p{Cc}\p{Cf}])?/u;
 /** Removes surrounding white space, control and zero-width characters. */
 export function trimCode(code) {
   return VISIBLE_RANGE.exec(code)?.[0] ?? '';
+}
+
+/**
+ * The form in which borrowers are compared: without case, character width,
+ * inner spacing or the kind of apostrophe, but with accents.
+ */
+export function toBorrowerKey(name) {
+  return (
+    name
+      .replace(/[‘’‛ʼʻ′`´｀]/g, "'")
+      .normalize('NFKC')
+      // The round trip folds ı and ß; lower-casing İ leaves a combining dot.
+      .toLowerCase()
+      .toUpperCase()
+      .toLowerCase()
+      .replaceAll('i\u0307', 'i')
+      .replaceAll('ς', 'σ')
+      .replace(/\s+/g, ' ')
+      .trim()
+      .normalize('NFC')
+  );
 }

@@ -1,34 +1,59 @@
-import { formatISO } from 'date-fns/formatISO';
-import { getDueAt } from '../domain/dueDates';
+import { formatDueAt } from '../domain/dueDates';
 import { JSON_ARRAY_FORMAT } from './inventory';
+
+// The export's key for each type of correction that changes a value.
+const CHANGED_FIELDS = {
+  due_date: { field: 'dueAt', formatValue: formatDueAt },
+  borrower: { field: 'borrower', formatValue: name => name },
+};
+
+function toCorrectionFields(corrections) {
+  const loss = corrections.findLast(
+    ({ type }) => type === 'lost' || type === 'loss_undone',
+  );
+  return {
+    lostAt: loss?.type === 'lost' ? loss.at : null,
+    changes: corrections
+      .filter(({ type }) => CHANGED_FIELDS[type])
+      .map(({ type, at, previousValue, value }) => {
+        const { field, formatValue } = CHANGED_FIELDS[type];
+        return {
+          at,
+          field,
+          from: formatValue(previousValue),
+          to: formatValue(value),
+        };
+      }),
+  };
+}
 
 export function createHistoryWriter() {
   const dueAtByDate = {};
 
-  function formatDueAt(dueDate) {
-    dueAtByDate[dueDate] ??= formatISO(getDueAt(dueDate));
-    return dueAtByDate[dueDate];
+  function formatRow(row) {
+    const { dueDate } = row;
+    const record = {
+      id: row.id,
+      itemId: row.itemId,
+      itemName: row.itemName,
+      assetTag: row.assetTag,
+      type: row.type,
+      borrower: row.borrower,
+      dueAt: dueDate && (dueAtByDate[dueDate] ??= formatDueAt(dueDate)),
+      at: row.at,
+      lat: row.lat,
+      lng: row.lng,
+      locationText: row.locationText,
+      condition: row.condition,
+      note: row.note,
+      sheetId: row.sheetId,
+      sheetNumber: row.sheetNumber,
+    };
+    if (row.type === 'check_out') {
+      Object.assign(record, toCorrectionFields(row.corrections));
+    }
+    return JSON.stringify(record);
   }
 
-  return {
-    ...JSON_ARRAY_FORMAT,
-    formatRow: itemTransaction =>
-      JSON.stringify({
-        id: itemTransaction.id,
-        itemId: itemTransaction.itemId,
-        itemName: itemTransaction.itemName,
-        assetTag: itemTransaction.assetTag,
-        type: itemTransaction.type,
-        borrower: itemTransaction.borrower,
-        dueAt: itemTransaction.dueDate && formatDueAt(itemTransaction.dueDate),
-        at: itemTransaction.at,
-        lat: itemTransaction.lat,
-        lng: itemTransaction.lng,
-        locationText: itemTransaction.locationText,
-        condition: itemTransaction.condition,
-        note: itemTransaction.note,
-        sheetId: itemTransaction.sheetId,
-        sheetNumber: itemTransaction.sheetNumber,
-      }),
-  };
+  return { ...JSON_ARRAY_FORMAT, formatRow };
 }

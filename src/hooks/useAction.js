@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { showErrorToast } from '../shell/toasts';
+import { useServices } from './useRuntime';
 
 /**
  * Runs one async task at a time, so a double tap acts once. `error` is the
@@ -7,6 +8,7 @@ import { showErrorToast } from '../shell/toasts';
  * screen has closed shows a toast instead.
  */
 export function useAction() {
+  const { logger } = useServices();
   const isLocked = useRef(false);
   const [isRunning, setIsRunning] = useState(false);
   const [error, setError] = useState(null);
@@ -21,22 +23,26 @@ export function useAction() {
 
   const clearError = useCallback(() => setError(null), []);
 
-  const runTask = useCallback(async task => {
-    if (isLocked.current) {
-      return;
-    }
-    isLocked.current = true;
-    setIsRunning(true);
-    setError(null);
-    try {
-      await task();
-    } catch (taskError) {
-      reportError.current(taskError);
-    } finally {
-      isLocked.current = false;
-      setIsRunning(false);
-    }
-  }, []);
+  const runTask = useCallback(
+    async task => {
+      if (isLocked.current) {
+        return;
+      }
+      isLocked.current = true;
+      setIsRunning(true);
+      setError(null);
+      try {
+        await task();
+      } catch (taskError) {
+        logger.logError('runAction', taskError);
+        reportError.current(taskError);
+      } finally {
+        isLocked.current = false;
+        setIsRunning(false);
+      }
+    },
+    [logger],
+  );
 
   return { runTask, isRunning, error, clearError };
 }

@@ -9,3 +9,16 @@ export function splitIntoChunks(values, chunkSize) {
 export function getIds(records) {
   return records.map(record => record.id);
 }
+
+/** A Map from each `getKey(value)` to its values, in their order. */
+export function groupValues(values, getKey) {
+  const groups = new Map();
+  for (const value of values) {
+    const key = getKey(value);
+    if (!groups.has(key)) {
+      groups.set(key, []);
+    }
+    groups.get(key).push(value);
+  }
+  return groups;
+}

@@ -103,8 +103,11 @@ export function confirmPicker(localTime) {
   );
 }
 
-export function drawSignature(label = 'Signature') {
-  return runInApp(() => fireEvent(screen.getByLabelText(label), 'stroke'));
+export async function drawSignature(label = 'Signature') {
+  if (screen.queryAllByRole('button', { name: /^Tap to sign/ }).length > 0) {
+    await pressControl(/^Tap to sign/);
+  }
+  await runInApp(() => fireEvent(screen.getByLabelText(label), 'stroke'));
 }
 
 export async function chooseImportFile({ services }, content) {

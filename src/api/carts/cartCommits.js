@@ -1,4 +1,5 @@
 import { locationSchema, parseValues } from '../../domain/schemas';
+import { createId } from '../../utils/ids';
 import { endLoans, startLoans } from '../steps/loanTransitions';
 import { parseCheckoutDetails } from '../support/loanDetails';
 import { getTimestamp } from '../support/time';
@@ -21,7 +22,12 @@ export async function checkInItems(context, values = {}) {
   const { locationText } = parseValues(locationSchema, values);
   return commitCart(context, 'check_in', async (execute, items) => {
     const timestamp = getTimestamp(context);
-    await endLoans(execute, { items, locationText, timestamp });
+    await endLoans(execute, {
+      items,
+      locationText,
+      timestamp,
+      commitId: createId(),
+    });
     return { returnCount: items.length };
   });
 }

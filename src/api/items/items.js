@@ -1,29 +1,68 @@
 import { selectItemByTags } from '../../db/itemLookups';
+import { PAGE_SIZE } from '../../config/limits';
+import { selectHistoryPage } from '../../db/history';
 import {
   deleteItemRow,
   insertItems,
   selectItem,
   updateItemFields,
 } from '../../db/items';
-import { selectHistoryPage } from '../../db/itemTransactions';
+import {
+  selectLastSighting,
+  selectLatestTransactions,
+} from '../../db/itemTransactions';
 import { AppError } from '../../domain/AppError';
-import { formatItemLabel, requireTransition } from '../../domain/itemStatus';
+import {
+  canTransition,
+  formatItemLabel,
+  requireTransition,
+  UNDO_TRANSITIONS,
+} from '../../domain/itemStatus';
 import { itemSchema, parseValues } from '../../domain/schemas';
 import { createId } from '../../utils/ids';
+import { recordCorrection } from '../steps/corrections';
 import { requireItem, transitionItems } from '../steps/itemTransitions';
-import { createPage } from '../support/pages';
 import { unassignItem } from '../steps/sheetTransitions';
+import { runItemWrite } from '../support/itemWrites';
+import { createPage } from '../support/pages';
 import { getTimestamp } from '../support/time';
 
+/**
+ * The item, or null. `undoableSequence` is the transaction that Undo applies to,
+ * if there is one.
+ */
 export function getItem({ database }, itemId) {
-  return database.runQuery(execute => selectItem(execute, itemId));
+  return database.runQuery(async execute => {
+    const item = await selectItem(execute, itemId);
+    if (!item) {
+      return null;
+    }
+    const [latest] = await selectLatestTransactions(execute, [itemId]);
+    const canUndo =
+      latest && canTransition(UNDO_TRANSITIONS[latest.type], item);
+    return {
+      ...item,
+      undoableSequence: canUndo ? latest.sequence : null,
+      lastSighting: await selectLastSighting(execute, itemId),
+    };
+  });
 }
 
-export async function listItemHistory({ database }, { itemId, cursor }) {
+export async function listItemHistory(
+  { database },
+  { itemId, cursor, rowCount = PAGE_SIZE },
+) {
   const rows = await database.runQuery(execute =>
-    selectHistoryPage(execute, itemId, cursor),
+    selectHistoryPage(execute, itemId, cursor, rowCount),
   );
-  return createPage(rows, row => row.sequence);
+  return createPage(
+    rows,
+    ({ sequence, correctionSequence }) => ({
+      sequence,
+      correctionSequence,
+    }),
+    rowCount,
+  );
 }
 
 /** Creates an item, or updates `itemId`. Returns the item's id. */
@@ -51,32 +90,26 @@ export function saveItem(context, { itemId, values }) {
   });
 }
 
-function runItemTransaction(context, itemId, task) {
-  return context.database.runTransaction(async execute => {
-    const item = await requireItem(execute, itemId);
-    await task(execute, item, getTimestamp(context));
+export function retireItem(context, itemId) {
+  return runItemWrite(context, itemId, async (execute, item, timestamp) => {
+    await transitionItems(execute, 'retire', { items: [item], timestamp });
+    await unassignItem(execute, item);
   });
 }
 
-export function retireItem(context, itemId) {
-  return runItemTransaction(
-    context,
-    itemId,
-    async (execute, item, timestamp) => {
-      await transitionItems(execute, 'retire', { items: [item], timestamp });
-      await unassignItem(execute, item);
-    },
-  );
-}
-
+/** Makes a retired item available; for a lost one, records that it was found. */
 export function restoreItem(context, itemId) {
-  return runItemTransaction(context, itemId, (execute, item, timestamp) =>
-    transitionItems(execute, 'restore', { items: [item], timestamp }),
-  );
+  return runItemWrite(context, itemId, async (execute, item, timestamp) => {
+    const change = { items: [item], timestamp };
+    if (item.lostBy) {
+      await recordCorrection(execute, 'restore', change);
+    }
+    await transitionItems(execute, 'restore', change);
+  });
 }
 
 export function deleteItem(context, itemId) {
-  return runItemTransaction(context, itemId, async (execute, item) => {
+  return runItemWrite(context, itemId, async (execute, item) => {
     requireTransition('delete', [item]);
     await unassignItem(execute, item);
     await deleteItemRow(execute, itemId);

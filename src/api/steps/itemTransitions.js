@@ -21,11 +21,12 @@ export async function requireItem(execute, itemId) {
 export function transitionItems(
   execute,
   transitionName,
-  { items, timestamp, searchValues = [] },
+  { items, timestamp, searchValues = [], lostBy },
 ) {
   return updateItemStatuses(execute, getIds(items), {
     status: requireTransition(transitionName, items),
     searchValues,
+    lostBy,
     timestamp,
   });
 }

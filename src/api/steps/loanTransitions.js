@@ -1,12 +1,16 @@
 import { recordBorrower } from '../../db/borrowers';
 import { deleteCartRows } from '../../db/carts';
 import { updateItemConditions } from '../../db/items';
-import { insertItemTransactions } from '../../db/itemTransactions';
-import { deleteLoans, insertLoans } from '../../db/loans';
+import {
+  insertItemTransactions,
+  selectLatestTransactions,
+} from '../../db/itemTransactions';
+import { deleteLoans, insertLoans, reinsertLoans } from '../../db/loans';
 import { AppError } from '../../domain/AppError';
+import { applyConditionReport } from '../../domain/conditions';
 import { formatItemLabel } from '../../domain/itemStatus';
 import { parseValues, returnNoteSchema } from '../../domain/schemas';
-import { getIds } from '../../utils/arrays';
+import { getIds, groupValues } from '../../utils/arrays';
 import { createId } from '../../utils/ids';
 import { transitionItems } from './itemTransitions';
 
@@ -14,7 +18,7 @@ import { transitionItems } from './itemTransitions';
 export async function startLoans(
   execute,
   transitionName,
-  { items, details, sheetId, timestamp },
+  { items, details, sheetId, timestamp, commitId = createId() },
 ) {
   const { dueDate, locationText, purpose } = details;
   const borrower = await recordBorrower(execute, details.borrower);
@@ -23,23 +27,29 @@ export async function startLoans(
     timestamp,
     searchValues: [borrower, locationText],
   });
-  const checkoutId = createId();
   await insertLoans(
     execute,
     items.map(item => ({
       id: createId(),
       item,
-      checkoutId,
+      checkoutId: commitId,
       borrower,
       dueDate,
       at: timestamp,
       locationText,
-      condition: item.condition,
       note: purpose,
       sheetId,
     })),
   );
-  return { borrower, dueDate, loanCount: items.length };
+  return { commitId, borrower, dueDate, loanCount: items.length };
+}
+
+/** Ends the loans of `items` without a check-in. `options` go to `transitionItems`. */
+export async function closeLoans(execute, transitionName, options) {
+  const itemIds = getIds(options.items);
+  await transitionItems(execute, transitionName, options);
+  await deleteLoans(execute, itemIds);
+  await deleteCartRows(execute, 'check_in', itemIds);
 }
 
 function parseReturnNote(item) {
@@ -54,24 +64,74 @@ function parseReturnNote(item) {
 }
 
 /** Returns `items`, each in its `returnCondition` or else as it went out. */
-export async function endLoans(execute, { items, locationText, timestamp }) {
-  await transitionItems(execute, 'checkIn', { items, timestamp });
-  const checkins = items.map(item => ({
-    id: createId(),
-    item,
-    borrower: item.borrower,
-    at: timestamp,
-    locationText,
-    condition: item.returnCondition ?? item.condition,
-    note: item.returnNote && parseReturnNote(item),
-  }));
+export async function endLoans(
+  execute,
+  { items, locationText, timestamp, commitId },
+) {
+  await closeLoans(execute, 'checkIn', { items, timestamp });
+  const checkins = items.map(item => {
+    const note = item.returnNote && parseReturnNote(item);
+    const condition = item.returnCondition ?? item.condition;
+    return {
+      id: createId(),
+      commitId,
+      item: { ...item, ...applyConditionReport(item, condition, note) },
+      borrower: item.borrower,
+      at: timestamp,
+      locationText,
+      note,
+    };
+  });
   await insertItemTransactions(execute, 'check_in', checkins);
   await updateItemConditions(
     execute,
     checkins
-      .filter(({ item, condition }) => condition !== item.condition)
-      .map(({ item, condition }) => ({ id: item.id, condition })),
+      .map(checkin => checkin.item)
+      .filter(item => item.returnCondition || item.returnNote),
   );
-  await deleteLoans(execute, getIds(items));
-  await deleteCartRows(execute, 'check_in', getIds(items));
+}
+
+/** Applies a transition after which each item is with its own `borrower`. */
+export async function transitionLentItems(
+  execute,
+  transitionName,
+  { items, timestamp },
+) {
+  const getSearchValues = item => [item.borrower, item.loanLocationText];
+  const groups = groupValues(items, item =>
+    JSON.stringify(getSearchValues(item)),
+  );
+  for (const group of groups.values()) {
+    await transitionItems(execute, transitionName, {
+      items: group,
+      timestamp,
+      searchValues: getSearchValues(group[0]),
+    });
+  }
+}
+
+/** Puts each item back on the check-out that is its newest valid transaction. */
+export async function reopenLoans(
+  execute,
+  transitionName,
+  { items, timestamp },
+) {
+  const itemsById = new Map(items.map(item => [item.id, item]));
+  const checkouts = await selectLatestTransactions(execute, getIds(items));
+  const lentItems = checkouts.map(checkout => ({
+    ...itemsById.get(checkout.itemId),
+    borrower: checkout.borrower,
+    loanLocationText: checkout.locationText,
+    condition: checkout.condition,
+    conditionNote: checkout.conditionNote,
+  }));
+  await transitionLentItems(execute, transitionName, {
+    items: lentItems,
+    timestamp,
+  });
+  await updateItemConditions(execute, lentItems);
+  await reinsertLoans(
+    execute,
+    checkouts.map(checkout => checkout.sequence),
+  );
 }

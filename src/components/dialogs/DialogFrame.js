@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import {
   BackHandler,
+  KeyboardAvoidingView,
   Platform,
   Pressable,
   ScrollView,
@@ -37,7 +38,8 @@ export function DialogFrame({ title, isAnchored, onDismiss, children }) {
   }, [onDismiss]);
 
   return (
-    <View
+    <KeyboardAvoidingView
+      behavior="padding"
       role="dialog"
       aria-modal
       accessibilityViewIsModal
@@ -55,7 +57,7 @@ export function DialogFrame({ title, isAnchored, onDismiss, children }) {
         style={[
           styles.card,
           isAnchored && styles.anchoredCard,
-          { marginTop: top, marginBottom: bottom },
+          { marginTop: top, marginBottom: bottom + spacing.lg },
         ]}
       >
         <SplitRow style={styles.titleBar}>
@@ -70,9 +72,14 @@ export function DialogFrame({ title, isAnchored, onDismiss, children }) {
           </AppText>
           <IconButton label="Close" icon="X" onPress={onDismiss} />
         </SplitRow>
-        <ScrollView alwaysBounceVertical={false}>{children}</ScrollView>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+        >
+          {children}
+        </ScrollView>
       </View>
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

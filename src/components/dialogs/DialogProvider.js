@@ -11,8 +11,9 @@ import { Fill } from '../layout';
 import { ConfirmDialog } from './ConfirmDialog';
 import { OptionsDialog } from './OptionsDialog';
 
-function PickerDialog({ DateTimePicker, onClose, ...pickerProps }) {
-  function handleError() {
+function PickerDialog({ DateTimePicker, logger, onClose, ...pickerProps }) {
+  function handleError(error) {
+    logger.logError('openPicker', error);
     showToast("The picker couldn't open. Try again.", 'danger');
     onClose(null);
   }
@@ -27,7 +28,7 @@ function PickerDialog({ DateTimePicker, onClose, ...pickerProps }) {
   );
 }
 
-function createDialogs({ DateTimePicker, clock }, setDialog) {
+function createDialogs({ DateTimePicker, clock, logger }, setDialog) {
   let dialogCount = 0;
   let resolveDialog = null;
 
@@ -47,7 +48,7 @@ function createDialogs({ DateTimePicker, clock }, setDialog) {
   }
 
   const openPicker = props =>
-    openDialog(PickerDialog, { DateTimePicker, ...props });
+    openDialog(PickerDialog, { DateTimePicker, logger, ...props });
 
   return {
     openDialog,

@@ -9,7 +9,11 @@ import {
   REMAINING_LOANS_TAG,
   rereadAfterLocation,
 } from '../cartEffects';
-import { invalidateRecords, updateReminders } from '../effects';
+import {
+  invalidateRecords,
+  requestNotificationPermission,
+  updateReminders,
+} from '../effects';
 import { defineQuery, queries } from '../queries';
 
 export const CART_OPERATIONS = {
@@ -38,7 +42,12 @@ export const CART_OPERATIONS = {
   removeCartItems: [carts.removeCartItems, applyCartRemoval],
   updateReturnRow: [carts.updateReturnRow, applyReturnRowUpdate],
   saveCartDetails: [carts.saveCartDetails],
-  checkOutItems: [checkOutItems, invalidateRecords, updateReminders],
+  checkOutItems: [
+    checkOutItems,
+    invalidateRecords,
+    updateReminders,
+    requestNotificationPermission,
+  ],
   checkInItems: [checkInItems, invalidateRecords, updateReminders],
 };
 

@@ -1,6 +1,7 @@
 import * as items from '../../api/items/items';
 import { lookUpCode } from '../../api/items/scanning';
 import * as corrections from '../../api/loans/corrections';
+import { listUndoableItems, undoCommit } from '../../api/loans/undo';
 import { invalidateRecords, updateReminders } from '../effects';
 import { definePagedQuery, defineQuery, queries } from '../queries';
 
@@ -15,6 +16,16 @@ export const ITEM_OPERATIONS = {
     invalidateRecords,
     updateReminders,
   ],
+  changeBorrower: [
+    corrections.changeBorrower,
+    invalidateRecords,
+    updateReminders,
+  ],
+  changeCondition: [corrections.changeCondition, invalidateRecords],
+  markItemLost: [corrections.markItemLost, invalidateRecords, updateReminders],
+  undoLoss: [corrections.undoLoss, invalidateRecords, updateReminders],
+  listUndoableItems: [listUndoableItems],
+  undoCommit: [undoCommit, invalidateRecords, updateReminders],
 };
 
 export const { useItemQuery, useItemHistoryInfiniteQuery } =

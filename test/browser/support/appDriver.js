@@ -68,6 +68,11 @@ function createAppDriver(page) {
     },
 
     async drawSignature() {
+      for (const cover of await page
+        .getByRole('button', { name: 'Tap to sign', exact: true })
+        .all()) {
+        await cover.click();
+      }
       const pad = page.locator('canvas').first();
       await pad.hover();
       const { x, y } = await pad.boundingBox();
