@@ -1,13 +1,15 @@
-import { AppError } from '../../domain/AppError';
+import { AppError, describeRemedy } from '../../domain/AppError';
 
 /** Runs `task`, which writes a file, and explains its failure to the custodian. */
 export async function runFileWrite(task) {
   try {
     return await task();
-  } catch (error) {
+  } catch (cause) {
+    const remedy = describeRemedy(cause);
     throw new AppError(
-      `File write failed: ${error.message}`,
-      "The file couldn't be written, so nothing was shared or changed. Free some storage and try again.",
+      'File write failed',
+      `The file couldn't be written, so nothing was shared or changed. ${remedy}`,
+      { cause },
     );
   }
 }
@@ -16,10 +18,11 @@ export async function runFileWrite(task) {
 export async function shareFiles({ services }, paths, mimeType, subject) {
   try {
     return await services.share.shareFiles({ paths, mimeType, subject });
-  } catch (error) {
+  } catch (cause) {
     throw new AppError(
-      `Share failed: ${error.message}`,
+      `Share failed: fileCount=${paths.length}`,
       "The share sheet couldn't open, so nothing was exported. Try again.",
+      { cause },
     );
   }
 }
