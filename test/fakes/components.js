@@ -22,9 +22,10 @@ function createFakeScanner(clock) {
 
   const scanner = {
     getProps: () => mountedProps,
-    emitCode: code => mountedProps.onRead(code),
+    emitCode: code => !mountedProps.isPaused && mountedProps.onRead(code),
     emitFrame: code =>
-      isNewRead(code, clock.getTime()) && scanner.emitCode(code),
+      isNewRead(code, clock.getTime(), mountedProps.isPaused) &&
+      scanner.emitCode(code),
   };
   return { Scanner, scanner };
 }
