@@ -1,18 +1,7 @@
-const REDACTED = '***';
-const MAX_MESSAGE_LENGTH = 500;
+import { redactMessage } from './redaction';
+
 const MAX_CAUSE_COUNT = 4;
 const MAX_FRAME_COUNT = 8;
-
-const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+/gu;
-
-// Forms in which a library's message holds a value that was not its argument.
-const VALUE_PATTERNS = [
-  /(["“„«]|(?<![\p{L}\p{N}])['‘])[^]*["”“»'’]/gu, // quoted text
-  /\b(content|data|file|https?):\S+/g, // a URI, which can name a file
-  /\B\/[^\n:]*\/[^\n:]*/g, // a path, which can contain spaces
-  /[A-Za-z\d+/]{48,}=*/g, // base64
-  /-?\d+\.\d{3,}/g, // a coordinate
-];
 
 const loggedErrors = new WeakSet();
 const inputsByError = new WeakMap();
@@ -24,25 +13,6 @@ export function toError(value) {
 /** Records the `input` of the call that threw `error`, whose message may quote it. */
 export function recordErrorInput(error, input) {
   inputsByError.set(error, input);
-}
-
-function listWords(value) {
-  return typeof value === 'object'
-    ? Object.values(value ?? {}).flatMap(listWords)
-    : String(value ?? '')
-        .toLowerCase()
-        .match(WORD_PATTERN) ?? [];
-}
-
-function redactMessage(message, inputWords) {
-  return VALUE_PATTERNS.reduce(
-    (text, pattern) => text.replace(pattern, REDACTED),
-    message,
-  )
-    .replace(WORD_PATTERN, word =>
-      inputWords.has(word.toLowerCase()) ? REDACTED : word,
-    )
-    .slice(0, MAX_MESSAGE_LENGTH);
 }
 
 /** The frames of a stack trace, without the message that precedes them. */
@@ -61,13 +31,11 @@ function redactError(error) {
   while (chain.at(-1).cause && chain.length <= MAX_CAUSE_COUNT) {
     chain.push(toError(chain.at(-1).cause));
   }
-  const inputWords = new Set(
-    listWords(chain.map(link => inputsByError.get(link))),
-  );
+  const inputs = chain.map(link => inputsByError.get(link) ?? []);
   return chain.reduceRight(
     (cause, link) => ({
       name: link.name ?? 'Error',
-      message: redactMessage(link.message, inputWords),
+      message: redactMessage(link.message, inputs),
       stack: getStackFrames(link),
       cause,
     }),

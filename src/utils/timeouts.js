@@ -5,7 +5,7 @@ export class TimeoutError extends Error {
 /** Settles as `promise` does, or rejects after `timeoutMs` of running time. */
 export function applyTimeout(clock, promise, callName, timeoutMs) {
   return new Promise((resolve, reject) => {
-    const cancelTimeout = clock.scheduleTimeout?.(timeoutMs, () =>
+    const cancelTimeout = clock.scheduleTimeout(timeoutMs, () =>
       reject(
         new TimeoutError(
           `Device call timed out: call=${callName} timeoutMs=${timeoutMs}`,

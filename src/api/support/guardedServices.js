@@ -63,25 +63,25 @@ const TIMEOUTS_MS = {
 const guardsByServices = new WeakMap();
 
 /** Awaits `startCall()`. `input` is what its error must not bring to the log. */
-async function callDevice({ clock }, { name, timeoutMs, input }, startCall) {
-  try {
-    const call = Promise.resolve(startCall());
-    return await (timeoutMs === NO_TIMEOUT
-      ? call
-      : applyTimeout(clock, call, name, timeoutMs));
-  } catch (thrownValue) {
-    const error = toError(thrownValue);
+function callDevice({ clock }, { name, timeoutMs, input }, startCall) {
+  const call = new Promise(resolve => resolve(startCall())).catch(failure => {
+    const error = toError(failure);
     recordErrorInput(error, input);
     throw error;
-  }
+  });
+  return timeoutMs === NO_TIMEOUT
+    ? call
+    : applyTimeout(clock, call, name, timeoutMs);
 }
 
 function guardConnection(services, connection, isLiveDatabase) {
-  let terminalError = null;
+  let hasUnansweredStatement = false;
 
   async function execute(sql, parameters) {
-    if (terminalError) {
-      throw terminalError;
+    if (hasUnansweredStatement) {
+      throw Object.assign(new Error('Connection has an unanswered statement'), {
+        isOutcomeUnknown: true,
+      });
     }
     const timeoutMs =
       isLiveDatabase && sql !== 'VACUUM'
@@ -97,7 +97,7 @@ function guardConnection(services, connection, isLiveDatabase) {
       // The statement may still complete, so no other may follow it.
       if (error instanceof TimeoutError) {
         error.isOutcomeUnknown = true;
-        terminalError = error;
+        hasUnansweredStatement = true;
       }
       throw error;
     }
