@@ -4,6 +4,7 @@ const { execFileSync } = require('child_process');
 const fs = require('fs');
 const os = require('os');
 const path = require('path');
+const plist = require('plist');
 const { dependencies } = require('../package.json');
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '..');
@@ -60,6 +61,24 @@ function checkAutolinking() {
     }
   }
   return `${libraries.length} libraries on both platforms`;
+}
+
+// With the iOS 27 SDK, an app that has no scene delegate aborts at launch.
+function checkSceneDelegate() {
+  const readSource = name =>
+    fs.readFileSync(path.join(ROOT_DIRECTORY, 'ios/LendTag', name), 'utf8');
+  const manifest = plist.parse(
+    readSource('Info.plist'),
+  ).UIApplicationSceneManifest;
+  assert(manifest, 'Info.plist has no UIApplicationSceneManifest');
+  const [configuration] =
+    manifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  const className = configuration.UISceneDelegateClassName.split('.').pop();
+  assert(
+    readSource('AppDelegate.swift').includes(`class ${className}:`),
+    `AppDelegate.swift does not declare the scene delegate: className=${className}`,
+  );
+  return className;
 }
 
 function checkCodegen(platform, outputDirectory) {
@@ -127,6 +146,7 @@ function runCheck(name, check) {
   }
 }
 
+runCheck('ios scene delegate', checkSceneDelegate);
 runCheck('autolinking', checkAutolinking);
 for (const platform of PLATFORMS) {
   runCheck(`${platform} codegen`, directory =>
