@@ -11,9 +11,9 @@ test('labels read by the camera go out, stay out after a reload and come back', 
   openCameraPage,
 }) => {
   const page = await openCameraPage([
-    { text: 'LAP-0142', symbology: 'code128' },
-    { text: '4006381333931', symbology: 'ean13' },
-    { text: 'CAM-0003', symbology: 'qrcode' },
+    [{ text: 'LAP-0142', symbology: 'code128' }],
+    [{ text: '4006381333931', symbology: 'ean13' }],
+    [{ text: 'CAM-0003', symbology: 'qrcode' }],
   ]);
   const app = createAppDriver(page);
   await app.startWithInventory(INVENTORY_CSV);

@@ -1,18 +1,23 @@
 const fs = require('node:fs');
 const bwipjs = require('bwip-js');
 
-const WIDTH = 640;
-const HEIGHT = 480;
+const FRAME_SIZES = {
+  portrait: { width: 720, height: 960 },
+  landscape: { width: 960, height: 720 },
+};
 const FRAMES_PER_SECOND = 5;
-const QUIET_ZONE_MODULES = 10;
-const BAR_HEIGHT_MODULES = 40;
+const SCENE_DURATION_SECONDS = 2;
+const BAR_HEIGHT_MODULES = 20;
 const BLACK_LUMA = 16;
 const WHITE_LUMA = 235;
-const NEUTRAL_CHROMA_PLANES = Buffer.alloc((WIDTH * HEIGHT) / 2, 128);
+const NEUTRAL_CHROMA = 128;
 
 /** Returns the symbol as rows of modules, where 1 is dark. */
 function encodeModules({ symbology = 'code128', text }) {
-  const [{ sbs, pixs, pixx, pixy }] = bwipjs.raw(symbology, text, {});
+  const [{ sbs, pixs, pixx, pixy }] = bwipjs.raw(symbology, text, {
+    // Code 93 requires its check characters, which bwip-js omits by default.
+    includecheck: symbology === 'code93',
+  });
   if (pixs) {
     return Array.from({ length: pixy }, (_, rowIndex) =>
       pixs.slice(rowIndex * pixx, (rowIndex + 1) * pixx),
@@ -23,58 +28,52 @@ function encodeModules({ symbology = 'code128', text }) {
   return Array(BAR_HEIGHT_MODULES).fill(row);
 }
 
-function drawLabel(lumaPlane, label) {
+function drawLabel(lumaPlane, { width, height }, label) {
+  const { offsetX = 0, offsetY = 0, moduleSize = 3 } = label;
   const rows = encodeModules(label);
-  const columnCount = rows[0].length;
-  const scale = Math.floor(
-    Math.min(
-      WIDTH / (columnCount + 2 * QUIET_ZONE_MODULES),
-      HEIGHT / (rows.length + 2 * QUIET_ZONE_MODULES),
-    ),
-  );
-  if (scale < 1) {
+  const labelWidth = rows[0].length * moduleSize;
+  const labelHeight = rows.length * moduleSize;
+  if (
+    labelWidth + 2 * Math.abs(offsetX) > width ||
+    labelHeight + 2 * Math.abs(offsetY) > height
+  ) {
     throw new Error(
-      `Label exceeds the frame: text=${label.text} columnCount=${columnCount}`,
+      `Label exceeds the frame: text=${label.text} labelWidth=${labelWidth} labelHeight=${labelHeight}`,
     );
   }
-  const left = Math.floor((WIDTH - columnCount * scale) / 2);
-  const top = Math.floor((HEIGHT - rows.length * scale) / 2);
-  for (let y = 0; y < rows.length * scale; y += 1) {
-    rows[Math.floor(y / scale)].forEach((isDark, columnIndex) => {
+  const left = Math.floor((width - labelWidth) / 2) + offsetX;
+  const top = Math.floor((height - labelHeight) / 2) + offsetY;
+  for (let y = 0; y < labelHeight; y += 1) {
+    rows[Math.floor(y / moduleSize)].forEach((isDark, columnIndex) => {
       if (isDark) {
-        const offset = (top + y) * WIDTH + left + columnIndex * scale;
-        lumaPlane.fill(BLACK_LUMA, offset, offset + scale);
+        const offset = (top + y) * width + left + columnIndex * moduleSize;
+        lumaPlane.fill(BLACK_LUMA, offset, offset + moduleSize);
       }
     });
   }
 }
 
-function createFrames(durationMs, label) {
-  const lumaPlane = Buffer.alloc(WIDTH * HEIGHT, WHITE_LUMA);
-  if (label) {
-    drawLabel(lumaPlane, label);
-  }
+function createFrames(frameSize, labels) {
+  const pixelCount = frameSize.width * frameSize.height;
+  const lumaPlane = Buffer.alloc(pixelCount, WHITE_LUMA);
+  labels.forEach(label => drawLabel(lumaPlane, frameSize, label));
   const frame = Buffer.concat([
     Buffer.from('FRAME\n'),
     lumaPlane,
-    NEUTRAL_CHROMA_PLANES,
+    Buffer.alloc(pixelCount / 2, NEUTRAL_CHROMA),
   ]);
-  return Array(Math.ceil((durationMs * FRAMES_PER_SECOND) / 1000)).fill(frame);
+  return Array(SCENE_DURATION_SECONDS * FRAMES_PER_SECOND).fill(frame);
 }
 
 /**
- * Writes a Y4M video of `labels`, each `{ text, symbology, visibleMs, blankMs }`:
- * the label for `visibleMs`, then blank frames for `blankMs`. `symbology` is a
- * bwip-js name such as `code128` (the default), `ean13` or `qrcode`.
+ * Writes a Y4M video of `scenes`, each an array of the labels in view. A label
+ * is `{ text, symbology, offsetX, offsetY, moduleSize }`: `symbology` is a
+ * bwip-js name, and the offsets are pixels from the center of the frame.
  */
-function writeCameraVideo(videoPath, labels) {
-  const header = `YUV4MPEG2 W${WIDTH} H${HEIGHT} F${FRAMES_PER_SECOND}:1 Ip A1:1 C420jpeg\n`;
-  const frames = labels.flatMap(
-    ({ visibleMs = 2000, blankMs = 400, ...label }) => [
-      ...createFrames(visibleMs, label),
-      ...createFrames(blankMs),
-    ],
-  );
+function writeCameraVideo(videoPath, scenes, orientation = 'portrait') {
+  const frameSize = FRAME_SIZES[orientation];
+  const header = `YUV4MPEG2 W${frameSize.width} H${frameSize.height} F${FRAMES_PER_SECOND}:1 Ip A1:1 C420jpeg\n`;
+  const frames = scenes.flatMap(labels => createFrames(frameSize, labels));
   fs.writeFileSync(videoPath, Buffer.concat([Buffer.from(header), ...frames]));
 }
 

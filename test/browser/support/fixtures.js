@@ -43,8 +43,9 @@ const test = baseTest.extend({
   ],
 
   /**
-   * `openCameraPage(labels)` gives a blank page whose camera loops `labels` (see
-   * `writeCameraVideo`). The video is a launch flag, so it has its own browser.
+   * `openCameraPage(scenes, orientation)` gives a blank page whose camera loops
+   * that video (see `writeCameraVideo`). The video is a launch flag, so the page
+   * has its own browser.
    */
   openCameraPage: async (
     { playwright, baseURL, browserErrors },
@@ -52,9 +53,9 @@ const test = baseTest.extend({
     testInfo,
   ) => {
     const cameras = [];
-    await provideFixture(async labels => {
+    await provideFixture(async (scenes, orientation) => {
       const videoPath = testInfo.outputPath(`camera-${cameras.length}.y4m`);
-      writeCameraVideo(videoPath, labels);
+      writeCameraVideo(videoPath, scenes, orientation);
       const browser = await playwright.chromium.launch(
         getLaunchOptions({ videoPath }),
       );
