@@ -1,15 +1,21 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import CanvasSignaturePad from 'signature_pad';
+import { MAX_SIGNATURE_PIXEL_COUNT } from '../../src/domain/signatures';
 import { colors } from '../../src/theme';
 
 const CANVAS_STYLE = { position: 'absolute', width: '100%', height: '100%' };
 
 function resizeCanvas(canvas, pad) {
+  const { offsetWidth, offsetHeight } = canvas;
   // A screen under another one has no size, but keeps its signature.
-  if (canvas.offsetWidth > 0) {
-    canvas.width = canvas.offsetWidth * devicePixelRatio;
-    canvas.height = canvas.offsetHeight * devicePixelRatio;
-    canvas.getContext('2d').scale(devicePixelRatio, devicePixelRatio);
+  if (offsetWidth > 0) {
+    const scale = Math.min(
+      devicePixelRatio,
+      Math.sqrt(MAX_SIGNATURE_PIXEL_COUNT / (offsetWidth * offsetHeight)),
+    );
+    canvas.width = offsetWidth * scale;
+    canvas.height = offsetHeight * scale;
+    canvas.getContext('2d').scale(scale, scale);
     pad.redraw();
   }
 }
@@ -37,7 +43,8 @@ export function SignaturePad({ ref, label, onStrokeStart, onStrokeEnd }) {
   useImperativeHandle(ref, () => ({
     async readSignature() {
       const pad = padRef.current;
-      return pad.isEmpty() ? null : pad.toDataURL('image/png').split(',')[1];
+      const png = pad.toDataURL('image/png').split(',')[1];
+      return pad.isEmpty() ? null : { png, strokes: pad.toData() };
     },
     clearSignature: () => padRef.current.clear(),
   }));

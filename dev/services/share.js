@@ -1,14 +1,7 @@
-// Chromium drops downloads beyond 10 a second.
-const DOWNLOAD_INTERVAL_MS = 125;
+import { downloadFile } from '../utils/download';
 
-async function downloadFile({ fileName, text, mimeType }) {
-  const url = URL.createObjectURL(new Blob([text], { type: mimeType }));
-  const link = document.createElement('a');
-  link.href = url;
-  link.download = fileName;
-  link.click();
-  await new Promise(resolve => setTimeout(resolve, DOWNLOAD_INTERVAL_MS));
-  URL.revokeObjectURL(url);
+function downloadText({ fileName, text, mimeType }) {
+  return downloadFile(fileName, new Blob([text], { type: mimeType }));
 }
 
 export function createShare(files, pdf) {
@@ -18,13 +11,13 @@ export function createShare(files, pdf) {
         if (mimeType === 'application/pdf') {
           await pdf.printDocument({ fileName, html: text });
         } else {
-          await downloadFile({ fileName, text, mimeType });
+          await downloadText({ fileName, text, mimeType });
         }
       }
       return { isCancelled: false };
     },
     async shareText({ message, subject }) {
-      await downloadFile({
+      await downloadText({
         fileName: `${subject}.txt`,
         text: message,
         mimeType: 'text/plain',

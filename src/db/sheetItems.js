@@ -71,3 +71,21 @@ export function selectAssignedItems(execute, sheetId) {
     [sheetId],
   );
 }
+
+/** Current views of the items that the sheet lists and that still exist. */
+export function selectListedItems(execute, sheetId) {
+  return execute(
+    `SELECT ${ITEM_VIEW_COLUMNS} FROM sheet_items CROSS JOIN ${ITEM_VIEW_TABLES}
+      WHERE sheet_items.sheet_id = ? AND items.id = sheet_items.item_id`,
+    [sheetId],
+  );
+}
+
+/** The sheet's check-outs that have not been undone, with their item's `id`. */
+export function selectSheetCheckouts(execute, sheetId) {
+  return execute(
+    `SELECT item_id AS id, borrower, due_date AS dueDate FROM valid_transactions
+      WHERE sheet_id = ? AND type = 'check_out'`,
+    [sheetId],
+  );
+}

@@ -2,28 +2,31 @@ import { useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import SignatureCanvas from 'react-native-signature-canvas';
 import { colors } from '../theme';
-import { applyTimeout } from './timeout';
+import { PAGE_SCRIPT, PAGE_STYLE } from './signaturePage';
 
-const READ_TIMEOUT_MS = 5000;
-
-// A constant, because changing it reloads the page and erases the drawing.
-const WEB_STYLE = `
-  .m-signature-pad, .m-signature-pad--body, .m-signature-pad--body canvas {
-    border: none;
-    box-shadow: none;
-  }
-  .m-signature-pad--footer, img { display: none; }
-`;
-
-export function SignaturePad({ ref, label, onStrokeStart, onStrokeEnd }) {
+export function SignaturePad({
+  ref,
+  label,
+  onStrokeStart,
+  onStrokeEnd,
+  onError,
+}) {
   const canvasRef = useRef(null);
   const isLoadedRef = useRef(false);
+  const strokesRef = useRef([]);
   const readResolversRef = useRef([]);
 
-  function resolveReads(signaturePng) {
-    readResolversRef.current
-      .splice(0)
-      .forEach(resolve => resolve(signaturePng));
+  function resolveReads(png) {
+    const drawing = png ? { png, strokes: strokesRef.current } : null;
+    readResolversRef.current.splice(0).forEach(resolve => resolve(drawing));
+  }
+
+  // The library replaces a WebView whose process has ended only on iOS.
+  function replaceWebView({ nativeEvent: { didCrash } }) {
+    isLoadedRef.current = false;
+    resolveReads(null);
+    canvasRef.current.reinitialize();
+    onError(new Error(`WebView render process ended: didCrash=${didCrash}`));
   }
 
   useImperativeHandle(ref, () => ({
@@ -31,11 +34,12 @@ export function SignaturePad({ ref, label, onStrokeStart, onStrokeEnd }) {
       if (!isLoadedRef.current) {
         return null;
       }
-      const read = new Promise(resolve => {
+      // The page answers in order, so the strokes arrive before the image.
+      return new Promise(resolve => {
         readResolversRef.current.push(resolve);
+        canvasRef.current.getData();
         canvasRef.current.readSignature();
       });
-      return applyTimeout(read, READ_TIMEOUT_MS, 'readSignature');
     },
     clearSignature: () => canvasRef.current.clearSignature(),
   }));
@@ -53,14 +57,21 @@ export function SignaturePad({ ref, label, onStrokeStart, onStrokeEnd }) {
     >
       <SignatureCanvas
         ref={canvasRef}
-        webStyle={WEB_STYLE}
+        webStyle={PAGE_STYLE}
         penColor={colors.text}
         trimWhitespace
         nestedScrollEnabled
+        webviewProps={{
+          injectedJavaScript: PAGE_SCRIPT,
+          onRenderProcessGone: replaceWebView,
+        }}
         onLoadEnd={() => {
           isLoadedRef.current = true;
         }}
-        onOK={dataUrl => resolveReads(dataUrl.split(',')[1] || null)}
+        onGetData={json => {
+          strokesRef.current = JSON.parse(json);
+        }}
+        onOK={dataUrl => resolveReads(dataUrl.split(',')[1])}
         onEmpty={() => resolveReads(null)}
       />
     </View>

@@ -1,3 +1,7 @@
+import { formatList } from '../utils/text';
+
+const INDENT_WIDTH = 2;
+
 function toCheckoutRequest(sheet) {
   return {
     type: 'checkout_request',
@@ -8,16 +12,29 @@ function toCheckoutRequest(sheet) {
   };
 }
 
+function createFile(baseName, content) {
+  return {
+    fileName: `${baseName}.json`,
+    text: JSON.stringify(content, null, INDENT_WIDTH),
+  };
+}
+
+/** The `{ fileName, text }` of one sheet's request. */
+export function formatRequestFile(sheet) {
+  return createFile(sheet.number, toCheckoutRequest(sheet));
+}
+
 /**
  * Returns `{ fileName, text }` files. `layout` is `array` for one file that
- * holds every request, or `separate` for one object a file.
+ * holds every request, or `separate` for one file per request.
  */
 export function formatRequestFiles(sheets, layout) {
-  const requests = sheets.map(toCheckoutRequest);
   return layout === 'array'
-    ? [{ fileName: 'pending-requests.json', text: JSON.stringify(requests) }]
-    : requests.map(request => ({
-        fileName: `${request.sheet}.json`,
-        text: JSON.stringify(request),
-      }));
+    ? [createFile('pending-requests', sheets.map(toCheckoutRequest))]
+    : sheets.map(formatRequestFile);
+}
+
+export function formatRequestSubject(sheets) {
+  const noun = sheets.length === 1 ? 'request' : 'requests';
+  return `Check-out ${noun} ${formatList(sheets.map(sheet => sheet.number))}`;
 }

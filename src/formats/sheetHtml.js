@@ -1,28 +1,40 @@
 import escapeHtml from 'escape-html';
 import { formatTime, formatWeekdayDate } from '../domain/dateLabels';
 import { toCalendarDate } from '../domain/dueDates';
+import { describeItemCount, getProgressRemark } from '../domain/sheetLabels';
+import { getDisplayState } from '../domain/sheetState';
 import { colors } from '../theme';
 
-// iOS ignores the @page margin, so the body has padding of its own.
+// A running header is not portable: WebKit repeats neither <thead> nor a fixed
+// element, and older Android WebViews lack @page margin boxes. Instead, the
+// document is a series of blocks, each shorter than a page, and every block
+// after the opening details prints the sheet number.
+
+// A block of the purpose is at most about 33 lines, even in a full-width script.
+const LINE_LENGTH = 36;
+const MAX_BLOCK_LENGTH = 1200;
+const TOKEN_PATTERN = new RegExp(`\\S{1,${LINE_LENGTH}} ?|\\s`, 'gu');
+
+// iOS ignores the @page margin and prints no backgrounds. WebKit honors
+// page-break-inside on a block, but not on a table row.
 const STYLE_SHEET = `
   @page { margin: 12mm 8mm; }
-  body { margin: 0; padding: 6mm 10mm; font: 11pt/1.4 sans-serif;
+  body { margin: 0; padding: 0 10mm; font: 11pt/1.4 sans-serif;
     color: ${colors.text}; overflow-wrap: anywhere; word-wrap: break-word; }
-  h1 { margin: 0 0 12pt; padding-bottom: 6pt; font-size: 18pt;
+  h1 { margin: 6mm 0 8pt; padding-bottom: 6pt; font-size: 18pt;
     color: ${colors.primary}; border-bottom: 2pt solid ${colors.primary}; }
-  table { width: 100%; margin-bottom: 16pt; border-collapse: collapse;
-    table-layout: fixed; }
-  tr, .signatures { page-break-inside: avoid; }
-  th, td { padding: 4pt 6pt; text-align: left; vertical-align: top; }
-  th { color: ${colors.secondaryText}; }
   bdi { white-space: pre-wrap; }
-  .details th { width: 22%; }
-  .items th { background: ${colors.tint}; }
-  .items td { border-bottom: 1px solid ${colors.border}; }
-  .items .number { width: 8%; }
-  .items .tag { width: 32%; }
+  .block { page-break-inside: avoid; }
+  .cells { display: table; width: 100%; table-layout: fixed; }
+  .cells > div { display: table-cell; padding: 4pt 6pt; vertical-align: top; }
+  .label { width: 20%; color: ${colors.secondaryText}; }
+  .tag { width: 28%; }
+  .heading { margin-top: 12pt; font-weight: bold; page-break-after: avoid;
+    border-bottom: 1pt solid ${colors.primary}; }
+  .item { border-bottom: 1px solid ${colors.border}; }
+  .signatures { padding-top: 16pt; }
+  .signatures .cells > div { vertical-align: bottom; }
   .signatures img { display: block; max-width: 100%; max-height: 28mm; }
-  .signatures td { vertical-align: bottom; }
   .signatures p { margin: 4pt 0 0; padding-top: 4pt;
     border-top: 1px solid ${colors.secondaryText}; }`;
 
@@ -31,54 +43,108 @@ function formatText(text) {
   return `<bdi>${escapeHtml(text)}</bdi>`;
 }
 
-function formatDetailRow([label, value]) {
-  return value ? `<tr><th>${label}</th><td>${formatText(value)}</td></tr>` : '';
+function formatTimestamp(timestamp) {
+  const calendarDate = toCalendarDate(new Date(timestamp));
+  return `${formatWeekdayDate(calendarDate)} ${formatTime(timestamp)}`;
 }
 
-function formatItemRow({ name, assetTag }, index) {
-  return `<tr><td>${index + 1}</td><td>${formatText(name)}</td>
-    <td>${formatText(assetTag)}</td></tr>`;
+function formatBlock(className, cells) {
+  return `<div class="block ${className}"><div class="cells">${cells}</div></div>`;
 }
 
-function formatSignatureCell(label, png) {
+function formatDetailBlock([label, value]) {
+  const cells = `<div class="label">${label}</div>`;
+  return formatBlock('detail', `${cells}<div>${formatText(value)}</div>`);
+}
+
+function formatItemBlock(className, label, { name, assetTag }) {
+  return formatBlock(
+    className,
+    `<div class="label">${label}</div><div>${formatText(name)}</div>
+    <div class="tag">${formatText(assetTag)}</div>`,
+  );
+}
+
+function formatSignatureCell(label, png, number) {
   if (!png) {
-    return '<td></td>';
+    return '<div></div>';
   }
   const source = escapeHtml(`data:image/png;base64,${png}`);
-  return `<td><img alt="${label}" src="${source}"><p>${label}</p></td>`;
+  return `<div><img alt="${label}" src="${source}"><p>${label}, ${number}</p></div>`;
+}
+
+/** Splits `text` between words into parts that each fit on a page. */
+function splitLongText(text) {
+  const parts = [];
+  let partLength = Infinity;
+  for (const token of text.match(TOKEN_PATTERN) ?? []) {
+    if (partLength >= MAX_BLOCK_LENGTH) {
+      parts.push('');
+      partLength = 0;
+    }
+    parts[parts.length - 1] += token;
+    partLength += /[\n\t]/.test(token) ? LINE_LENGTH : token.length;
+  }
+  return parts;
+}
+
+/** What has become of the sheet since it was signed. */
+function describeOutcome(sheet) {
+  switch (getDisplayState(sheet)) {
+    case 'released': {
+      const time = sheet.releasedAt && ` ${formatTimestamp(sheet.releasedAt)}`;
+      return `Released${time ?? ''}. Nothing was checked out on this sheet.`;
+    }
+    case 'fulfilled':
+      return `Fulfilled, ${describeItemCount(sheet)}`;
+    default:
+      return `Approved, ${getProgressRemark(sheet).text.toLowerCase()}`;
+  }
+}
+
+function listDetails(sheet) {
+  const { number, dueDate, loanDueDate } = sheet;
+  const hasNewDueDate = loanDueDate && loanDueDate !== dueDate;
+  const purposeParts = splitLongText(sheet.purpose ?? '');
+  return [
+    ['Borrower', sheet.borrower],
+    ['Due date', formatWeekdayDate(dueDate)],
+    ['Now due', hasNewDueDate && formatWeekdayDate(loanDueDate)],
+    ['Location', sheet.locationText],
+    ['Approved by', sheet.approverName],
+    ['Signed', formatTimestamp(sheet.signedAt)],
+    ['State', describeOutcome(sheet)],
+    ...purposeParts.map(part => [`Purpose of ${number}`, part]),
+  ].filter(([, value]) => value);
+}
+
+export function formatSheetTitle({ number }) {
+  return `Approval sheet ${number}`;
 }
 
 /** The HTML of a signed sheet's PDF. */
 export function formatSheetHtml(sheet) {
-  const signedDate = toCalendarDate(new Date(sheet.signedAt));
-  const details = [
-    ['Borrower', sheet.borrower],
-    ['Purpose', sheet.purpose],
-    ['Due date', formatWeekdayDate(sheet.dueDate)],
-    ['Approved by', sheet.approverName],
-    [
-      'Signed',
-      `${formatWeekdayDate(signedDate)} ${formatTime(sheet.signedAt)}`,
-    ],
-  ];
+  const { number, items } = sheet;
+  const itemBlocks = items.map((item, index) =>
+    formatItemBlock('item', `${number} / ${index + 1}`, item),
+  );
+  const signatureCells = [
+    ['Approver signature', sheet.signaturePng],
+    ['Borrower signature', sheet.borrowerSignaturePng],
+  ].map(([label, png]) => formatSignatureCell(label, png, number));
   return `<!DOCTYPE html>
 <html lang="en">
 <head>
 <meta charset="utf-8">
-<title>${sheet.number}</title>
+<title>${number}</title>
 <style>${STYLE_SHEET}</style>
 </head>
 <body>
-<h1>Approval sheet ${sheet.number}</h1>
-<table class="details">${details.map(formatDetailRow).join('')}</table>
-<table class="items">
-<thead><tr><th class="number">No.</th><th>Item</th><th class="tag">Asset tag</th></tr></thead>
-<tbody>${sheet.items.map(formatItemRow).join('')}</tbody>
-</table>
-<table class="signatures"><tr>
-${formatSignatureCell('Approver signature', sheet.signaturePng)}
-${formatSignatureCell('Borrower signature', sheet.borrowerSignaturePng)}
-</tr></table>
+<h1>${formatSheetTitle(sheet)}</h1>
+${listDetails(sheet).map(formatDetailBlock).join('')}
+${formatItemBlock('heading', 'Line', { name: 'Item', assetTag: 'Asset tag' })}
+${itemBlocks.join('\n')}
+${formatBlock('signatures', signatureCells.join(''))}
 </body>
 </html>`;
 }

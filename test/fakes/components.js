@@ -30,19 +30,31 @@ function createFakeScanner(clock) {
   return { Scanner, scanner };
 }
 
-/** Fire a `stroke` event on the element named `label` to sign. */
+const SIGNATURE_POINTS = [
+  { x: 30, y: 90 },
+  { x: 90, y: 40 },
+  { x: 180, y: 100 },
+];
+
+/**
+ * Fire a `stroke` event on the element named `label` to sign, or with an array
+ * of `{ x, y }` to draw those points.
+ */
 function SignaturePad({ ref, label, onStrokeStart, onStrokeEnd }) {
-  const png = useRef(null);
+  const strokesRef = useRef([]);
   useImperativeHandle(ref, () => ({
-    readSignature: async () => png.current,
+    async readSignature() {
+      const strokes = strokesRef.current;
+      return strokes.length > 0 ? { png: FAKE_SIGNATURE_PNG, strokes } : null;
+    },
     clearSignature() {
-      png.current = null;
+      strokesRef.current = [];
     },
   }));
 
-  function handleStroke() {
+  function handleStroke(points = SIGNATURE_POINTS) {
     onStrokeStart();
-    png.current = FAKE_SIGNATURE_PNG;
+    strokesRef.current.push({ points });
     onStrokeEnd();
   }
 

@@ -3,16 +3,16 @@ import {
   selectAssignedItems,
   selectSheetItems,
 } from '../../db/sheetItems';
-import { AppError } from '../../domain/AppError';
-import { parseValues, signOffSchema } from '../../domain/schemas';
+import { parseValues } from '../../domain/schemas';
+import { rejectionSchema, signOffSchema } from '../../domain/sheetSchemas';
 import { getIds } from '../../utils/arrays';
-import { parseDueDate } from '../support/loanDetails';
 import { startLoans } from '../steps/loanTransitions';
 import {
   releaseReservedItems,
   removeItemsFromSheet,
   transitionSheet,
 } from '../steps/sheetTransitions';
+import { parseDueDate } from '../support/loanDetails';
 import { getTimestamp } from '../support/time';
 
 export function removeSheetItems(context, { sheetId, itemIds }) {
@@ -35,10 +35,15 @@ export async function approveSheet(context, { sheetId, values }) {
   );
 }
 
-export function rejectSheet(context, sheetId) {
-  return context.database.runTransaction(async execute => {
-    await transitionSheet(execute, sheetId, 'reject');
-    await releaseReservedItems(execute, sheetId, getTimestamp(context));
+export async function rejectSheet(context, sheetId, values = {}) {
+  const rejection = parseValues(rejectionSchema, values);
+  await context.database.runTransaction(async execute => {
+    const rejectedAt = getTimestamp(context);
+    await transitionSheet(execute, sheetId, 'reject', {
+      ...rejection,
+      rejectedAt,
+    });
+    await releaseReservedItems(execute, sheetId, rejectedAt);
   });
 }
 
@@ -58,12 +63,6 @@ export function fulfillSheet(context, { sheetId, dueDate }) {
   return context.database.runTransaction(async execute => {
     const sheet = await transitionSheet(execute, sheetId, 'fulfill');
     const items = await selectAssignedItems(execute, sheetId);
-    if (items.length === 0) {
-      throw new AppError(
-        `Sheet reserves no items: sheetId=${sheetId}`,
-        `${sheet.number} no longer reserves any items, so there is nothing to check out. Release it to close it.`,
-      );
-    }
     const sheetItems = await selectSheetItems(execute, [sheetId]);
     const result = await startLoans(execute, 'fulfill', {
       items,

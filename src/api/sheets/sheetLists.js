@@ -1,46 +1,72 @@
 import { PAGE_SIZE } from '../../config/limits';
-import { selectAssignedItems, selectSheetItems } from '../../db/sheetItems';
+import {
+  selectListedItems,
+  selectSheetCheckouts,
+  selectSheetItems,
+} from '../../db/sheetItems';
 import {
   countSheets,
   selectPendingSheets,
   selectSheet,
   selectSheetPage,
 } from '../../db/sheets';
-import { SHEET_STATES } from '../../domain/sheetState';
+import { getSheetGroup, SHEET_GROUP_LABELS } from '../../domain/sheetLabels';
+import { isExportCurrent } from '../../domain/sheetState';
 import { getIds } from '../../utils/arrays';
 import { createPage } from '../support/pages';
 
-/** The sheet with its `items`: current ones for a draft, else its own copies. */
+const SHEET_GROUPS = Object.keys(SHEET_GROUP_LABELS);
+
+function indexById(records) {
+  return new Map(records.map(record => [record.id, record]));
+}
+
+/**
+ * The sheet with its rows as `items`. A row has the sheet's copy of the name
+ * and tag, or the current ones on a draft; the current view of its `item`, or
+ * null once that is deleted; and its `checkout`, or null.
+ */
 export function getSheet({ database }, sheetId) {
   return database.runQuery(async execute => {
     const sheet = await selectSheet(execute, sheetId);
     if (!sheet) {
       return null;
     }
-    const items =
-      sheet.state === 'draft'
-        ? await selectAssignedItems(execute, sheetId)
-        : (await selectSheetItems(execute, [sheetId])).get(sheetId);
-    return { ...sheet, items };
+    const rows = (await selectSheetItems(execute, [sheetId])).get(sheetId);
+    const items = indexById(await selectListedItems(execute, sheetId));
+    const checkouts = indexById(await selectSheetCheckouts(execute, sheetId));
+
+    function completeRow(row) {
+      const item = items.get(row.id) ?? null;
+      const checkout = checkouts.get(row.id) ?? null;
+      const { name, assetTag } = sheet.state === 'draft' ? item : row;
+      return { ...row, name, assetTag, item, checkout };
+    }
+
+    return { ...sheet, items: rows.map(completeRow) };
   });
 }
 
-/** One page of sheets, grouped by state and newest first within a group. */
-export function listSheets({ database }, { cursor }) {
+function createCursor(sheet) {
+  return { group: getSheetGroup(sheet), sequence: sheet.sequence };
+}
+
+/** One page of sheets, by group and newest first within a group. */
+export function listSheets({ database }, { cursor, rowCount = PAGE_SIZE }) {
   return database.runQuery(async execute => {
     const rows = [];
-    const startIndex = cursor ? SHEET_STATES.indexOf(cursor.state) : 0;
-    for (const state of SHEET_STATES.slice(startIndex)) {
-      if (rows.length < PAGE_SIZE) {
-        const stateRows = await selectSheetPage(execute, {
-          state,
-          beforeSequence: state === cursor?.state ? cursor.sequence : null,
-          rowCount: PAGE_SIZE - rows.length,
+    const startIndex = cursor ? SHEET_GROUPS.indexOf(cursor.group) : 0;
+    for (const group of SHEET_GROUPS.slice(startIndex)) {
+      if (rows.length < rowCount) {
+        const groupRows = await selectSheetPage(execute, {
+          group,
+          beforeSequence: group === cursor?.group ? cursor.sequence : null,
+          rowCount: rowCount - rows.length,
         });
-        rows.push(...stateRows);
+        rows.push(...groupRows);
       }
     }
-    return createPage(rows, ({ state, sequence }) => ({ state, sequence }));
+    return createPage(rows, createCursor, rowCount);
   });
 }
 
@@ -48,6 +74,11 @@ export function getSheetCounts({ database }) {
   return database.runQuery(countSheets);
 }
 
+/** The ids of all pending sheets, and of those with no export or a stale one. */
 export async function getPendingSheetIds({ database }) {
-  return getIds(await database.runQuery(selectPendingSheets));
+  const sheets = await database.runQuery(selectPendingSheets);
+  return {
+    allIds: getIds(sheets),
+    unexportedIds: getIds(sheets.filter(sheet => !isExportCurrent(sheet))),
+  };
 }

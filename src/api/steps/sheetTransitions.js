@@ -28,10 +28,8 @@ export async function requireSheet(execute, sheetId, actionName) {
 /** The only code that changes a stored state. Returns the sheet as it was. */
 export async function transitionSheet(execute, sheetId, actionName, changes) {
   const sheet = await requireSheet(execute, sheetId, actionName);
-  await updateSheets(execute, [sheetId], {
-    ...changes,
-    state: requireSheetAction(actionName, sheet),
-  });
+  const state = requireSheetAction(actionName, sheet);
+  await updateSheets(execute, [{ id: sheetId, ...changes, state }]);
   return sheet;
 }
 
@@ -42,18 +40,17 @@ export async function releaseReservedItems(execute, sheetId, timestamp) {
   await deleteAssignments(execute, getIds(items));
 }
 
-/** Deletes rows of an unsigned sheet, and rejects a pending one left empty. */
-async function deleteUnsignedRows(execute, sheet, itemIds) {
-  await deleteSheetItems(execute, sheet.id, itemIds);
-  const remainingItems = await selectAssignedItems(execute, sheet.id);
-  const isEmptyRequest =
-    remainingItems.length === 0 && canApplySheetAction('reject', sheet);
-  await transitionSheet(
-    execute,
-    sheet.id,
-    isEmptyRequest ? 'reject' : 'removeItems',
-    { exportedAt: null },
-  );
+/** Deletes rows of an unsigned sheet. A withdrawn sheet keeps its last rows. */
+async function removeUnsignedRows(execute, sheet, itemIds) {
+  if (
+    itemIds.length === sheet.assignedCount &&
+    canApplySheetAction('withdraw', sheet)
+  ) {
+    await transitionSheet(execute, sheet.id, 'withdraw', { isWithdrawn: 1 });
+    await deleteAssignments(execute, itemIds);
+  } else {
+    await deleteSheetItems(execute, sheet.id, itemIds);
+  }
 }
 
 /** Takes items off an unsigned sheet and releases those that it reserved. */
@@ -70,7 +67,7 @@ export async function removeItemsFromSheet(
   if (sheet.state === 'pending') {
     await transitionItems(execute, 'release', { items, timestamp });
   }
-  await deleteUnsignedRows(execute, sheet, getIds(items));
+  await removeUnsignedRows(execute, sheet, getIds(items));
 }
 
 /** Ends the sheet assignment of an item that is being retired or deleted. */
@@ -78,8 +75,8 @@ export async function unassignItem(execute, item) {
   if (!item.sheetId) {
     return;
   }
-  const sheet = { id: item.sheetId, state: item.sheetState };
+  const sheet = await selectSheet(execute, item.sheetId);
   await (canApplySheetAction('removeItems', sheet)
-    ? deleteUnsignedRows(execute, sheet, [item.id])
+    ? removeUnsignedRows(execute, sheet, [item.id])
     : deleteAssignments(execute, [item.id]));
 }

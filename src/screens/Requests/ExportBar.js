@@ -22,8 +22,10 @@ export function ExportBar({ pendingCount, selectedIds, onSelectionEnd }) {
   const exportSheets = options =>
     action.runTask(async () => {
       const sheetCount = await exportRequests(options);
-      showToast(`Exported ${formatCount(sheetCount, 'request')}.`);
-      onSelectionEnd();
+      if (sheetCount > 0) {
+        showToast(`Exported ${formatCount(sheetCount, 'request')}.`);
+        onSelectionEnd();
+      }
     });
 
   if (selectedIds) {
@@ -39,7 +41,8 @@ export function ExportBar({ pendingCount, selectedIds, onSelectionEnd }) {
           <Button label="Cancel" variant="secondary" onPress={onSelectionEnd} />
           <Button
             label={`Export ${selectedIds.length} selected`}
-            disabled={selectedIds.length === 0 || action.isRunning}
+            disabled={selectedIds.length === 0}
+            isBusy={action.isRunning}
             onPress={() => exportSheets({ sheetIds: selectedIds, layout })}
           />
         </ButtonRow>
@@ -61,7 +64,8 @@ export function ExportBar({ pendingCount, selectedIds, onSelectionEnd }) {
             : 'Export pending as JSON'
         }
         icon="Share2"
-        disabled={pendingCount === 0 || action.isRunning}
+        disabled={pendingCount === 0}
+        isBusy={action.isRunning}
         onPress={() => exportSheets()}
       />
     </ActionBar>

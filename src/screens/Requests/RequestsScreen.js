@@ -3,35 +3,42 @@ import { useCallback, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Button, TextButton } from '../../components/buttons';
 import { CardTitle } from '../../components/Card';
-import {
-  EmptyState,
-  hasResult,
-  QueryFallback,
-} from '../../components/EmptyState';
-import { layoutStyles, SplitRow } from '../../components/layout';
+import { EmptyState, QueryFallback } from '../../components/EmptyState';
+import { layoutStyles, Row, SplitRow } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { ROUTES } from '../../config/routes';
-import { SHEET_STATE_LABELS } from '../../domain/sheetState';
+import { getSheetGroup, SHEET_GROUP_LABELS } from '../../domain/sheetLabels';
 import { usePagedRows } from '../../hooks/usePagedRows';
 import {
   usePendingSheetIdsQuery,
   useSheetCountsQuery,
   useSheetsInfiniteQuery,
 } from '../../store/subjects/sheets';
-import { sizes } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { joinDetails } from '../../utils/text';
 import { ExportBar } from './ExportBar';
 import { SheetCard } from './SheetCard';
 
-function SelectionButton({ pendingIds, selectedIds, onChange }) {
-  if (selectedIds?.length === pendingIds.length) {
-    return <TextButton label="Select none" onPress={() => onChange([])} />;
+function SelectionShortcuts({ selectedIds, onChange }) {
+  const { data: pendingIds } = usePendingSheetIdsQuery();
+  if (!pendingIds) {
+    return null;
   }
+  const { allIds, unexportedIds } = pendingIds;
+  const isAllSelected = selectedIds.length === allIds.length;
   return (
-    <TextButton
-      label={selectedIds ? 'Select all' : 'Select to export'}
-      onPress={() => onChange(pendingIds)}
-    />
+    <Row canWrap style={styles.shortcuts}>
+      <TextButton
+        label="New or changed"
+        aria-label="Select new or changed"
+        disabled={unexportedIds.length === 0}
+        onPress={() => onChange(unexportedIds)}
+      />
+      <TextButton
+        label={isAllSelected ? 'Select none' : 'Select all'}
+        onPress={() => onChange(isAllSelected ? [] : allIds)}
+      />
+    </Row>
   );
 }
 
@@ -39,7 +46,6 @@ export function RequestsScreen({ navigation }) {
   const query = useSheetsInfiniteQuery();
   const { rows, pagingProps } = usePagedRows(query);
   const { data: counts } = useSheetCountsQuery();
-  const { data: pendingIds = [] } = usePendingSheetIdsQuery();
   const [selectedIds, setSelectedIds] = useState(null);
 
   // Sheets change on other screens, so a selection ends with the visit.
@@ -59,23 +65,23 @@ export function RequestsScreen({ navigation }) {
     [],
   );
 
+  const selectionControl = selectedIds ? (
+    <SelectionShortcuts selectedIds={selectedIds} onChange={setSelectedIds} />
+  ) : (
+    <TextButton label="Select to export" onPress={() => setSelectedIds([])} />
+  );
+
   function renderSheet({ item: sheet, index }) {
-    const { state } = sheet;
-    const isSelectable = selectedIds !== null && state === 'pending';
+    const group = getSheetGroup(sheet);
+    const isSelectable = selectedIds !== null && group === 'pending';
     return (
       <>
-        {state !== rows[index - 1]?.state && (
-          <SplitRow style={styles.groupHeader}>
+        {(index === 0 || group !== getSheetGroup(rows[index - 1])) && (
+          <SplitRow canWrap style={styles.groupHeader}>
             <CardTitle>
-              {joinDetails([SHEET_STATE_LABELS[state], counts?.[state]])}
+              {joinDetails([SHEET_GROUP_LABELS[group], counts?.[group]])}
             </CardTitle>
-            {state === 'pending' && (
-              <SelectionButton
-                pendingIds={pendingIds}
-                selectedIds={selectedIds}
-                onChange={setSelectedIds}
-              />
-            )}
+            {group === 'pending' && selectionControl}
           </SplitRow>
         )}
         <SheetCard
@@ -110,7 +116,7 @@ export function RequestsScreen({ navigation }) {
         {...pagingProps}
         contentContainerStyle={layoutStyles.content}
         ListEmptyComponent={
-          hasResult(query) ? emptyState : <QueryFallback query={query} />
+          query.data ? emptyState : <QueryFallback query={query} />
         }
       />
       {counts && (
@@ -126,4 +132,5 @@ export function RequestsScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   groupHeader: { minHeight: sizes.listRow },
+  shortcuts: { flexShrink: 1, columnGap: spacing.lg },
 });

@@ -3,13 +3,16 @@ import { useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { cardStyles } from '../../components/Card';
 import { Checkbox } from '../../components/Checkbox';
-import { SheetStateChip } from '../../components/chips';
 import { Fill, Row, SplitRow } from '../../components/layout';
-import { SheetProgress } from '../../components/SheetProgress';
+import { SheetRemark, SheetStateChip } from '../../components/sheetStatus';
 import { Touchable } from '../../components/Touchable';
 import { formatDate } from '../../domain/dateLabels';
+import {
+  describeItemCount,
+  getDueDateRemark,
+  getProgressRemark,
+} from '../../domain/sheetLabels';
 import { selectToday } from '../../store/deviceSlice';
-import { formatCount } from '../../utils/text';
 
 /** A button that opens the sheet or, when `isChecked` is defined, a checkbox. */
 export const SheetCard = memo(function SheetCard({
@@ -33,14 +36,14 @@ export const SheetCard = memo(function SheetCard({
             {sheet.number} · {sheet.borrower}
           </AppText>
         </Fill>
-        <SheetStateChip state={sheet.state} />
+        <SheetStateChip sheet={sheet} />
       </Row>
       <SplitRow canWrap>
         <AppText variant="detail" color="secondary">
-          {formatCount(sheet.itemCount, 'item')} · Due{' '}
-          {formatDate(sheet.dueDate, today)}
+          {describeItemCount(sheet)} · Due {formatDate(sheet.dueDate, today)}
         </AppText>
-        <SheetProgress sheet={sheet} />
+        <SheetRemark remark={getProgressRemark(sheet, today)} />
+        <SheetRemark remark={getDueDateRemark(sheet, today)} />
       </SplitRow>
     </Touchable>
   );

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 import { ActionBar } from '../../components/ActionBar';
-import { Button, ButtonRow } from '../../components/buttons';
-import { CartRow } from '../../components/cart/CartRow';
+import { ButtonRow } from '../../components/buttons';
 import { ROUTES } from '../../config/routes';
 import { useAction } from '../../hooks/useAction';
 import { useDialogs } from '../../hooks/useDialogs';
@@ -10,6 +9,7 @@ import { useOperations } from '../../hooks/useRuntime';
 import { closeScreen } from '../../shell/routing';
 import { showToast } from '../../shell/toasts';
 import { SheetBody } from './SheetBody';
+import { TaskButton } from './TaskButton';
 
 export function DraftSheet({ sheet }) {
   const navigation = useNavigation();
@@ -23,12 +23,9 @@ export function DraftSheet({ sheet }) {
     itemIds => operations.removeSheetItems({ sheetId, itemIds }),
     [operations, sheetId],
   );
-  const rowProps = useMemo(
-    () => ({
-      sheetId,
-      onRemove: itemId => runTask(() => removeItems([itemId])),
-    }),
-    [sheetId, runTask, removeItems],
+  const removeRow = useCallback(
+    row => runTask(() => removeItems([row.id])),
+    [runTask, removeItems],
   );
 
   async function submitDraft() {
@@ -41,35 +38,38 @@ export function DraftSheet({ sheet }) {
     navigation.navigate(ROUTES.draftEdit, { sheetId, number });
   }
 
-  async function discardDraft() {
-    const isConfirmed = await confirmAction({
+  const confirmDiscard = () =>
+    confirmAction({
       title: `Discard ${number}?`,
       message: 'The draft will be deleted. Its items stay in the inventory.',
       confirmLabel: 'Discard',
       isDestructive: true,
     });
-    if (isConfirmed) {
-      await operations.discardDraftSheet(sheetId);
-      showToast(`${number} discarded.`);
-      closeScreen(navigation);
-    }
+
+  async function discardDraft() {
+    await operations.discardDraftSheet(sheetId);
+    showToast(`${number} discarded.`);
+    closeScreen(navigation);
   }
 
   return (
     <>
-      <SheetBody sheet={sheet} RowComponent={CartRow} rowProps={rowProps} />
+      <SheetBody sheet={sheet} onRemoveRow={removeRow} />
       <ActionBar action={action} onRemoveItems={removeItems}>
-        <Button label="Submit" onPress={() => runTask(submitDraft)} />
+        <TaskButton label="Submit" action={action} task={submitDraft} />
         <ButtonRow>
-          <Button
+          <TaskButton
             label="Discard"
             variant="secondary"
-            onPress={() => runTask(discardDraft)}
+            action={action}
+            prompt={confirmDiscard}
+            task={discardDraft}
           />
-          <Button
+          <TaskButton
             label="Edit"
             variant="secondary"
-            onPress={() => runTask(editDraft)}
+            action={action}
+            task={editDraft}
           />
         </ButtonRow>
       </ActionBar>

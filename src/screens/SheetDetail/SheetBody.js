@@ -1,66 +1,110 @@
 import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { Card, LabeledValue } from '../../components/Card';
 import { CardList } from '../../components/CardList';
-import { Chip, SheetStateChip } from '../../components/chips';
 import { Columns, Row, SplitRow } from '../../components/layout';
+import { SheetRemark, SheetStateChip } from '../../components/sheetStatus';
 import { formatWeekdayDate } from '../../domain/dateLabels';
-import { canApplySheetAction } from '../../domain/sheetState';
+import {
+  describeItemCount,
+  getDueDateRemark,
+  getProgressRemark,
+} from '../../domain/sheetLabels';
+import { isPartlyFulfilled } from '../../domain/sheetState';
+import { selectToday } from '../../store/deviceSlice';
+import { SheetRow } from './SheetRow';
 
-function SheetItemRow({ row, isAwaitingCheckout }) {
+// Two lines of a half-width column.
+const MAX_COLUMN_TEXT_LENGTH = 36;
+
+/** Text of any length, as body text at the card's full width. */
+export function LabeledParagraph({ label, text }) {
   return (
-    <SplitRow canWrap>
-      <AppText variant="strong">{row.name}</AppText>
-      {isAwaitingCheckout && !row.isAssigned && (
-        <Chip label="No longer reserved" tone="warning" />
-      )}
-      <AppText variant="detail" color="secondary">
-        {row.assetTag}
-      </AppText>
-    </SplitRow>
+    text && (
+      <Columns>
+        <LabeledValue label={label}>
+          <AppText>{text}</AppText>
+        </LabeledValue>
+      </Columns>
+    )
   );
 }
 
-/** The sheet's summary, ending in `summaryFooter`, then its items. */
-export function SheetBody({ sheet, summaryFooter, ...listProps }) {
-  const isAwaitingCheckout = canApplySheetAction('fulfill', sheet);
-  const rowProps = useMemo(
-    () => ({ isAwaitingCheckout }),
-    [isAwaitingCheckout],
+function SummaryCard({ sheet, today, progressAction }) {
+  const progressRemark = getProgressRemark(sheet, today);
+  const isPurposeLong = sheet.purpose?.length > MAX_COLUMN_TEXT_LENGTH;
+  const location = sheet.locationText && (
+    <LabeledValue label="Location" value={sheet.locationText} />
   );
-
-  const summary = (
+  return (
     <Card>
       <Columns>
         <LabeledValue label="Borrower" value={sheet.borrower} />
-        <LabeledValue
-          label="Due date"
-          value={formatWeekdayDate(sheet.dueDate)}
-        />
-      </Columns>
-      <Columns>
-        <LabeledValue label="Purpose" value={sheet.purpose ?? 'Not given'} />
-        <LabeledValue label="State">
-          <Row>
-            <SheetStateChip state={sheet.state} />
-          </Row>
+        <LabeledValue label="Due date">
+          <AppText variant="strong">{formatWeekdayDate(sheet.dueDate)}</AppText>
+          <SheetRemark remark={getDueDateRemark(sheet, today)} />
         </LabeledValue>
       </Columns>
-      {sheet.locationText && (
-        <Columns>
-          <LabeledValue label="Location" value={sheet.locationText} />
-        </Columns>
+      <Columns>
+        {isPurposeLong ? (
+          location
+        ) : (
+          <LabeledValue label="Purpose" value={sheet.purpose ?? 'Not given'} />
+        )}
+        <LabeledValue label="State">
+          <Row>
+            <SheetStateChip sheet={sheet} />
+          </Row>
+          {isPartlyFulfilled(sheet) && (
+            <AppText variant="detailStrong" color="warning">
+              {describeItemCount(sheet)}
+            </AppText>
+          )}
+        </LabeledValue>
+      </Columns>
+      {isPurposeLong ? (
+        <LabeledParagraph label="Purpose" text={sheet.purpose} />
+      ) : (
+        location && <Columns>{location}</Columns>
       )}
-      {summaryFooter}
+      {progressRemark && (
+        <SplitRow canWrap>
+          <SheetRemark remark={progressRemark} />
+          {progressAction}
+        </SplitRow>
+      )}
     </Card>
   );
+}
 
+/**
+ * The sheet's summary, then its rows. `progressAction` is a control at the foot
+ * of the summary. With `onRemoveRow`, each row has a remove button.
+ */
+export function SheetBody({
+  sheet,
+  progressAction,
+  onRemoveRow,
+  ...listProps
+}) {
+  const today = useSelector(selectToday);
+  const rowProps = useMemo(
+    () => ({ sheet, today, onRemove: onRemoveRow }),
+    [sheet, today, onRemoveRow],
+  );
   return (
     <CardList
-      header={summary}
+      header={
+        <SummaryCard
+          sheet={sheet}
+          today={today}
+          progressAction={progressAction}
+        />
+      }
       title={`Items · ${sheet.items.length}`}
       rows={sheet.items}
-      RowComponent={SheetItemRow}
+      RowComponent={SheetRow}
       rowProps={rowProps}
       emptyText="Every item has been taken off this sheet."
       {...listProps}

@@ -1,20 +1,64 @@
-import { StyleSheet, View } from 'react-native';
+import { useImperativeHandle, useRef, useState } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { TextButton } from '../../components/buttons';
 import { FieldError } from '../../components/fields';
 import { SplitRow } from '../../components/layout';
-import { useServices } from '../../hooks/useRuntime';
-import { colors, radii, sizes, spacing } from '../../theme';
+import { isSignature } from '../../domain/signatures';
+import { useOperations, useServices } from '../../hooks/useRuntime';
+import { showToast } from '../../shell/toasts';
+import { colors, opacities, radii, sizes, spacing } from '../../theme';
 
+/** `ref.readPng()` gives the signature, or null if the pad holds none. */
 export function SignatureField({
-  padRef,
+  ref,
   label,
+  activateLabel,
   clearLabel,
   errorMessage,
   onClear,
   ...padProps
 }) {
-  const { SignaturePad } = useServices();
+  const { SignaturePad, logger } = useServices();
+  const { readSignature } = useOperations();
+  const padRef = useRef(null);
+  const [isActive, setIsActive] = useState(false);
+
+  useImperativeHandle(ref, () => ({
+    async readPng() {
+      const drawing = await readSignature(padRef.current);
+      return drawing && isSignature(drawing.strokes) ? drawing.png : null;
+    },
+  }));
+
+  function activatePad() {
+    Keyboard.dismiss();
+    setIsActive(true);
+  }
+
+  function handlePadError(error) {
+    logger.logError('drawSignature', error);
+    onClear();
+    if (isActive) {
+      showToast('The signature pad restarted. Sign again.', 'warning');
+    }
+  }
+
+  // It takes every touch, so a scroll that starts here never draws. It is not a
+  // Touchable, whose double-tap guard would block the start of the first stroke.
+  const overlay = (
+    <Pressable
+      role="button"
+      aria-label={activateLabel}
+      onPress={activatePad}
+      style={({ pressed }) => [styles.overlay, pressed && styles.pressed]}
+    >
+      <AppText variant="title" color="primary">
+        Tap to sign
+      </AppText>
+    </Pressable>
+  );
+
   return (
     <View>
       <SplitRow style={styles.header}>
@@ -24,6 +68,7 @@ export function SignatureField({
         <TextButton
           label="Clear"
           aria-label={clearLabel}
+          disabled={!isActive}
           onPress={() => {
             padRef.current.clearSignature();
             onClear();
@@ -31,7 +76,15 @@ export function SignatureField({
         />
       </SplitRow>
       <View style={[styles.pad, errorMessage && styles.invalid]}>
-        <SignaturePad ref={padRef} label={label} {...padProps} />
+        <View style={[StyleSheet.absoluteFill, !isActive && styles.inactive]}>
+          <SignaturePad
+            ref={padRef}
+            label={label}
+            onError={handlePadError}
+            {...padProps}
+          />
+        </View>
+        {!isActive && overlay}
         <View style={styles.baseline} />
       </View>
       <FieldError message={errorMessage} />
@@ -51,6 +104,14 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   invalid: { borderColor: colors.danger },
+  inactive: { pointerEvents: 'none' },
+  overlay: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.page,
+  },
+  pressed: { opacity: opacities.pressed },
   baseline: {
     position: 'absolute',
     left: spacing.xl,

@@ -1,10 +1,9 @@
 import { Image, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ActionBar } from '../../components/ActionBar';
-import { Button, ButtonRow } from '../../components/buttons';
+import { ButtonRow } from '../../components/buttons';
 import { Card, LabeledValue } from '../../components/Card';
 import { Columns } from '../../components/layout';
-import { SheetProgress } from '../../components/SheetProgress';
 import { formatDateTime, formatWeekdayDate } from '../../domain/dateLabels';
 import { isOverdue } from '../../domain/dueDates';
 import { describeCheckout } from '../../domain/loanLabels';
@@ -12,11 +11,12 @@ import { canApplySheetAction } from '../../domain/sheetState';
 import { useAction } from '../../hooks/useAction';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useOperations } from '../../hooks/useRuntime';
+import { showToast } from '../../shell/toasts';
 import { selectDefaultDueDate, selectToday } from '../../store/deviceSlice';
 import { sizes } from '../../theme';
 import { capitalizeText } from '../../utils/text';
-import { showToast } from '../../shell/toasts';
 import { SheetBody } from './SheetBody';
+import { TaskButton } from './TaskButton';
 
 function SignatureImage({ label, png }) {
   return (
@@ -78,60 +78,58 @@ export function SignedSheet({ sheet }) {
     return isConfirmed && pickDueDate(defaultDueDate);
   }
 
-  async function fulfillSheet() {
-    const dueDate = await chooseDueDate();
-    if (dueDate) {
-      const result = await operations.fulfillSheet({
-        sheetId: sheet.id,
-        dueDate,
-      });
-      const tone = result.skippedItems.length > 0 ? 'warning' : 'success';
-      showToast(describeCheckout(result, today), tone);
-    }
+  async function fulfillSheet(dueDate) {
+    const result = await operations.fulfillSheet({
+      sheetId: sheet.id,
+      dueDate,
+    });
+    const tone = result.skippedItems.length > 0 ? 'warning' : 'success';
+    showToast(describeCheckout(result, today), tone);
   }
 
-  async function releaseItems() {
-    const isConfirmed = await confirmAction({
+  const confirmRelease = () =>
+    confirmAction({
       title: 'Release the items?',
       message: `They become available to others, and ${sheet.number} can no longer be checked out. It stays signed.`,
       confirmLabel: 'Release',
       isDestructive: true,
     });
-    if (isConfirmed) {
-      await operations.releaseSheet(sheet.id);
-      showToast(`The items of ${sheet.number} are released.`);
-    }
-  }
 
-  const sharePdf = () => operations.shareSheetPdf(sheet.id);
+  async function releaseItems() {
+    await operations.releaseSheet(sheet.id);
+    showToast(`The items of ${sheet.number} are released.`);
+  }
 
   return (
     <>
       <SheetBody
         sheet={sheet}
-        summaryFooter={<SheetProgress sheet={sheet} />}
         panel={<ApprovalCard sheet={sheet} today={today} />}
       />
       <ActionBar action={action}>
         {canFulfill && (
-          <Button
+          <TaskButton
             label="Check out items"
-            onPress={() => action.runTask(fulfillSheet)}
+            action={action}
+            prompt={chooseDueDate}
+            task={fulfillSheet}
           />
         )}
         <ButtonRow>
           {canFulfill && (
-            <Button
+            <TaskButton
               label="Release items"
               variant="secondary"
-              onPress={() => action.runTask(releaseItems)}
+              action={action}
+              prompt={confirmRelease}
+              task={releaseItems}
             />
           )}
-          <Button
+          <TaskButton
             label="Generate PDF"
             variant={canFulfill ? 'secondary' : 'primary'}
-            disabled={action.isRunning}
-            onPress={() => action.runTask(sharePdf)}
+            action={action}
+            task={() => operations.shareSheetPdf(sheet.id)}
           />
         </ButtonRow>
       </ActionBar>

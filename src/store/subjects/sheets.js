@@ -2,7 +2,11 @@ import * as approvals from '../../api/sheets/approvals';
 import * as draftSheets from '../../api/sheets/draftSheets';
 import * as sheetExports from '../../api/sheets/sheetExports';
 import * as sheetLists from '../../api/sheets/sheetLists';
-import { invalidateRecords, updateReminders } from '../effects';
+import {
+  invalidateRecords,
+  requestNotificationPermission,
+  updateReminders,
+} from '../effects';
 import { definePagedQuery, defineQuery, queries } from '../queries';
 
 export const SHEET_OPERATIONS = {
@@ -13,9 +17,18 @@ export const SHEET_OPERATIONS = {
   submitSheet: [draftSheets.submitSheet, invalidateRecords],
   removeSheetItems: [approvals.removeSheetItems, invalidateRecords],
   approveSheet: [approvals.approveSheet, invalidateRecords],
-  rejectSheet: [approvals.rejectSheet, invalidateRecords],
+  rejectSheet: [
+    (context, { sheetId, values }) =>
+      approvals.rejectSheet(context, sheetId, values),
+    invalidateRecords,
+  ],
   releaseSheet: [approvals.releaseSheet, invalidateRecords],
-  fulfillSheet: [approvals.fulfillSheet, invalidateRecords, updateReminders],
+  fulfillSheet: [
+    approvals.fulfillSheet,
+    invalidateRecords,
+    updateReminders,
+    requestNotificationPermission,
+  ],
   createRequest: [sheetExports.createRequest, invalidateRecords],
   exportRequests: [sheetExports.exportRequests, invalidateRecords],
   shareSheetPdf: [sheetExports.shareSheetPdf],

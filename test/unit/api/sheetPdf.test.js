@@ -3,6 +3,7 @@ import { exportHistory } from '../../../src/api/data/dataExports';
 import { deleteItem, saveItem } from '../../../src/api/items/items';
 import { shareSheetPdf } from '../../../src/api/sheets/sheetExports';
 import { getSheet } from '../../../src/api/sheets/sheetLists';
+import { formatItemLabel } from '../../../src/domain/itemStatus';
 import {
   checkInTags,
   createSeededContext,
@@ -22,6 +23,7 @@ test('the PDF has every detail, row and signature, with all text escaped', async
   const sheetId = await seedSheet(context, 'pending', tags, {
     borrower: '王小明 / محمد / Zoë',
     purpose: '<b>Survey</b>',
+    locationText: 'Dock <2>',
   });
   const borrowerSignaturePng = 'iVBORw0KGgoBBBB=';
   await approveSheet(context, {
@@ -39,6 +41,7 @@ test('the PDF has every detail, row and signature, with all text escaped', async
     'SH-0001',
     '王小明 / محمد / Zoë',
     '&lt;b&gt;Survey&lt;/b&gt;',
+    'Dock &lt;2&gt;',
     'R&amp;D &lt;lead&gt;',
     `data:image/png;base64,${SIGN_OFF.signaturePng}`,
     `data:image/png;base64,${borrowerSignaturePng}`,
@@ -53,6 +56,16 @@ test('the PDF has every detail, row and signature, with all text escaped', async
   expect(text).toMatch(/Due date.*14.*2027.*Signed.*7.*2027.*10:00/);
 });
 
+test('the PDF states a release, and its share names the sheet', async () => {
+  const context = await createSeededContext(['A']);
+  await shareSheetPdf(context, await seedSheet(context, 'released', ['A']));
+
+  expect(takeSharedFiles(context)[0].text).toMatch(
+    /Released .*2027 10:00.*Nothing was checked out/,
+  );
+  expect(context.services.share.subjects).toEqual(['Approval sheet SH-0001']);
+});
+
 test('renaming and deleting an item changes neither its sheet, its PDF nor the history', async () => {
   const context = await createSeededContext(['A']);
   const itemId = getItemId(context, 'A');
@@ -62,7 +75,7 @@ test('renaming and deleting an item changes neither its sheet, its PDF nor the h
     await shareSheetPdf(context, sheetId);
     await exportHistory(context);
     return [
-      JSON.stringify(await getSheet(context, sheetId)),
+      (await getSheet(context, sheetId)).items.map(formatItemLabel).join(),
       ...takeSharedFiles(context).map(file => file.text),
     ];
   }

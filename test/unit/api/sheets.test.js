@@ -5,7 +5,6 @@ import {
   releaseSheet,
   removeSheetItems,
 } from '../../../src/api/sheets/approvals';
-import { takeOffSheetAndAdd } from '../../../src/api/carts/cartAdditions';
 import {
   createDraftSheet,
   discardDraftSheet,
@@ -16,7 +15,6 @@ import {
 import { getItem, restoreItem, retireItem } from '../../../src/api/items/items';
 import {
   createRequest,
-  exportRequests,
   shareSheetPdf,
 } from '../../../src/api/sheets/sheetExports';
 import {
@@ -25,12 +23,19 @@ import {
   listSheets,
 } from '../../../src/api/sheets/sheetLists';
 import {
+  getDueDateRemark,
+  listRowRemarks,
+} from '../../../src/domain/sheetLabels';
+import { MAX_SIGNATURE_LENGTH } from '../../../src/domain/signatures';
+import { mapValues } from '../../../src/utils/objects';
+import {
   checkOutTags,
   createSeededContext,
   createTags,
   DEFAULT_DETAILS,
   getItemId,
   getStatuses,
+  queryRows,
   scanTags,
   seedItems,
   seedSheet,
@@ -39,7 +44,6 @@ import {
 } from '../../support/operations';
 import {
   expectRefusal,
-  getCartTags,
   getHistory,
   getTags,
   readAllPages,
@@ -61,8 +65,6 @@ describe('state transitions', () => {
     discard: sheetId => discardDraftSheet(context, sheetId),
     remove: sheetId =>
       removeSheetItems(context, { sheetId, itemIds: [itemId] }),
-    takeOff: sheetId =>
-      takeOffSheetAndAdd(context, { cartType: 'check_out', sheetId, itemId }),
     submit: sheetId => submitSheet(context, sheetId),
     approve: sheetId => signSheet(context, sheetId),
     reject: sheetId => rejectSheet(context, sheetId),
@@ -72,8 +74,8 @@ describe('state transitions', () => {
   };
 
   test.each([
-    ['draft', ['load', 'update', 'discard', 'remove', 'takeOff', 'submit']],
-    ['pending', ['remove', 'takeOff', 'approve', 'reject']],
+    ['draft', ['load', 'update', 'discard', 'remove', 'submit']],
+    ['pending', ['remove', 'approve', 'reject']],
     ['approved', ['fulfill', 'release', 'print']],
     ['released', ['print']],
     ['fulfilled', ['print']],
@@ -152,11 +154,21 @@ describe('a pending sheet of A and B', () => {
   });
 
   test.each([
-    [{ signaturePng: null }, /signature is required/],
-    [{ signaturePng: '' }, /signature is required/],
-    [{ signaturePng: 'not a PNG' }, /sign again/],
-    [{ approverName: ' ' }, /approver's name/],
-  ])('is not approved with %j', (changes, messagePattern) =>
+    ['no signature', { signaturePng: null }, /signature is required/],
+    ['an empty signature', { signaturePng: '' }, /signature is required/],
+    ['an invalid signature', { signaturePng: 'not a PNG' }, /sign again/],
+    [
+      'an oversized signature',
+      {
+        borrowerSignaturePng: 'iVBORw0KGgo'.padEnd(
+          MAX_SIGNATURE_LENGTH + 1,
+          'A',
+        ),
+      },
+      /sign again/,
+    ],
+    ['a blank name', { approverName: ' ' }, /approver's name/],
+  ])('is not approved with %s', (description, changes, messagePattern) =>
     expectRefusal(
       context,
       () =>
@@ -181,23 +193,39 @@ describe('a pending sheet of A and B', () => {
     expect(getStatuses(context, ['A', 'B'])).toEqual(['available', 'retired']);
   });
 
-  test('is no longer exported after losing a row, and is rejected when left empty', async () => {
-    await exportRequests(context);
-    await takeOffSheetAndAdd(context, {
-      cartType: 'check_out',
-      sheetId,
-      itemId,
-    });
-    expect(await getCartTags(context)).toEqual(['B']);
+  test('loses a removed row, but is withdrawn with its last one', async () => {
+    await removeSheetItems(context, { sheetId, itemIds: [itemId] });
     expect(await getSheet(context, sheetId)).toMatchObject({
       state: 'pending',
-      exportedAt: null,
       items: [{ assetTag: 'A' }],
     });
 
     await retireItem(context, getItemId(context, 'A'));
-    expect((await getSheet(context, sheetId)).state).toBe('rejected');
+    expect(await getSheet(context, sheetId)).toMatchObject({
+      state: 'rejected',
+      isWithdrawn: 1,
+      rejectedAt: null,
+      items: [{ assetTag: 'A' }],
+    });
   });
+
+  test('keeps both rows when they are removed together, and frees them for another sheet', async () => {
+    const itemIds = [getItemId(context, 'A'), itemId];
+    await removeSheetItems(context, { sheetId, itemIds });
+    await seedSheet(context, 'pending', ['A', 'B']);
+    expect(await getSheet(context, sheetId)).toMatchObject({
+      isWithdrawn: 1,
+      itemCount: 2,
+      assignedCount: 0,
+    });
+  });
+
+  test('is not rejected with a reason over the limit', () =>
+    expectRefusal(
+      context,
+      () => rejectSheet(context, sheetId, { rejectionReason: 'x'.repeat(201) }),
+      /reason can be at most 200/,
+    ));
 });
 
 describe('an approved sheet of A and B', () => {
@@ -257,21 +285,59 @@ describe('an approved sheet of A and B', () => {
   });
 });
 
-test('sheets are paged in groups by state, newest first, and counted', async () => {
-  const states = ['pending', 'approved', 'draft', 'fulfilled', 'rejected'];
-  const idsByState = Object.fromEntries(states.map(state => [state, []]));
-  const tags = createTags(45);
+test('sheets are paged in groups, newest first, and counted', async () => {
+  const states = [
+    'pending',
+    'approved',
+    'draft',
+    'fulfilled',
+    'rejected',
+    'released',
+  ];
+  const idsByGroup = {
+    pending: [],
+    approved: [],
+    draft: [],
+    fulfilled: [],
+    closed: [],
+  };
+  const tags = createTags(54);
   await seedItems(context, tags);
   for (const [index, tag] of tags.entries()) {
     const state = states[index % states.length];
-    idsByState[state].unshift(await seedSheet(context, state, [tag]));
+    const groupIds = idsByGroup[state] ?? idsByGroup.closed;
+    groupIds.unshift(await seedSheet(context, state, [tag]));
   }
-  expect(await readAllPages(context, listSheets)).toMatchObject(
-    states.flatMap(state =>
-      idsByState[state].map(id => ({ id, state, itemCount: 1 })),
-    ),
-  );
+  const expectedRows = Object.values(idsByGroup)
+    .flat()
+    .map(id => ({ id, itemCount: 1 }));
+
+  expect(await readAllPages(context, listSheets)).toMatchObject(expectedRows);
+  expect(await listSheets(context, { rowCount: 60 })).toMatchObject({
+    rows: expectedRows,
+    nextCursor: null,
+  });
   expect(await getSheetCounts(context)).toEqual(
-    Object.fromEntries(states.map(state => [state, 9])),
+    mapValues(idsByGroup, ids => ids.length),
   );
+});
+
+test('a fulfilled sheet gives a due date per row once its loans differ', async () => {
+  const sheetId = await seedSheet(context, 'fulfilled', ['A', 'B']);
+  queryRows(
+    context,
+    "UPDATE item_transactions SET due_date = '2027-02-03', borrower = 'Ana' WHERE item_id = ?",
+    [itemId],
+  );
+  const sheet = await getSheet(context, sheetId);
+  const today = '2027-01-20';
+
+  expect(getDueDateRemark(sheet, today)).toBeNull();
+  expect(sheet.items.map(row => listRowRemarks(sheet, row, today))).toEqual([
+    [],
+    [
+      { text: expect.stringMatching(/^Now due .*3/) },
+      { text: 'Borrower changed to Ana' },
+    ],
+  ]);
 });

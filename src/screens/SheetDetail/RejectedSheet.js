@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
+import { ActionBar } from '../../components/ActionBar';
+import { Button, ButtonRow } from '../../components/buttons';
+import { Card, LabeledValue } from '../../components/Card';
+import { Columns } from '../../components/layout';
+import { formatDateTime } from '../../domain/dateLabels';
+import { useAction } from '../../hooks/useAction';
+import { closeScreen } from '../../shell/routing';
+import { selectToday } from '../../store/deviceSlice';
+import { capitalizeText } from '../../utils/text';
+import { LabeledParagraph, SheetBody } from './SheetBody';
+
+function RejectionCard({ sheet }) {
+  const today = useSelector(selectToday);
+  return (
+    <Card>
+      <Columns>
+        <LabeledValue
+          label="Rejected by"
+          value={sheet.approverName ?? 'Not given'}
+        />
+        <LabeledValue
+          label="Time"
+          value={capitalizeText(formatDateTime(sheet.rejectedAt, today))}
+        />
+      </Columns>
+      <LabeledParagraph label="Reason" text={sheet.rejectionReason} />
+    </Card>
+  );
+}
+
+/** A rejected or withdrawn sheet. */
+export function RejectedSheet({ sheet }) {
+  const navigation = useNavigation();
+  const action = useAction();
+  return (
+    <>
+      <SheetBody
+        sheet={sheet}
+        panel={sheet.rejectedAt && <RejectionCard sheet={sheet} />}
+      />
+      <ActionBar action={action}>
+        <ButtonRow>
+          <Button label="Done" onPress={() => closeScreen(navigation)} />
+        </ButtonRow>
+      </ActionBar>
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useImperativeHandle, useRef, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { TextButton } from '../../components/buttons';
+import { Card } from '../../components/Card';
+import { FormTextField } from '../../components/fields';
+import { Notice } from '../../components/Notice';
+import { describeDamagedRows } from '../../domain/sheetLabels';
+import { signOffSchema } from '../../domain/sheetSchemas';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { SignatureField } from './SignatureField';
+
+/**
+ * The approver's name and the signatures. `ref.submitForm(onValid, onInvalid)`
+ * reads the pads and validates, and `ref.getApproverName()` gives what is typed.
+ */
+export function SignOffCard({ ref, sheet, onDrawingChange }) {
+  const approverFieldRef = useRef(null);
+  const borrowerFieldRef = useRef(null);
+  const [hasBorrowerPad, setHasBorrowerPad] = useState(false);
+  const [signedFields, setSignedFields] = useState({});
+  const form = useForm({
+    defaultValues: { approverName: '' },
+    resolver: yupResolver(signOffSchema),
+    shouldFocusError: false,
+  });
+  const { dirtyFields, errors } = form.formState;
+  const damageWarning = describeDamagedRows(sheet.items);
+  useUnsavedChangesGuard(
+    Boolean(dirtyFields.approverName) ||
+      Object.values(signedFields).includes(true),
+  );
+
+  useImperativeHandle(ref, () => ({
+    getApproverName: () => form.getValues('approverName'),
+    // A pad can lose its drawing without an event, so it is read only now.
+    async submitForm(onValid, onInvalid) {
+      form.setValue('signaturePng', await approverFieldRef.current.readPng());
+      form.setValue(
+        'borrowerSignaturePng',
+        await borrowerFieldRef.current?.readPng(),
+      );
+      await form.handleSubmit(onValid, onInvalid)();
+    },
+  }));
+
+  function getSignatureProps(fieldName) {
+    const setIsSigned = isSigned =>
+      setSignedFields(fields => ({ ...fields, [fieldName]: isSigned }));
+    return {
+      errorMessage: errors[fieldName]?.message,
+      onClear: () => setIsSigned(false),
+      onStrokeStart: () => onDrawingChange(true),
+      onStrokeEnd() {
+        onDrawingChange(false);
+        setIsSigned(true);
+        form.clearErrors(fieldName);
+      },
+    };
+  }
+
+  return (
+    <Card>
+      {damageWarning && <Notice tone="warning" message={damageWarning} />}
+      <FormTextField
+        control={form.control}
+        name="approverName"
+        label="Approver name"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <SignatureField
+        ref={approverFieldRef}
+        label="Signature"
+        {...getSignatureProps('signaturePng')}
+      />
+      {hasBorrowerPad ? (
+        <SignatureField
+          ref={borrowerFieldRef}
+          label="Borrower's signature (optional)"
+          activateLabel="Tap to sign as the borrower"
+          clearLabel="Clear borrower's signature"
+          {...getSignatureProps('borrowerSignaturePng')}
+        />
+      ) : (
+        <TextButton
+          label="Let the borrower sign too"
+          onPress={() => setHasBorrowerPad(true)}
+        />
+      )}
+    </Card>
+  );
+}
