@@ -5,6 +5,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { guardServices } from './src/api/support/guardedServices';
 import { DialogProvider } from './src/components/dialogs/DialogProvider';
 import { DoubleTapGuard } from './src/components/DoubleTapGuard';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
@@ -18,21 +19,19 @@ import {
 } from './src/screens/Startup/StartupScreen';
 
 function AppContent({ services }) {
-  const { runtime, errorType, retryStartup, replaceDatabase } =
-    useStartup(services);
+  const startup = useStartup(services);
+  const { runtime } = startup;
   if (!runtime) {
     return (
-      <DialogProvider services={services}>
-        <StartupScreen
-          errorType={errorType}
-          onRetry={retryStartup}
-          onReplaceDatabase={replaceDatabase}
-        />
-      </DialogProvider>
+      <RuntimeContext value={{ services }}>
+        <DialogProvider services={services}>
+          <StartupScreen startup={startup} />
+        </DialogProvider>
+      </RuntimeContext>
     );
   }
   return (
-    <ErrorBoundary Fallback={RenderErrorScreen}>
+    <ErrorBoundary logger={services.logger} Fallback={RenderErrorScreen}>
       <RuntimeContext value={runtime}>
         <Provider store={runtime.store}>
           <DialogProvider services={services}>
@@ -52,7 +51,7 @@ export default function App({ services }) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar barStyle="light-content" />
         <DoubleTapGuard>
-          <AppContent services={services} />
+          <AppContent services={guardServices(services)} />
         </DoubleTapGuard>
       </SafeAreaProvider>
     </GestureHandlerRootView>

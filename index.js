@@ -4,10 +4,7 @@ import { name as appName } from './app.json';
 import { appState } from './src/device/appState';
 import { clock } from './src/device/clock';
 import { openDatabase } from './src/device/database';
-import {
-  archiveDatabase,
-  deleteDatabaseArchives,
-} from './src/device/databaseArchives';
+import { databaseFiles } from './src/device/databaseFiles';
 import { DateTimePicker } from './src/device/DateTimePicker';
 import { filePicker } from './src/device/filePicker';
 import { files } from './src/device/files';
@@ -25,8 +22,7 @@ import { SignaturePad } from './src/device/SignaturePad';
 
 const services = {
   openDatabase,
-  archiveDatabase,
-  deleteDatabaseArchives,
+  databaseFiles,
   settingsStorage,
   clock,
   appState,

@@ -39,7 +39,7 @@ export default defineConfig(({ mode }) => {
     },
     optimizeDeps: {
       // The dependency scan skips workers, and a late find reloads the page.
-      include: ['zxing-wasm/reader'],
+      include: ['comlink', 'zxing-wasm/reader'],
       exclude: ['@sqlite.org/sqlite-wasm'],
       rolldownOptions: {
         moduleTypes: MODULE_TYPES,

@@ -1,19 +1,20 @@
 import { Mutex, withTimeout } from 'async-mutex';
-import { createWorkerClient } from '../utils/workerRpc';
+import { wrap } from 'comlink';
+import { DATABASE_FILE_NAME } from '../../src/db/databaseFiles';
 
 const CLOSE_TIMEOUT_MS = 10000;
 
-export function createDatabaseServices() {
-  const callWorker = createWorkerClient(
-    () =>
-      new Worker(new URL('./databaseWorker.js', import.meta.url), {
-        type: 'module',
-      }),
+/** The `openDatabase` and `databaseFiles` services, over the cache `files`. */
+export function createDatabaseServices(files) {
+  const worker = wrap(
+    new Worker(new URL('./databaseWorker.js', import.meta.url), {
+      type: 'module',
+    }),
   );
 
-  // Held while a connection is open. An unmounted App closes asynchronously,
+  // Held while the main file is open. An unmounted App closes asynchronously,
   // so the next open waits for it.
-  const connectionMutex = withTimeout(
+  const mainFileMutex = withTimeout(
     new Mutex(),
     CLOSE_TIMEOUT_MS,
     new Error(
@@ -21,12 +22,13 @@ export function createDatabaseServices() {
     ),
   );
 
-  async function openDatabase() {
-    const releaseMutex = await connectionMutex.acquire();
+  async function openDatabase(fileName = DATABASE_FILE_NAME) {
+    const releaseMutex =
+      fileName === DATABASE_FILE_NAME ? await mainFileMutex.acquire() : null;
     try {
-      await callWorker('openConnection');
+      await worker.openConnection(fileName);
     } catch (error) {
-      releaseMutex();
+      releaseMutex?.();
       throw error;
     }
 
@@ -34,19 +36,41 @@ export function createDatabaseServices() {
     return {
       execute: (sql, parameters) =>
         closePromise
-          ? Promise.reject(new Error(`Connection is closed: sql=${sql}`))
-          : callWorker('executeStatement', { sql, parameters }),
+          ? Promise.reject(new Error('SQLite connection is closed'))
+          : worker.executeStatement(fileName, sql, parameters),
       close() {
-        closePromise ??= callWorker('closeConnection').finally(releaseMutex);
+        closePromise ??= worker.closeConnection(fileName).finally(releaseMutex);
         return closePromise;
       },
     };
   }
 
-  return {
-    openDatabase,
-    archiveDatabase: () =>
-      connectionMutex.runExclusive(() => callWorker('archiveDatabase')),
-    deleteDatabaseArchives: () => callWorker('deleteArchives'),
+  const databaseFiles = {
+    hasFile: fileName => worker.hasFile(fileName),
+    deleteFile: fileName => worker.deleteFile(fileName),
+    copyFile: (sourceName, targetName) =>
+      worker.copyFile(sourceName, targetName),
+    archiveFile: fileName => worker.archiveFile(fileName),
+    deleteArchives: () => worker.deleteArchives(),
+
+    // The pool has no rename, but names a copy only once it is complete.
+    async renameFile(sourceName, targetName) {
+      await worker.copyFile(sourceName, targetName);
+      await worker.deleteFile(sourceName);
+    },
+
+    async moveFromCache(path, fileName) {
+      const { blob } = files.getFile(path);
+      await files.deleteFile(path);
+      await worker.importBlob(blob, fileName);
+    },
+
+    async moveToCache(fileName, cacheFileName) {
+      const blob = await worker.exportBlob(fileName);
+      await worker.deleteFile(fileName);
+      return files.addFile({ fileName: cacheFileName, blob });
+    },
   };
+
+  return { openDatabase, databaseFiles };
 }

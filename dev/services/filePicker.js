@@ -1,7 +1,9 @@
+import { decodeFileContent } from '../../src/utils/utf8';
+import { downloadFile } from '../utils/download';
+
 function showFileChooser() {
   const input = Object.assign(document.createElement('input'), {
     type: 'file',
-    accept: '.csv,.tsv,.txt,.json',
     hidden: true,
   });
   document.body.append(input);
@@ -12,19 +14,46 @@ function showFileChooser() {
   }).finally(() => input.remove());
 }
 
-// `file.text()` would strip a byte order mark, which a phone's reader keeps.
-async function decodeFile(file) {
-  const decoder = new TextDecoder('utf-8', { ignoreBOM: true });
-  return decoder.decode(await file.arrayBuffer());
+function readBinaryString(file) {
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(reader.result);
+    reader.onerror = () => reject(reader.error);
+    reader.readAsBinaryString(file);
+  });
 }
 
-export const filePicker = {
-  async pickFile({ maxBytes }) {
-    const file = await showFileChooser();
-    if (!file) {
-      return null;
-    }
-    const text = file.size > maxBytes ? null : await decodeFile(file);
-    return { name: file.name, size: file.size, text };
-  },
-};
+export function createFilePicker(files) {
+  return {
+    async pickFile({ maxBytes }) {
+      const file = await showFileChooser();
+      if (!file) {
+        return null;
+      }
+      const { name, size } = file;
+      return size > maxBytes
+        ? { name, size, header: '', text: null }
+        : { name, size, ...decodeFileContent(await readBinaryString(file)) };
+    },
+
+    async pickFileCopy({ maxBytes }) {
+      const blob = await showFileChooser();
+      if (!blob) {
+        return null;
+      }
+      const { name, size } = blob;
+      const isCopied = size > 0 && size <= maxBytes;
+      const path = isCopied
+        ? files.addFile({ fileName: 'import', blob })
+        : null;
+      return { name, size, path };
+    },
+
+    // A download stands in for the save dialog, and cannot report a cancel.
+    async saveFile({ path, mimeType }) {
+      const { fileName, blob } = files.getFile(path);
+      await downloadFile(fileName, new Blob([blob], { type: mimeType }));
+      return true;
+    },
+  };
+}

@@ -1,23 +1,31 @@
-/** The cache directory, in memory: `{ fileName, text }` by path. */
-export function createFiles() {
+/**
+ * The cache directory, in memory. By path, a text file is `{ fileName, text }`
+ * and a binary one is `{ fileName, blob }`.
+ */
+export function createFiles(clock) {
   const cache = new Map();
+  let fileCount = 0;
 
   function getFile(path) {
     const file = cache.get(path);
     if (!file) {
-      throw new Error(`File not found: path=${path}`);
+      throw new Error('ENOENT: the path is not in the cache');
     }
     return file;
   }
 
+  function addFile(file) {
+    fileCount += 1;
+    const path = `/cache/${fileCount}/${file.fileName}`;
+    cache.set(path, { ...file, writeTime: clock.getTime() });
+    return path;
+  }
+
   return {
     getFile,
+    addFile,
 
-    async writeFile(fileName, text) {
-      const path = `/cache/${fileName}`;
-      cache.set(path, { fileName, text });
-      return path;
-    },
+    writeFile: async (fileName, text) => addFile({ fileName, text }),
 
     async appendFile(path, text) {
       getFile(path).text += text;
@@ -28,6 +36,12 @@ export function createFiles() {
       cache.delete(path);
     },
 
-    clearCache: async () => cache.clear(),
+    async clearCache(beforeTime = Infinity) {
+      for (const [path, { writeTime }] of cache) {
+        if (writeTime < beforeTime) {
+          cache.delete(path);
+        }
+      }
+    },
   };
 }

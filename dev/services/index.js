@@ -2,7 +2,7 @@ import { createAppState } from './appState';
 import { createClock } from './clock';
 import { createDatabaseServices } from './database';
 import { DateTimePicker } from './DateTimePicker';
-import { filePicker } from './filePicker';
+import { createFilePicker } from './filePicker';
 import { createFiles } from './files';
 import { createHaptics } from './haptics';
 import { createLocation } from './location';
@@ -22,10 +22,10 @@ import { SignaturePad } from './SignaturePad';
 export function createBrowserServices() {
   const clock = createClock();
   const permissions = createPermissions();
-  const files = createFiles();
+  const files = createFiles(clock);
   const pdf = createPdfService(files);
   return {
-    ...createDatabaseServices(),
+    ...createDatabaseServices(files),
     settingsStorage,
     clock,
     appState: createAppState(clock),
@@ -34,7 +34,7 @@ export function createBrowserServices() {
     notifications: createNotifications(clock, permissions),
     haptics: createHaptics(),
     files,
-    filePicker,
+    filePicker: createFilePicker(files),
     share: createShare(files, pdf),
     pdf,
     logger,

@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { attemptTask } from '../utils/async';
+import { DATABASE_FILE_NAME, resolveStagedFile } from './databaseFiles';
 import { MIGRATIONS } from './migrations';
 
 class NewerDatabaseError extends Error {}
@@ -17,8 +18,92 @@ export function getDatabaseErrorType(error) {
     : 'unavailable';
 }
 
-function createDatabase(driver, logger, onFatalError) {
+/** Commits all that `task(execute)` writes, or none of it if it throws. */
+async function executeTransaction(execute, logger, task) {
+  try {
+    await execute('BEGIN IMMEDIATE');
+    const result = await task(execute);
+    await execute('COMMIT');
+    return result;
+  } catch (error) {
+    // ROLLBACK fails when SQLite has already ended the transaction.
+    await attemptTask(logger, 'rollBackTransaction', () => execute('ROLLBACK'));
+    throw error;
+  }
+}
+
+/** Configures a new connection and migrates its file to `version`. */
+export async function migrateDatabase(
+  execute,
+  logger,
+  version = MIGRATIONS.length,
+) {
+  await execute('PRAGMA foreign_keys = ON');
+  await execute('PRAGMA secure_delete = ON');
+  const [{ user_version: storedVersion }] = await execute(
+    'PRAGMA user_version',
+  );
+  if (storedVersion > version) {
+    throw new NewerDatabaseError(
+      `Unsupported schema: user_version=${storedVersion} supported=${version}`,
+    );
+  }
+  if (storedVersion < version) {
+    await executeTransaction(execute, logger, async () => {
+      for (const step of MIGRATIONS.slice(storedVersion, version).flat()) {
+        await (typeof step === 'string' ? execute(step) : step(execute));
+      }
+      await execute(`PRAGMA user_version = ${version}`);
+    });
+  }
+}
+
+/** Moves the write-ahead log, if there is one, into the database file. */
+export async function checkpointDatabase(execute) {
+  const [{ busy }] = await execute('PRAGMA wal_checkpoint(FULL)');
+  if (busy) {
+    throw new Error(`Checkpoint is incomplete: busy=${busy}`);
+  }
+}
+
+/**
+ * Runs `task(execute)` on a file other than the main one. After success the
+ * file is closed and complete without its journals.
+ */
+export async function runOnFile({ openDatabase, logger }, fileName, task) {
+  const driver = await openDatabase(fileName);
+  let result;
+  try {
+    result = await task(driver.execute);
+    await checkpointDatabase(driver.execute);
+  } catch (error) {
+    await attemptTask(logger, 'closeDatabase', driver.close);
+    throw error;
+  }
+  await driver.close();
+  return result;
+}
+
+async function openMainFile(services) {
+  await resolveStagedFile(services);
+  const driver = await services.openDatabase(DATABASE_FILE_NAME);
+  try {
+    await migrateDatabase(driver.execute, services.logger);
+    return driver;
+  } catch (error) {
+    await attemptTask(services.logger, 'closeDatabase', driver.close);
+    throw error;
+  }
+}
+
+/**
+ * Opens and migrates the database. `onFatalError` reports a later error after
+ * which the connection must not be used.
+ */
+export async function connectDatabase(services, onFatalError) {
   const mutex = new Mutex();
+  let driver = await openMainFile(services);
+  let isClosed = false;
 
   async function execute(sql, parameters = []) {
     try {
@@ -36,63 +121,37 @@ function createDatabase(driver, logger, onFatalError) {
     return mutex.runExclusive(() => task(execute));
   }
 
-  /** Commits all that `task(execute)` writes, or none of it if it throws. */
+  /** Runs `task(execute)` as one database transaction. */
   function runTransaction(task) {
+    return mutex.runExclusive(() =>
+      executeTransaction(execute, services.logger, task),
+    );
+  }
+
+  /** Deletes the main file and opens the staged one, or else an empty one. */
+  function replaceFile() {
     return mutex.runExclusive(async () => {
+      // The file may by now belong to a later connection.
+      if (isClosed) {
+        throw new Error('replaceFile was called after close');
+      }
       try {
-        await execute('BEGIN IMMEDIATE');
-        const result = await task(execute);
-        await execute('COMMIT');
-        return result;
+        await driver.close();
+        await services.databaseFiles.deleteFile(DATABASE_FILE_NAME);
+        driver = await openMainFile(services);
       } catch (error) {
-        // ROLLBACK fails when SQLite has already ended the transaction.
-        await attemptTask(logger, 'rollBackTransaction', () =>
-          execute('ROLLBACK'),
-        );
+        isClosed = true;
+        error.isOutcomeUnknown = true;
+        onFatalError?.(error);
         throw error;
       }
     });
   }
 
-  const close = () => mutex.runExclusive(() => driver.close());
-
-  return { runQuery, runTransaction, close };
-}
-
-async function migrateDatabase(database) {
-  const [{ user_version: storedVersion }] = await database.runQuery(
-    async execute => {
-      await execute('PRAGMA foreign_keys = ON');
-      await execute('PRAGMA secure_delete = ON');
-      return execute('PRAGMA user_version');
-    },
-  );
-  if (storedVersion > MIGRATIONS.length) {
-    throw new NewerDatabaseError(
-      `Unsupported schema: user_version=${storedVersion} supported=${MIGRATIONS.length}`,
-    );
+  function close() {
+    isClosed = true;
+    return mutex.runExclusive(() => driver.close());
   }
-  if (storedVersion < MIGRATIONS.length) {
-    await database.runTransaction(async execute => {
-      for (const step of MIGRATIONS.slice(storedVersion).flat()) {
-        await (typeof step === 'string' ? execute(step) : step(execute));
-      }
-      await execute(`PRAGMA user_version = ${MIGRATIONS.length}`);
-    });
-  }
-}
 
-/**
- * Opens and migrates the database. `onFatalError` reports a later error after
- * which the connection must not be used.
- */
-export async function connectDatabase({ openDatabase, logger }, onFatalError) {
-  const database = createDatabase(await openDatabase(), logger, onFatalError);
-  try {
-    await migrateDatabase(database);
-    return database;
-  } catch (error) {
-    await attemptTask(logger, 'closeDatabase', database.close);
-    throw error;
-  }
+  return { runQuery, runTransaction, replaceFile, close };
 }

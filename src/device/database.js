@@ -1,15 +1,10 @@
 import SQLite from 'react-native-sqlite-storage';
-import { applyTimeout, TimeoutError } from './timeout';
 
-export const DATABASE_FILE_NAME = 'lendtag.db';
-
-const CALL_TIMEOUT_MS = 60000;
-
-let currentConnection = null;
+const connectionsByFileName = new Map();
 
 // The callback API is used because the promise API resolves a failed open.
 function callLibrary(operation, startCall) {
-  const call = new Promise((resolve, reject) => {
+  return new Promise((resolve, reject) => {
     // A failure is an Error, a plain { message, code } or a string.
     startCall(resolve, failure =>
       reject(
@@ -17,36 +12,26 @@ function callLibrary(operation, startCall) {
       ),
     );
   });
-  return applyTimeout(call, CALL_TIMEOUT_MS, operation);
 }
 
 function createConnection(database) {
-  let terminalError = null;
+  let isClosed = false;
   let closePromise = null;
 
   return {
     async execute(sql, parameters = []) {
       // The library would queue the statement and run it after the next open.
-      if (terminalError) {
-        throw terminalError;
+      if (isClosed) {
+        throw new Error('SQLite connection is closed');
       }
-      try {
-        const result = await callLibrary('execute', (resolve, reject) =>
-          database.executeSql(sql, parameters, resolve, reject),
-        );
-        return result.rows.raw();
-      } catch (error) {
-        // The statement may still complete, so no other may follow it.
-        if (error instanceof TimeoutError) {
-          error.isOutcomeUnknown = true;
-          terminalError = error;
-        }
-        throw error;
-      }
+      const result = await callLibrary('execute', (resolve, reject) =>
+        database.executeSql(sql, parameters, resolve, reject),
+      );
+      return result.rows.raw();
     },
 
     async close() {
-      terminalError ??= new Error('SQLite connection is closed');
+      isClosed = true;
       closePromise ??= callLibrary('close', (resolve, reject) =>
         database.close(resolve, reject),
       ).catch(error => {
@@ -59,16 +44,17 @@ function createConnection(database) {
   };
 }
 
-export async function openDatabase() {
+export async function openDatabase(fileName) {
   // The library would reuse an unclosed connection with its open transaction.
-  await currentConnection?.close();
+  await connectionsByFileName.get(fileName)?.close();
   const database = await callLibrary('open', (resolve, reject) =>
     SQLite.openDatabase(
-      { name: DATABASE_FILE_NAME, location: 'default' },
+      { name: fileName, location: 'default' },
       resolve,
       reject,
     ),
   );
-  currentConnection = createConnection(database);
-  return currentConnection;
+  const connection = createConnection(database);
+  connectionsByFileName.set(fileName, connection);
+  return connection;
 }

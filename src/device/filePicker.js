@@ -1,59 +1,104 @@
-import { readFile, stat, unlink } from '@dr.pogodin/react-native-fs';
+/* global atob */
+import { readFile, stat } from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
   keepLocalCopy,
   pick,
+  saveDocuments,
 } from '@react-native-documents/picker';
-import { getParentDirectory } from './files';
+import { decodeFileContent } from '../utils/utf8';
+import { files } from './files';
 
 const UNKNOWN_FILE_NAME = 'Selected file';
 const ANDROID_EMPTY_FILE_ERROR = 'No data was copied to the destination file';
 
-async function pickDocument() {
+// The system's text can name the custodian's file, so only an errno is kept.
+function createPickerError(callName, nativeMessage, code = 'none') {
+  const errno = /\bE(?:NOSPC|NOENT|ACCES|PERM|IO|ROFS)\b/.exec(nativeMessage);
+  return new Error(`${callName} failed: code=${code} errno=${errno ?? 'none'}`);
+}
+
+/** Resolves to the first document of a system dialog, or null on cancel. */
+async function readDialogResult(callName, dialog) {
   try {
-    // Every type is allowed, because providers mislabel CSV and JSON.
-    const [document] = await pick();
+    const [document] = await dialog;
     return document;
   } catch (error) {
     if (error.code === errorCodes.OPERATION_CANCELED) {
       return null;
     }
-    throw error;
+    throw createPickerError(callName, error.message, error.code);
   }
 }
 
-async function readDocument({ uri, size: reportedSize }, maxBytes) {
+async function copyDocument({ uri, size: reportedSize }, maxBytes) {
   if (reportedSize > maxBytes) {
-    return { size: reportedSize, text: null };
+    return { size: reportedSize, path: null };
   }
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName: 'import' }],
     destination: 'cachesDirectory',
   });
   if (copy.copyError === ANDROID_EMPTY_FILE_ERROR) {
-    return { size: 0, text: '' };
+    return { size: 0, path: null };
   }
   if (copy.status === 'error') {
-    throw new Error(`keepLocalCopy failed: copyError=${copy.copyError}`);
+    throw createPickerError('keepLocalCopy', copy.copyError);
   }
   const path = decodeURIComponent(copy.localUri);
+  // A provider may report no size, so the copy is measured.
+  const { size } = await stat(path);
+  if (size === 0 || size > maxBytes) {
+    await files.deleteFile(path);
+    return { size, path: null };
+  }
+  return { size, path };
+}
+
+async function pickFileCopy({ maxBytes }) {
+  // Every type is allowed, because providers mislabel CSV and JSON.
+  const document = await readDialogResult('pick', pick());
+  return (
+    document && {
+      name: document.name ?? UNKNOWN_FILE_NAME,
+      ...(await copyDocument(document, maxBytes)),
+    }
+  );
+}
+
+async function readCopy({ path, ...file }) {
+  if (!path) {
+    return { ...file, header: '', text: file.size === 0 ? '' : null };
+  }
   try {
-    // A provider may report no size, so the copy is measured.
-    const { size } = await stat(path);
-    return { size, text: size > maxBytes ? null : await readFile(path) };
+    const binaryString = atob(await readFile(path, 'base64'));
+    return { ...file, ...decodeFileContent(binaryString) };
   } finally {
-    await unlink(getParentDirectory(path));
+    await files.deleteFile(path);
   }
 }
 
 export const filePicker = {
-  async pickFile({ maxBytes }) {
-    const document = await pickDocument();
-    return (
-      document && {
-        name: document.name ?? UNKNOWN_FILE_NAME,
-        ...(await readDocument(document, maxBytes)),
-      }
+  pickFileCopy,
+
+  async pickFile(options) {
+    const file = await pickFileCopy(options);
+    return file && readCopy(file);
+  },
+
+  async saveFile({ path, mimeType }) {
+    const document = await readDialogResult(
+      'saveDocuments',
+      saveDocuments({
+        sourceUris: [encodeURI(`file://${path}`)],
+        fileName: path.split('/').pop(),
+        mimeType,
+        copy: true,
+      }),
     );
+    if (document?.error) {
+      throw createPickerError('saveDocuments', document.error);
+    }
+    return document !== null;
   },
 };

@@ -1,3 +1,4 @@
+/* global btoa */
 import {
   appendFile,
   CachesDirectoryPath,
@@ -8,15 +9,14 @@ import {
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
-
-// Android shares files only from the internal cache.
-const EXPORTS_DIRECTORY = `${CachesDirectoryPath}/exports`;
+import { createId } from '../utils/ids';
+import { encodeUtf8 } from '../utils/utf8';
 
 // The system and the WebView keep their own entries in the same directories.
 const APP_CACHE_ENTRY_PATTERNS = [
-  /^exports$/,
+  /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i, // an export or a picked copy
+  /^exports$/, // the exports of version 1.0
   /\.pdf$/, // an interrupted PDF conversion
-  /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i, // an interrupted import copy
   /-Inbox$/, // the iOS picker's copy of a file that was not read
 ];
 
@@ -30,29 +30,42 @@ export async function deleteIfPresent(path) {
   }
 }
 
-/** Returns the path of the export `fileName`, with no file at it. */
+/**
+ * Returns a new path for the export `fileName`, so that it never replaces one
+ * that another app is reading. Android shares only from the internal cache.
+ */
 export async function prepareExportPath(fileName) {
-  const path = `${EXPORTS_DIRECTORY}/${fileName}`;
-  await mkdir(EXPORTS_DIRECTORY);
-  await deleteIfPresent(path);
-  return path;
+  const outputDirectory = `${CachesDirectoryPath}/${createId()}`;
+  await mkdir(outputDirectory);
+  return `${outputDirectory}/${fileName}`;
+}
+
+// The library's `utf8` encoding runs in JavaScript; `base64` passes through.
+function encodeText(text) {
+  return btoa(encodeUtf8(text));
 }
 
 export const files = {
   async writeFile(fileName, text) {
     const path = await prepareExportPath(fileName);
-    await writeFile(path, text);
+    await writeFile(path, encodeText(text), 'base64');
     return path;
   },
 
-  appendFile: (path, text) => appendFile(path, text),
+  async appendFile(path, text) {
+    await appendFile(path, encodeText(text), 'base64');
+  },
 
-  deleteFile: path => unlink(path),
+  // Each export and each picked copy has a directory to itself.
+  deleteFile: path => unlink(getParentDirectory(path)),
 
-  async clearCache() {
+  async clearCache(beforeTime = Infinity) {
     for (const directory of [CachesDirectoryPath, TemporaryDirectoryPath]) {
-      for (const { name, path } of await readDir(directory)) {
-        if (APP_CACHE_ENTRY_PATTERNS.some(pattern => pattern.test(name))) {
+      for (const { name, path, mtime } of await readDir(directory)) {
+        if (
+          mtime < beforeTime &&
+          APP_CACHE_ENTRY_PATTERNS.some(pattern => pattern.test(name))
+        ) {
           await unlink(path);
         }
       }

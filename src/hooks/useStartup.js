@@ -1,38 +1,44 @@
 import { useEffect, useRef, useState } from 'react';
+import { showToast } from '../shell/toasts';
 import { getDatabaseErrorType, startRuntime } from '../store/runtime';
+import { archiveDamagedDatabase, prepareRestore } from '../store/subjects/data';
 import { attemptTask } from '../utils/async';
 
 /**
- * Starts the runtime. Returns it as `runtime`, or the `errorType` that stopped
- * it; neither is set while the database opens.
+ * Starts the runtime. Returns it as `runtime`, or the `error` that stopped it
+ * with its `errorType`; none is set while the database opens.
  */
 export function useStartup(services) {
-  const [attempt, setAttempt] = useState({ shouldArchive: false });
+  const [attempt, setAttempt] = useState({});
   const [outcome, setOutcome] = useState({});
   const previousShutdown = useRef(null);
 
   useEffect(() => {
     let isCurrent = true;
     const reportOutcome = nextOutcome => isCurrent && setOutcome(nextOutcome);
-    const reportError = error =>
-      reportOutcome({ errorType: getDatabaseErrorType(error) });
+
+    function reportError(error) {
+      services.logger.logError('startRuntime', error);
+      reportOutcome({ error, errorType: getDatabaseErrorType(error) });
+    }
 
     async function runStartup() {
       await previousShutdown.current;
       if (attempt.shouldArchive) {
-        await services.archiveDatabase();
+        await archiveDamagedDatabase(services, attempt);
       }
-      return startRuntime(services, reportError);
+      const runtime = await startRuntime(services, reportError);
+      reportOutcome({ runtime, isRestored: attempt.isRestoring });
+      return runtime;
     }
 
-    const startup = runStartup();
-    startup.then(runtime => reportOutcome({ runtime }), reportError);
+    const startup = runStartup().catch(reportError);
     return () => {
       isCurrent = false;
       previousShutdown.current = attemptTask(
         services.logger,
         'stopRuntime',
-        async () => (await startup).stopRuntime(),
+        async () => (await startup)?.stopRuntime(),
       );
     };
   }, [services, attempt]);
@@ -40,16 +46,25 @@ export function useStartup(services) {
   // Runs after the first screen has queued its own queries.
   useEffect(() => {
     outcome.runtime?.restoreReminders();
-  }, [outcome.runtime]);
+    outcome.runtime?.operations.deleteOldExports();
+    if (outcome.isRestored) {
+      showToast('Backup restored.');
+    }
+  }, [outcome]);
 
-  function restartRuntime(shouldArchive) {
+  function restartRuntime(nextAttempt) {
     setOutcome({});
-    setAttempt({ shouldArchive });
+    setAttempt(nextAttempt);
   }
 
   return {
     ...outcome,
-    retryStartup: () => restartRuntime(false),
-    replaceDatabase: () => restartRuntime(true),
+    retryStartup: () => restartRuntime({}),
+    replaceDatabase: () => restartRuntime({ shouldArchive: true }),
+    async restoreBackup(confirmRestore) {
+      if (await prepareRestore(services, confirmRestore)) {
+        restartRuntime({ shouldArchive: true, isRestoring: true });
+      }
+    },
   };
 }

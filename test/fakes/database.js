@@ -1,4 +1,5 @@
 import initSqlJs from 'sql.js';
+import { DATABASE_FILE_NAME } from '../../src/db/databaseFiles';
 
 const MAX_VARIABLE_COUNT = 999;
 
@@ -30,17 +31,48 @@ function selectRows(connection, sql, parameters) {
   }
 }
 
+/** An `entry` is `{ bytes }` until its first open adds a `connection`. */
+function readBytes({ bytes, connection }) {
+  if (!connection) {
+    return bytes;
+  }
+  // sql.js exports by reopening the connection, which resets its pragmas.
+  const pragmas = ['foreign_keys', 'secure_delete'].map(name => {
+    const [row] = selectRows(connection, `PRAGMA ${name}`, []);
+    return `PRAGMA ${name} = ${row[name]}`;
+  });
+  const exportedBytes = new Uint8Array(connection.export());
+  pragmas.forEach(pragma => selectRows(connection, pragma, []));
+  return exportedBytes;
+}
+
 /**
- * A database file on real SQLite that outlives its connections. Tests assign
- * `openError` to fail an open, and `beforeExecute(sql, parameters)` to observe,
- * delay or fail a statement.
+ * The database directory on real SQLite; its files outlive their connections.
+ * Tests assign `openError` to fail an open, and `beforeExecute(sql, parameters)`
+ * to observe, delay or fail a statement.
  */
 export function createFakeDatabaseFile({
   bytes,
   loadEngine = loadCurrentEngine,
 } = {}) {
-  let connection;
-  let initialBytes = bytes;
+  const entries = new Map(bytes ? [[DATABASE_FILE_NAME, { bytes }]] : []);
+
+  function getEntry(fileName) {
+    if (!entries.has(fileName)) {
+      throw new Error(`ENOENT: fileName=${fileName}`);
+    }
+    return entries.get(fileName);
+  }
+
+  function deleteEntry(fileName) {
+    entries.get(fileName)?.connection?.close();
+    entries.delete(fileName);
+  }
+
+  function replaceEntry(fileName, entry) {
+    deleteEntry(fileName);
+    entries.set(fileName, entry);
+  }
 
   const file = {
     openError: null,
@@ -48,18 +80,22 @@ export function createFakeDatabaseFile({
     callCount: 0,
     archives: [],
 
-    /** Runs a statement directly, for assertions and set-up. */
-    query: (sql, parameters = []) => selectRows(connection, sql, parameters),
+    listFileNames: () => [...entries.keys()],
 
-    /** Reopens the connection, which resets its pragmas. */
-    exportBytes: () => connection.export(),
+    /** Runs a statement directly on the main file, for assertions and set-up. */
+    query: (sql, parameters = []) =>
+      selectRows(getEntry(DATABASE_FILE_NAME).connection, sql, parameters),
 
-    async openDatabase() {
+    exportBytes: () => readBytes(getEntry(DATABASE_FILE_NAME)),
+
+    async openDatabase(fileName = DATABASE_FILE_NAME) {
       if (file.openError) {
         throw file.openError;
       }
       const engine = await loadEngine();
-      connection ??= new engine.Database(initialBytes);
+      const entry = entries.get(fileName) ?? {};
+      entry.connection ??= new engine.Database(entry.bytes);
+      entries.set(fileName, entry);
       let isOpen = true;
       return {
         async execute(sql, parameters = []) {
@@ -71,7 +107,7 @@ export function createFakeDatabaseFile({
           }
           file.callCount += 1;
           await file.beforeExecute?.(sql, parameters);
-          return file.query(sql, parameters);
+          return selectRows(getEntry(fileName).connection, sql, parameters);
         },
         async close() {
           isOpen = false;
@@ -79,15 +115,35 @@ export function createFakeDatabaseFile({
       };
     },
 
-    async archiveDatabase() {
-      file.archives.push(file.exportBytes());
-      connection = undefined;
-      initialBytes = undefined;
-    },
-
-    async deleteDatabaseArchives() {
-      file.archives = [];
-    },
+    /** The `databaseFiles` service, over the cache of the fake `files`. */
+    createFileService: files => ({
+      hasFile: async fileName => entries.has(fileName),
+      deleteFile: async fileName => deleteEntry(fileName),
+      async copyFile(sourceName, targetName) {
+        replaceEntry(targetName, { bytes: readBytes(getEntry(sourceName)) });
+      },
+      async renameFile(sourceName, targetName) {
+        replaceEntry(targetName, getEntry(sourceName));
+        entries.delete(sourceName);
+      },
+      async moveFromCache(path, fileName) {
+        replaceEntry(fileName, { bytes: new Uint8Array(files.readFile(path)) });
+        await files.deleteFile(path);
+      },
+      async moveToCache(fileName, cacheFileName) {
+        const content = readBytes(getEntry(fileName));
+        const path = await files.writeFile(cacheFileName, content);
+        deleteEntry(fileName);
+        return path;
+      },
+      async archiveFile(fileName) {
+        file.archives.push(readBytes(getEntry(fileName)));
+        deleteEntry(fileName);
+      },
+      async deleteArchives() {
+        file.archives = [];
+      },
+    }),
   };
   return file;
 }

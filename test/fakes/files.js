@@ -1,8 +1,10 @@
 import { Buffer } from 'buffer';
+import { decodeFileContent } from '../../src/utils/utf8';
 
 /** The `files`, `filePicker` and `pdf` services over one cache. */
-export function createFakeFileServices() {
+export function createFakeFileServices(clock) {
   const contents = new Map();
+  const writeTimes = new Map();
 
   function readFile(path) {
     if (!contents.has(path)) {
@@ -25,6 +27,7 @@ export function createFakeFileServices() {
       }
       const path = `/cache/${fileName}`;
       contents.set(path, text);
+      writeTimes.set(path, clock.getTime());
       return path;
     },
     async appendFile(path, text) {
@@ -37,24 +40,59 @@ export function createFakeFileServices() {
       readFile(path);
       contents.delete(path);
     },
-    async clearCache() {
-      contents.clear();
+    async clearCache(beforeTime = Infinity) {
+      for (const [path, writeTime] of writeTimes) {
+        if (writeTime < beforeTime) {
+          contents.delete(path);
+        }
+      }
     },
   };
 
+  function pickDocument() {
+    const { nextFile } = filePicker;
+    return nextFile && { ...nextFile, bytes: Buffer.from(nextFile.content) };
+  }
+
   const filePicker = {
-    /** `{ name, content }` with a string or a Buffer; null cancels. */
+    /** `{ name, content }` with a string or bytes; null cancels. */
     nextFile: null,
+    /** `{ name, content }` of each saved file, oldest first. */
+    savedFiles: [],
+    isSaveCancelled: false,
+    saveError: null,
+
     async pickFile({ maxBytes }) {
-      if (!filePicker.nextFile) {
+      const document = pickDocument();
+      if (!document) {
         return null;
       }
-      const bytes = Buffer.from(filePicker.nextFile.content);
-      return {
-        name: filePicker.nextFile.name,
-        size: bytes.length,
-        text: bytes.length > maxBytes ? null : bytes.toString('utf8'),
-      };
+      const { name, bytes, size = bytes.length } = document;
+      return size > maxBytes
+        ? { name, size, header: '', text: null }
+        : { name, size, ...decodeFileContent(bytes.toString('latin1')) };
+    },
+
+    async pickFileCopy({ maxBytes }) {
+      const document = pickDocument();
+      if (!document) {
+        return null;
+      }
+      const { name, bytes, size = bytes.length } = document;
+      const isCopied = size > 0 && size <= maxBytes;
+      const path = isCopied ? await files.writeFile('copy.bin', bytes) : null;
+      return { name, size, path };
+    },
+
+    async saveFile({ path }) {
+      const content = readFile(path);
+      if (filePicker.saveError) {
+        throw filePicker.saveError;
+      }
+      if (!filePicker.isSaveCancelled) {
+        filePicker.savedFiles.push({ name: path.split('/').pop(), content });
+      }
+      return !filePicker.isSaveCancelled;
     },
   };
 

@@ -107,12 +107,11 @@ export function createFakeServices({
 } = {}) {
   const clock = createFakeClock(startTime);
   const permissions = createFakePermissions(permissionStatuses);
-  const fileServices = createFakeFileServices();
+  const fileServices = createFakeFileServices(clock);
   return {
     databaseFile,
     openDatabase: databaseFile.openDatabase,
-    archiveDatabase: databaseFile.archiveDatabase,
-    deleteDatabaseArchives: databaseFile.deleteDatabaseArchives,
+    databaseFiles: databaseFile.createFileService(fileServices.files),
     settingsStorage: createFakeSettingsStorage(),
     clock,
     appState: createFakeAppState(),

@@ -1,30 +1,37 @@
-import { deleteAllRows } from '../../db/allTables';
+import { resolveStagedFile } from '../../db/databaseFiles';
 import { AppError } from '../../domain/AppError';
 import { attemptTask } from '../../utils/async';
 import { reconcileReminders } from '../loans/reminders';
 import { resetSettings } from '../preferences/settings';
+import { replaceDatabaseFile } from '../support/databaseReplacement';
 
-/** Returns the app to a fresh install: rows, settings, notifications and files. */
-export async function deleteAllData(context) {
-  const { database, services } = context;
-  await database.runTransaction(deleteAllRows);
+/** Runs every step even if one fails. Returns the names of those that did. */
+async function deleteDeviceData(context) {
+  const { databaseFiles, files, logger } = context.services;
   const results = {
-    settings: await attemptTask(services.logger, 'resetSettings', () =>
+    settings: await attemptTask(logger, 'resetSettings', () =>
       resetSettings(context),
     ),
-    cache: await attemptTask(services.logger, 'clearCache', () =>
-      services.files.clearCache(),
-    ),
-    archives: await attemptTask(services.logger, 'deleteDatabaseArchives', () =>
-      services.deleteDatabaseArchives(),
+    cache: await attemptTask(logger, 'clearCache', () => files.clearCache()),
+    archives: await attemptTask(logger, 'deleteArchives', () =>
+      databaseFiles.deleteArchives(),
     ),
     notifications: await reconcileReminders(context),
   };
-  const failedSteps = Object.keys(results).filter(step => !results[step]);
-  if (failedSteps.length > 0) {
-    throw new AppError(
-      `Data deletion is incomplete: failedSteps=${failedSteps}`,
-      'Your records were deleted, but some settings, files or reminders remain. Delete all data again to remove them.',
-    );
-  }
+  return Object.keys(results).filter(step => !results[step]);
+}
+
+/** Returns the app to a fresh install: rows, settings, notifications and files. */
+export function deleteAllData(context) {
+  return context.dataMutex.runExclusive(async () => {
+    await resolveStagedFile(context.services);
+    await replaceDatabaseFile(context);
+    const failedSteps = await deleteDeviceData(context);
+    if (failedSteps.length > 0) {
+      throw new AppError(
+        `Data deletion is incomplete: failedSteps=${failedSteps}`,
+        'Your records were deleted, but some settings, files or reminders remain. Delete all data again to remove them.',
+      );
+    }
+  });
 }

@@ -1,16 +1,28 @@
 import { MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT } from '../../config/limits';
+import { selectTransactionsForExport } from '../../db/history';
 import { selectItemsForExport } from '../../db/inventoryRows';
-import { selectTransactionsForExport } from '../../db/itemTransactions';
 import { createHistoryWriter } from '../../formats/historyJson';
 import { createInventoryWriter } from '../../formats/inventory';
+import { attemptTask } from '../../utils/async';
 import { createFileSeries } from '../support/fileSeries';
 import { shareFiles } from '../support/fileSharing';
 import { getToday } from '../support/time';
 
 const EXPORT_PAGE_SIZE = 250;
 
+// The receiving app may read a file well after the share sheet has closed.
+const EXPORT_MAX_AGE_MS = 60 * 60 * 1000;
+
+/** Deletes cached files older than EXPORT_MAX_AGE_MS. Never rejects. */
+export async function deleteOldExports({ services }) {
+  const { clock, files, logger } = services;
+  await attemptTask(logger, 'deleteOldExports', () =>
+    files.clearCache(clock.getTime() - EXPORT_MAX_AGE_MS),
+  );
+}
+
 /** Writes every row of `selectPage`, one page at a time, then shares the files. */
-async function exportRows(context, { subject, selectPage, writer, limits }) {
+async function shareRows(context, { subject, selectPage, writer, limits }) {
   const series = createFileSeries(context.services, {
     baseName: `lendtag-${subject}-${getToday(context)}`,
     writer,
@@ -32,8 +44,20 @@ async function exportRows(context, { subject, selectPage, writer, limits }) {
     await series.deleteFiles();
     throw error;
   }
-  await shareFiles(context, series.paths, writer.mimeType);
-  return { rowCount, fileCount: series.paths.length };
+  const { isCancelled } = await shareFiles(
+    context,
+    series.paths,
+    writer.mimeType,
+    `LendTag ${subject}`,
+  );
+  return { rowCount, fileCount: series.paths.length, isCancelled };
+}
+
+function exportRows(context, options) {
+  return context.dataMutex.runExclusive(async () => {
+    await deleteOldExports(context);
+    return shareRows(context, options);
+  });
 }
 
 /** `format` is `csv` or `json`. Each file stays within the import limits. */

@@ -1,35 +1,54 @@
-import { ActionError } from '../../components/ActionBar';
+import { useState } from 'react';
+import { ActionBar } from '../../components/ActionBar';
 import { AppText } from '../../components/AppText';
 import { Button, ButtonRow } from '../../components/buttons';
 import { Card } from '../../components/Card';
-import { Notice } from '../../components/Notice';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { useAction } from '../../hooks/useAction';
+import { useLastBackupLabel } from '../../hooks/useLastBackupLabel';
 import { useOperations } from '../../hooks/useRuntime';
-import { formatCount } from '../../utils/text';
 import { showToast } from '../../shell/toasts';
+import { formatCount } from '../../utils/text';
+
+function reportExport({ rowCount, fileCount, isCancelled }, rowNoun) {
+  if (!isCancelled) {
+    const rows = formatCount(rowCount, rowNoun);
+    showToast(`Exported ${rows} in ${formatCount(fileCount, 'file')}.`);
+  }
+}
 
 export function ExportScreen() {
-  const { exportInventory, exportHistory } = useOperations();
+  const operations = useOperations();
+  const lastBackupLabel = useLastBackupLabel();
   const action = useAction();
+  const [pressedLabel, setPressedLabel] = useState(null);
 
-  function renderButton(label, rowNoun, runExport) {
-    async function exportFiles() {
-      const { rowCount, fileCount } = await runExport();
-      showToast(
-        `Exported ${formatCount(rowCount, rowNoun)} in ${formatCount(
-          fileCount,
-          'file',
-        )}.`,
-      );
+  async function createBackup() {
+    const { isSaved } = await operations.createBackup();
+    if (isSaved) {
+      showToast('Backup saved.');
     }
+  }
 
+  async function exportInventory(format) {
+    reportExport(await operations.exportInventory(format), 'item');
+  }
+
+  async function exportHistory() {
+    reportExport(await operations.exportHistory(), 'record');
+  }
+
+  function renderButton(label, task, variant = 'secondary') {
     return (
       <Button
         label={label}
-        variant={rowNoun === 'item' ? 'primary' : 'secondary'}
+        variant={variant}
         disabled={action.isRunning}
-        onPress={() => action.runTask(exportFiles)}
+        isBusy={action.isRunning && label === pressedLabel}
+        onPress={() => {
+          setPressedLabel(label);
+          action.runTask(task);
+        }}
       />
     );
   }
@@ -37,37 +56,30 @@ export function ExportScreen() {
   return (
     <Screen title="Export">
       <ScrollBody>
-        <ActionError action={action} />
+        <Card title="Backup">
+          <AppText>
+            One file with every item, loan, signed sheet and setting, and all
+            history. Keep a copy off this phone, and restore it from Import.
+          </AppText>
+          <AppText variant="strong">{lastBackupLabel}</AppText>
+          {renderButton('Back up everything', createBackup, 'primary')}
+        </Card>
         <Card title="Full inventory">
           <AppText>
-            This is your backup. Importing it on a new phone restores every
-            item, including retired items and active loans with their borrowers
-            and due dates.
-          </AppText>
-          <AppText variant="detail" color="secondary">
-            Pending items come back as available. History, conditions and sheets
-            are not restored. A large inventory is written as several files.
+            Every item with its status and loan, for a spreadsheet. It has no
+            history or sheets.
           </AppText>
           <ButtonRow>
-            {renderButton('Inventory as CSV', 'item', () =>
-              exportInventory('csv'),
-            )}
-            {renderButton('Inventory as JSON', 'item', () =>
-              exportInventory('json'),
-            )}
+            {renderButton('Inventory as CSV', () => exportInventory('csv'))}
+            {renderButton('Inventory as JSON', () => exportInventory('json'))}
           </ButtonRow>
         </Card>
         <Card title="Transaction history">
-          <AppText>
-            Every check-out and check-in, with borrowers, conditions, notes and
-            locations, for your reports.
-          </AppText>
-          {renderButton('History as JSON', 'record', exportHistory)}
+          <AppText>Every check-out and check-in, for reports.</AppText>
+          {renderButton('History as JSON', exportHistory)}
         </Card>
-        {action.isRunning && (
-          <Notice role="status" tone="info" message="Writing the file…" />
-        )}
       </ScrollBody>
+      {action.error && <ActionBar action={action} />}
     </Screen>
   );
 }

@@ -11,20 +11,22 @@ import { Screen, ScrollBody } from '../../components/Screen';
 import { settingsSchema } from '../../domain/schemas';
 import { useAction } from '../../hooks/useAction';
 import { useDialogs } from '../../hooks/useDialogs';
+import { useLastBackupLabel } from '../../hooks/useLastBackupLabel';
 import { useOperations } from '../../hooks/useRuntime';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
-import { selectSettings } from '../../store/deviceSlice';
 import { showToast } from '../../shell/toasts';
+import { selectSettings } from '../../store/deviceSlice';
 import { PermissionsCard } from './PermissionsCard';
 import { PreferencesCard } from './PreferencesCard';
 
-const FIRST_CONFIRMATION = {
-  title: 'Delete all data?',
-  message:
-    'Every item, loan, sheet, signature and setting on this phone will be deleted. Export the inventory first if you may need it.',
-  confirmLabel: 'Continue',
-  isDestructive: true,
-};
+function createFirstConfirmation(lastBackupLabel) {
+  return {
+    title: 'Delete all data?',
+    message: `Every item, loan, sheet, signature and setting on this phone will be deleted. If you may need them, use "Back up everything" on Export first.\n\n${lastBackupLabel}`,
+    confirmLabel: 'Continue',
+    isDestructive: true,
+  };
+}
 
 // The buttons swap sides, so even a slow second tap on Continue cannot delete.
 const SECOND_CONFIRMATION = {
@@ -41,21 +43,28 @@ export function SettingsScreen() {
   const action = useAction();
   const [isDeleting, setIsDeleting] = useState(false);
   const settings = useSelector(selectSettings);
+  const lastBackupLabel = useLastBackupLabel();
   const form = useForm({
     values: { ...settings, defaultLoanDays: String(settings.defaultLoanDays) },
     resolver: yupResolver(settingsSchema),
   });
-  const exitScreen = useUnsavedChangesGuard(form.formState.isDirty);
+  const { dirtyFields, isDirty } = form.formState;
+  const exitScreen = useUnsavedChangesGuard(isDirty);
 
   async function saveSettings(values) {
-    await operations.updateSettings(values);
+    // After a failed read, an untouched field shows a default, not what is stored.
+    await operations.updateSettings(
+      Object.fromEntries(
+        Object.entries(values).filter(([name]) => dirtyFields[name]),
+      ),
+    );
     showToast('Settings saved.');
     exitScreen();
   }
 
   async function deleteAllData() {
     if (
-      (await confirmAction(FIRST_CONFIRMATION)) &&
+      (await confirmAction(createFirstConfirmation(lastBackupLabel))) &&
       (await confirmAction(SECOND_CONFIRMATION))
     ) {
       setIsDeleting(true);
@@ -71,7 +80,8 @@ export function SettingsScreen() {
         <PermissionsCard />
         <Card title="Your data">
           <AppText>
-            Everything stays on this phone until you share an export.
+            Everything stays on this phone until you save a backup or share an
+            export.
           </AppText>
           <Button
             label="Delete all data"

@@ -1,9 +1,13 @@
 import { StyleSheet } from 'react-native';
+import { ActionBar } from '../../components/ActionBar';
 import { BrandRow } from '../../components/AppHeader';
+import { RestoreButton } from '../../components/backup/RestoreButton';
 import { Button } from '../../components/buttons';
 import { EmptyState, LoadingState } from '../../components/EmptyState';
 import { Fill } from '../../components/layout';
 import { ScrollBody } from '../../components/Screen';
+import { describeRemedy } from '../../domain/AppError';
+import { useAction } from '../../hooks/useAction';
 import { useDialogs } from '../../hooks/useDialogs';
 import { colors } from '../../theme';
 
@@ -11,7 +15,7 @@ const DATABASE_ERRORS = {
   unavailable: {
     title: "Your records couldn't be opened",
     message:
-      'Nothing has been changed. Check that there is free storage and that LendTag is open only once, then retry.',
+      'Nothing has been changed. LendTag can be open only once at a time.',
   },
   unresponsive: {
     title: "The phone's storage stopped answering",
@@ -26,21 +30,22 @@ const DATABASE_ERRORS = {
   corrupt: {
     title: 'Your records file is damaged',
     message:
-      'It has not been changed. If retrying does not help, start again and import your latest export.',
+      'It has not been changed. If retrying does not help, restore your latest backup, or start again with no records.',
   },
 };
 
-function BlockingScreen({ children }) {
+function BlockingScreen({ footer, children }) {
   return (
     <Fill style={styles.screen}>
       <BrandRow />
       <ScrollBody isCentered>{children}</ScrollBody>
+      {footer}
     </Fill>
   );
 }
 
-/** Shown while the database opens, and for good if it fails with `errorType`. */
-export function StartupScreen({ errorType, onRetry, onReplaceDatabase }) {
+function DamagedDatabaseScreen({ startup }) {
+  const action = useAction();
   const { confirmAction } = useDialogs();
 
   async function confirmReplacement() {
@@ -52,26 +57,63 @@ export function StartupScreen({ errorType, onRetry, onReplaceDatabase }) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      onReplaceDatabase();
+      startup.replaceDatabase();
     }
   }
 
   return (
-    <BlockingScreen>
-      {errorType ? (
-        <EmptyState icon="Database" {...DATABASE_ERRORS[errorType]}>
-          {errorType === 'corrupt' && (
-            <Button
-              label="Start again"
-              variant="secondary"
-              onPress={confirmReplacement}
-            />
-          )}
-          <Button label="Retry" onPress={onRetry} />
-        </EmptyState>
-      ) : (
+    <BlockingScreen
+      footer={
+        <ActionBar action={action}>
+          <RestoreButton action={action} onRestore={startup.restoreBackup} />
+        </ActionBar>
+      }
+    >
+      <EmptyState icon="Database" {...DATABASE_ERRORS.corrupt}>
+        <Button
+          label="Start again"
+          variant="secondary"
+          disabled={action.isRunning}
+          onPress={confirmReplacement}
+        />
+        <Button
+          label="Retry"
+          variant="secondary"
+          disabled={action.isRunning}
+          onPress={startup.retryStartup}
+        />
+      </EmptyState>
+    </BlockingScreen>
+  );
+}
+
+/** Shown while the database opens, and for good if `startup` has an error. */
+export function StartupScreen({ startup }) {
+  const { error, errorType, retryStartup } = startup;
+  if (!errorType) {
+    return (
+      <BlockingScreen>
         <LoadingState />
-      )}
+      </BlockingScreen>
+    );
+  }
+  if (errorType === 'corrupt') {
+    return <DamagedDatabaseScreen startup={startup} />;
+  }
+  const { title, message } = DATABASE_ERRORS[errorType];
+  return (
+    <BlockingScreen>
+      <EmptyState
+        icon="Database"
+        title={title}
+        message={
+          errorType === 'unavailable'
+            ? `${message} ${describeRemedy(error)}`
+            : message
+        }
+      >
+        <Button label="Retry" onPress={retryStartup} />
+      </EmptyState>
     </BlockingScreen>
   );
 }

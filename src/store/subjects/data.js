@@ -1,17 +1,48 @@
+import { restoreBackup } from '../../api/data/backupRestore';
+import { createBackup, getLastBackupAt } from '../../api/data/backups';
 import { deleteAllData } from '../../api/data/dataDeletion';
 import * as dataExports from '../../api/data/dataExports';
 import * as inventoryImport from '../../api/data/inventoryImport';
-import { invalidateRecords, resetScreens, updateReminders } from '../effects';
+import {
+  invalidateRecords,
+  requestNotificationPermission,
+  resetScreens,
+  updateReminders,
+} from '../effects';
+import { defineQuery, queries } from '../queries';
+
+// These take `services`, because a damaged database gives no context.
+export {
+  archiveDamagedDatabase,
+  prepareRestore,
+} from '../../api/data/backupRestore';
+
+const LOAN_EFFECTS = [
+  invalidateRecords,
+  updateReminders,
+  requestNotificationPermission,
+];
+
+function skipUnlessRestored(runEffect) {
+  return call => call.result?.isRestored && runEffect(call);
+}
 
 export const DATA_OPERATIONS = {
   pickInventoryFile: [inventoryImport.pickInventoryFile],
   previewImport: [inventoryImport.previewImport],
-  importItems: [
-    inventoryImport.importItems,
-    invalidateRecords,
-    updateReminders,
-  ],
+  importItems: [inventoryImport.importItems, ...LOAN_EFFECTS],
+  dismissImportSummary: [inventoryImport.dismissImportSummary],
   exportInventory: [dataExports.exportInventory],
   exportHistory: [dataExports.exportHistory],
+  deleteOldExports: [dataExports.deleteOldExports],
+  createBackup: [createBackup, invalidateRecords],
+  restoreBackup: [
+    restoreBackup,
+    ...[resetScreens, ...LOAN_EFFECTS].map(skipUnlessRestored),
+  ],
   deleteAllData: [deleteAllData, invalidateRecords, resetScreens],
 };
+
+export const { useLastBackupAtQuery } = queries.injectEndpoints({
+  endpoints: build => ({ lastBackupAt: defineQuery(build, getLastBackupAt) }),
+});

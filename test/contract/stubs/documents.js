@@ -10,17 +10,59 @@ function writeNestedFile(pathSegments, content) {
   return pathToFileURL(filePath).href;
 }
 
-/** RNDocumentPicker. `nextFile` is `{ name, content, size }`; null cancels. */
+function createCancelError() {
+  return Object.assign(new Error('user canceled the document picker'), {
+    code: 'OPERATION_CANCELED',
+  });
+}
+
+/**
+ * RNDocumentPicker. `nextFile` is `{ name, content, size }`; null cancels.
+ * `savedFiles` holds `{ name, content }`, oldest first.
+ */
 export function createDocumentPickerStub({ platform, directories }) {
   const { CachesDirectoryPath, TemporaryDirectoryPath } = directories;
+  let sourcePath;
+
+  function showSaveDialog({ sourceUris: [sourceUri] }) {
+    if (stub.isSaveCancelled) {
+      throw createCancelError();
+    }
+    if (sourceUri.includes(' ')) {
+      throw new Error(`URL is not percent-encoded: sourceUri=${sourceUri}`);
+    }
+    sourcePath = fileURLToPath(sourceUri);
+  }
+
   const stub = {
     nextFile: null,
+    savedFiles: [],
+    isSaveCancelled: false,
+
+    // Android's dialog creates the target; writeDocuments then fills it.
+    async saveDocument(options) {
+      showSaveDialog(options);
+      if (!options.mimeType) {
+        throw new Error('MIME type could not be determined from the URI');
+      }
+      return { uri: `content://downloads/document/${options.fileName}` };
+    },
+
+    async writeDocuments(options) {
+      if (platform === 'ios') {
+        showSaveDialog(options);
+      }
+      const name = path.basename(options.uri ?? sourcePath);
+      stub.savedFiles.push({ name, content: fs.readFileSync(sourcePath) });
+      if (platform === 'ios' && !options.copy) {
+        fs.rmSync(sourcePath);
+      }
+      return [{ uri: options.uri ?? `file:///${name}`, name, error: null }];
+    },
 
     async pick() {
       if (!stub.nextFile) {
-        throw Object.assign(new Error('user canceled the document picker'), {
-          code: 'OPERATION_CANCELED',
-        });
+        throw createCancelError();
       }
       const {
         name,

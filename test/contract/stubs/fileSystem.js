@@ -35,9 +35,17 @@ export function createFileSystemStub({ platform, rootDirectory }) {
     appendFile: async (filePath, content) =>
       fs.appendFileSync(filePath, content, 'base64'),
     readDir: async directory =>
-      fs
-        .readdirSync(directory)
-        .map(name => ({ name, path: path.join(directory, name) })),
+      fs.readdirSync(directory).map(name => ({
+        name,
+        path: path.join(directory, name),
+        mtime: fs.statSync(path.join(directory, name)).mtimeMs / 1000,
+      })),
+    copyFile: async (sourcePath, targetPath) =>
+      fs.copyFileSync(
+        sourcePath,
+        targetPath,
+        platform === 'ios' ? fs.constants.COPYFILE_EXCL : 0,
+      ),
     async moveFile(sourcePath, targetPath) {
       if (platform === 'ios' && fs.existsSync(targetPath)) {
         throw new Error(`EEXIST: targetPath=${targetPath}`);

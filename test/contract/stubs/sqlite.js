@@ -1,5 +1,6 @@
 import fs from 'fs';
 import path from 'path';
+import { DATABASE_FILE_NAME } from '../../../src/db/databaseFiles';
 import { createFakeDatabaseFile } from '../../fakes/database';
 
 const DIRECTORY_NAMES = { android: 'databases', ios: 'Library/LocalDatabase' };
@@ -29,31 +30,43 @@ function bindAsIos(sql, parameters) {
 }
 
 /**
- * The SQLite module with the project's patch, on sql.js. The file is read on
- * open and written on close. `query` runs a statement directly.
+ * The SQLite module with the project's patch, on sql.js. As in WAL mode, a file
+ * is written only by a checkpoint or a close. `query` runs a statement directly
+ * on the main file.
  */
 export function createSqliteStub({ platform, rootDirectory }) {
   const directory = path.join(rootDirectory, DIRECTORY_NAMES[platform]);
   const bindParameters = platform === 'android' ? bindAsAndroid : bindAsIos;
-  let openFile = null;
-  let descriptor;
+  const openFiles = new Map();
   fs.mkdirSync(directory, { recursive: true });
 
   async function loadFile(name) {
     // Held open, because App closes the database after the test's teardown.
-    descriptor = fs.openSync(path.join(directory, name), 'a+');
+    const descriptor = fs.openSync(path.join(directory, name), 'a+');
     const file = createFakeDatabaseFile({
       bytes: fs.readFileSync(descriptor),
     });
     await file.openDatabase();
-    file.query('SELECT count(*) FROM sqlite_master');
-    return file;
+    file.query(
+      platform === 'android'
+        ? 'CREATE TABLE IF NOT EXISTS android_metadata (locale TEXT)'
+        : 'SELECT count(*) FROM sqlite_master',
+    );
+    return { ...file, descriptor };
   }
 
-  function executeStatement({ sql, params }) {
+  function storeFile({ descriptor, exportBytes }) {
+    fs.ftruncateSync(descriptor);
+    fs.writeFileSync(descriptor, exportBytes());
+  }
+
+  function executeStatement(file, { sql, params }) {
     try {
       const parameters = params.map(value => value ?? null);
-      const rows = openFile.query(...bindParameters(sql, parameters));
+      const rows = file.query(...bindParameters(sql, parameters));
+      if (sql.startsWith('PRAGMA wal_checkpoint')) {
+        storeFile(file);
+      }
       const omitsRows = platform === 'android' && rows.length === 0;
       return { type: 'success', result: omitsRows ? {} : { rows } };
     } catch (error) {
@@ -63,32 +76,33 @@ export function createSqliteStub({ platform, rootDirectory }) {
 
   return {
     directory,
-    query: (sql, parameters) => openFile.query(sql, parameters),
+    query: (sql, parameters) =>
+      openFiles.get(DATABASE_FILE_NAME).query(sql, parameters),
 
     open({ name }, onSuccess, onError) {
-      Promise.resolve(openFile ?? loadFile(name)).then(
+      Promise.resolve(openFiles.get(name) ?? loadFile(name)).then(
         file => {
-          openFile = file;
+          openFiles.set(name, file);
           onSuccess('Database opened');
         },
         error => onError(`Unable to open database: ${error.message}`),
       );
     },
 
-    async close(options, onSuccess) {
+    async close({ path: name }, onSuccess) {
       await Promise.resolve();
+      const file = openFiles.get(name);
       // sqlite3_close discards an open transaction.
-      executeStatement({ sql: 'ROLLBACK', params: [] });
-      fs.ftruncateSync(descriptor);
-      fs.writeFileSync(descriptor, openFile.exportBytes());
-      fs.closeSync(descriptor);
-      openFile = null;
+      executeStatement(file, { sql: 'ROLLBACK', params: [] });
+      storeFile(file);
+      openFiles.delete(name);
       onSuccess('DB closed');
     },
 
-    async backgroundExecuteSqlBatch({ executes }, onSuccess) {
+    async backgroundExecuteSqlBatch({ dbargs, executes }, onSuccess) {
       await Promise.resolve();
-      onSuccess(executes.map(executeStatement));
+      const file = openFiles.get(dbargs.dbname);
+      onSuccess(executes.map(statement => executeStatement(file, statement)));
     },
   };
 }

@@ -179,6 +179,8 @@ describe('the history export', () => {
       type: 'check_out',
       borrower: 'Field team B',
       dueAt: '2027-01-14T23:59:59+01:00',
+      lostAt: null,
+      changes: [],
       at: '2027-01-07T09:00:00.000Z',
       ...FAKE_POSITION,
       locationText: 'Dock',
