@@ -1,103 +1,167 @@
-import { PAGE_SIZE } from '../config/limits';
-import { ITEM_VIEW_COLUMNS, ITEM_VIEW_JOINS } from './itemView';
-import { toCountsByName } from './statements';
+import { isLoanFilter, MATCH_RANKS } from '../domain/itemSections';
+import { createSubstringCondition } from './itemSearch';
+import { ITEM_VIEW_COLUMNS, ITEM_VIEW_TABLES } from './itemView';
+import { executeWithBinder } from './parameters';
 
-const MAX_CODE_POINT = '\u{10FFFF}';
+const MAX_SEQUENCE_LIST_LENGTH = 200;
 
-// instr() has no wildcards, so a term is always literal.
-const TERM_CONDITION = `(instr(items.search_text, ?)
-  OR instr(items.borrower_search_text, ?))`;
+// A `query` is `{ filter, search, today }`, where `search` is from `parseSearch`.
+// A `range` narrows it by due date (`after`, `before`) or by match `rank`.
 
 // Joining by sort_key lets a search reject a loan without reading its item's row.
-const LOANS_WITH_ITEMS = `active_loans loans
-  CROSS JOIN items INDEXED BY items_for_search ON items.sort_key = loans.sort_key`;
+function getTables({ filter, search }) {
+  const searchedItems = 'items INDEXED BY items_for_search';
+  if (!isLoanFilter(filter)) {
+    return search || filter === 'all'
+      ? searchedItems
+      : 'items INDEXED BY items_by_status';
+  }
+  return search
+    ? `active_loans loans CROSS JOIN ${searchedItems} ON items.sort_key = loans.sort_key`
+    : 'active_loans loans';
+}
 
-/** `conditions` are `[sql, ...parameters]`, or falsy when they do not apply. */
-function selectPage(execute, { tables, conditions, order, terms, rowCount }) {
-  const clauses = [
-    ...conditions.filter(Boolean),
-    ...terms.map(term => [TERM_CONDITION, term, term]),
+/** SQL for the index of an item's rank in MATCH_RANKS. */
+function createRankExpression(bind, { phrase, code }) {
+  return `CASE WHEN ${createSubstringCondition(bind, phrase)}
+    THEN instr(items.search_text, ${bind(code)}) = 0 ELSE 2 END`;
+}
+
+function listSearchConditions(bind, search, { rank, sequenceList }) {
+  if (sequenceList) {
+    return [`+items.sequence IN (${sequenceList})`];
+  }
+  return [
+    ...search.terms.map(term => createSubstringCondition(bind, term)),
+    rank &&
+      `${createRankExpression(bind, search)} = ${MATCH_RANKS.indexOf(rank)}`,
   ];
-  return execute(
-    `SELECT ${ITEM_VIEW_COLUMNS} FROM ${tables} ${ITEM_VIEW_JOINS}
-      WHERE ${clauses.map(([sql]) => sql).join(' AND ') || 1}
-      ORDER BY ${order} LIMIT ${rowCount}`,
-    clauses.flatMap(([, ...parameters]) => parameters),
+}
+
+function createCondition(bind, { filter, search, today }, range = {}) {
+  const before = filter === 'overdue' ? today : range.before;
+  const filterConditions = isLoanFilter(filter)
+    ? [
+        range.after && `loans.due_date > ${bind(range.after)}`,
+        before && `loans.due_date < ${bind(before)}`,
+      ]
+    : [filter !== 'all' && `items.status = ${bind(filter)}`];
+  const conditions = [
+    ...filterConditions,
+    ...(search ? listSearchConditions(bind, search, range) : []),
+  ];
+  return conditions.filter(Boolean).join(' AND ') || '1';
+}
+
+/**
+ * The ranges of a search that have rows, best first, each with its `rowCount`.
+ * A small one has the `sequenceList` of its items, which saves a second search.
+ */
+export async function selectMatchRanges(execute, query) {
+  const rows = await executeWithBinder(
+    execute,
+    bind => `SELECT ${createRankExpression(bind, query.search)} AS rankIndex,
+        COUNT(*) AS rowCount, CASE WHEN COUNT(*) <= ${MAX_SEQUENCE_LIST_LENGTH}
+          THEN group_concat(items.sequence) END AS sequenceList
+      FROM ${getTables(query)} WHERE ${createCondition(bind, query)}
+      GROUP BY rankIndex ORDER BY rankIndex`,
+  );
+  return rows.map(({ rankIndex, ...range }) => ({
+    ...range,
+    rank: MATCH_RANKS[rankIndex],
+  }));
+}
+
+/** The number of rows in each of `ranges`. */
+export async function countRangeRows(execute, query, ranges) {
+  const rows = await executeWithBinder(execute, bind =>
+    ranges
+      .map(
+        range => `SELECT COUNT(*) AS rowCount FROM ${getTables(query)}
+          WHERE ${createCondition(bind, query, range)}`,
+      )
+      .join(' UNION ALL '),
+  );
+  return rows.map(row => row.rowCount);
+}
+
+// The item view is joined after OFFSET, so a skipped row costs one index entry.
+function createViewSql(pageSql, order, columns = []) {
+  return `SELECT ${[ITEM_VIEW_COLUMNS, ...columns]}
+    FROM (${pageSql}) page CROSS JOIN ${ITEM_VIEW_TABLES}
+    WHERE items.sort_key = page.row_key ORDER BY ${order}`;
+}
+
+/** Item views by name, or by due date in a filter of loans. */
+export function selectRangeRows(execute, query, range, { offset, rowCount }) {
+  const [columns, order] = isLoanFilter(query.filter)
+    ? ['loans.due_date AS row_date, loans.sort_key', 'row_date, row_key']
+    : ['items.sort_key', 'row_key'];
+  return executeWithBinder(execute, bind =>
+    createViewSql(
+      `SELECT ${columns} AS row_key FROM ${getTables(query)}
+        WHERE ${createCondition(bind, query, range)}
+        ORDER BY ${order} LIMIT ${rowCount} OFFSET ${offset}`,
+      order,
+    ),
   );
 }
 
-function selectPageByName(execute, { filter, terms, after }) {
-  const isFiltered = filter !== 'all';
-  const index =
-    isFiltered && terms.length === 0 ? 'items_by_status' : 'items_for_search';
-  return selectPage(execute, {
-    tables: `items INDEXED BY ${index}
-      LEFT JOIN active_loans loans ON loans.item_id = items.id`,
-    conditions: [
-      isFiltered && ['items.status = ?', filter],
-      after && ['items.sort_key > ?', after.sortKey],
-    ],
-    order: 'items.sort_key',
-    terms,
-    rowCount: PAGE_SIZE,
+/**
+ * As `selectRangeRows`, grouped by borrower, with the earliest due date first.
+ * `groupRowCount` is the number of rows of a row's borrower.
+ */
+export function selectBorrowerRows(
+  execute,
+  query,
+  range,
+  { offset, rowCount },
+) {
+  const order = 'group_date, group_key, row_date, row_key';
+  return executeWithBinder(execute, bind => {
+    const condition = createCondition(bind, query, range);
+    return createViewSql(
+      `SELECT borrower_groups.*, loans.due_date AS row_date,
+          loans.sort_key AS row_key
+        FROM (SELECT loans.borrower_key AS group_key, COUNT(*) AS group_count,
+            MIN(loans.due_date) AS group_date
+          FROM ${getTables(query)} WHERE ${condition} GROUP BY group_key
+          ORDER BY group_date, group_key LIMIT ${
+            offset + rowCount
+          }) borrower_groups
+        CROSS JOIN ${getTables(query)}
+        WHERE loans.borrower_key = group_key AND ${condition}
+        ORDER BY ${order} LIMIT ${rowCount} OFFSET ${offset}`,
+      order,
+      ['group_count AS groupRowCount'],
+    );
   });
 }
 
-// Without row values, a two-column keyset takes one index seek a column.
-async function selectPageByDueDate(execute, { filter, terms, after, today }) {
-  const selectLoans = (keysetCondition, rowCount) =>
-    selectPage(execute, {
-      tables: LOANS_WITH_ITEMS,
-      conditions: [
-        filter === 'overdue' && ['loans.due_date < ?', today],
-        keysetCondition,
-      ],
-      order: 'loans.due_date, loans.sort_key',
-      terms,
-      rowCount,
-    });
-  if (!after) {
-    return selectLoans(null, PAGE_SIZE);
-  }
-  const sameDateRows = await selectLoans(
-    ['loans.due_date = ? AND loans.sort_key > ?', after.dueDate, after.sortKey],
-    PAGE_SIZE,
+export function selectOverdueLoans(execute, borrowerKey, today) {
+  return execute(
+    `SELECT borrowers.name AS borrower, items.name AS name,
+        items.asset_tag AS assetTag, loans.due_date AS dueDate
+      FROM borrowers CROSS JOIN active_loans loans USING (borrower_key)
+      CROSS JOIN items ON items.id = loans.item_id
+      WHERE borrowers.borrower_key = ? AND loans.due_date < ?
+      ORDER BY loans.due_date, loans.sort_key`,
+    [borrowerKey, today],
   );
-  const laterRows = await selectLoans(
-    ['loans.due_date > ?', after.dueDate],
-    PAGE_SIZE - sameDateRows.length,
-  );
-  return [...sameDateRows, ...laterRows];
 }
 
-/** One page of item views. `query.after` is the previous page's last row. */
-export function selectItemPage(execute, query) {
-  return query.filter === 'checked_out' || query.filter === 'overdue'
-    ? selectPageByDueDate(execute, query)
-    : selectPageByName(execute, query);
-}
-
-/** Scans only if no word that starts with `term` leads to a matching item. */
-export async function hasItemWithTerm(execute, term) {
-  const rows = await execute(
-    `SELECT 1 AS found FROM search_words CROSS JOIN items ON items.id = item_id
-      WHERE word BETWEEN ? AND ? AND ${TERM_CONDITION}
-      UNION ALL SELECT 1 FROM items WHERE ${TERM_CONDITION} LIMIT 1`,
-    [term, term + MAX_CODE_POINT, term, term, term, term],
-  );
-  return rows.length > 0;
-}
-
+// COUNT(*) of a whole table reads its pages, not its rows, so the two largest
+// statuses are not counted row by row.
 export async function countItems(execute, today) {
-  const rows = await execute(
-    `SELECT status AS name, COUNT(*) AS count FROM items GROUP BY status
-      UNION ALL SELECT 'all', COUNT(*) FROM items
-      UNION ALL SELECT 'overdue', COUNT(*) FROM active_loans WHERE due_date < ?
-      UNION ALL SELECT 'dueToday', COUNT(*) FROM active_loans WHERE due_date = ?`,
-    [today, today],
+  const [{ total, pending, ...counts }] = await execute(
+    `SELECT (SELECT COUNT(*) FROM items) AS total,
+      (SELECT COUNT(*) FROM items WHERE status = 'pending') AS pending,
+      (SELECT COUNT(*) FROM items WHERE status = 'retired') AS retired,
+      (SELECT COUNT(*) FROM active_loans) AS checked_out,
+      (SELECT COUNT(*) FROM active_loans WHERE due_date < ?1) AS overdue,
+      (SELECT COUNT(*) FROM active_loans WHERE due_date = ?1) AS dueToday`,
+    [today],
   );
-  return toCountsByName(
-    ['all', 'available', 'checked_out', 'overdue', 'retired', 'dueToday'],
-    rows,
-  );
+  const available = total - pending - counts.retired - counts.checked_out;
+  return { all: total, available, ...counts };
 }

@@ -1,13 +1,41 @@
-import { createSortKey, toSearchText } from '../domain/search';
+import { CONDITION_LABELS } from '../domain/conditions';
+import { STATUS_LABELS } from '../domain/itemStatus';
+import {
+  createSortKey,
+  extractWords,
+  toCodeSearchText,
+  toSearchText,
+} from '../domain/search';
 import { toComparisonKey } from '../domain/textKeys';
+import { executeWithBinder } from './parameters';
 import { insertSearchWords } from './searchWords';
+
+const MAX_CODE_POINT = '\u{10FFFF}';
+
+// All of these columns are in the index `items_for_search`.
+const TEXT_COLUMNS = [
+  'search_text',
+  'borrower_search_text',
+  'condition_search_text',
+];
+const LABELED_STATES = [
+  [CONDITION_LABELS.damaged, "items.condition = 'damaged'"],
+  [CONDITION_LABELS.missing_part, "items.condition = 'missing_part'"],
+  [STATUS_LABELS.lost, 'items.lost_by IS NOT NULL'],
+].map(([label, condition]) => ({ text: toSearchText(label), condition }));
+
+/** Words that find an item although no text of its own has them. */
+export const STATE_WORDS = extractWords(LABELED_STATES.map(({ text }) => text));
 
 /** The columns that order an item and match it by its own fields. */
 export function toSearchColumns(item) {
-  const { name, assetTag, category, homeLocation, serial } = item;
+  const { name, assetTag, category, homeLocation, serial, notes } = item;
   return {
     sort_key: createSortKey(name, toComparisonKey(assetTag)),
-    search_text: toSearchText(name, assetTag, serial, category, homeLocation),
+    search_text:
+      toSearchText(name, category, homeLocation, notes) +
+      toCodeSearchText(assetTag) +
+      toCodeSearchText(serial),
   };
 }
 
@@ -22,7 +50,34 @@ export function insertItemWords(execute, items) {
     execute,
     items.map(item => ({
       itemId: item.id,
-      values: [item.name, item.category, item.homeLocation],
+      values: [item.name, item.category, item.homeLocation, item.notes],
     })),
   );
+}
+
+/** SQL that is true if the search text of `items` has `substring`. */
+export function createSubstringCondition(bind, substring) {
+  const parameter = bind(substring);
+  // instr() has no wildcards, so `substring` is always literal.
+  const conditions = [
+    ...TEXT_COLUMNS.map(column => `instr(items.${column}, ${parameter})`),
+    ...LABELED_STATES.filter(({ text }) => text.includes(substring)).map(
+      state => state.condition,
+    ),
+  ];
+  return `(${conditions.join(' OR ')})`;
+}
+
+/** Scans only if no word that starts with `word` leads to a matching item. */
+export async function hasItemWithWord(execute, word) {
+  const rows = await executeWithBinder(execute, bind => {
+    const condition = createSubstringCondition(bind, word);
+    return `SELECT 1 AS found FROM search_words
+      CROSS JOIN items ON items.id = item_id
+      WHERE word BETWEEN ${bind(word)} AND ${bind(word + MAX_CODE_POINT)}
+        AND ${condition}
+      UNION ALL SELECT 1 FROM items INDEXED BY items_for_search
+      WHERE ${condition} LIMIT 1`;
+  });
+  return rows.length > 0;
 }

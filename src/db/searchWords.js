@@ -1,6 +1,8 @@
 import { extractWords } from '../domain/search';
 import { insertRows } from './statements';
 
+const MAX_CANDIDATE_COUNT = 20;
+
 /** `sources` are `{ itemId, values }`, where `values` is text of that item. */
 export function insertSearchWords(execute, sources) {
   const itemIdsByWord = new Map();
@@ -14,13 +16,23 @@ export function insertSearchWords(execute, sources) {
   return insertRows(execute, 'search_words', rows, 'INSERT OR IGNORE');
 }
 
-/** A misspelling rarely changes both the start and the end of a word. */
-export async function selectCandidateWords(execute, term) {
+/**
+ * The words that share the most letter pairs with `word`. A misspelling rarely
+ * changes both the start and the end of a word.
+ */
+export async function selectCandidateWords(execute, word) {
+  const pairMatches = [...word]
+    .slice(1)
+    .map((_, index) => `(instr(word, substr(?1, ${index + 1}, 2)) > 0)`);
   const rows = await execute(
-    `SELECT word FROM search_words WHERE length(word) >= length(?) - 2
-      AND (substr(word, 1, 1) = substr(?, 1, 1)
-        OR substr(word, -2) = substr(?, -2))`,
-    [term, term, term],
+    `SELECT word FROM search_words WHERE length(word) >= length(?1) - 2
+        AND (substr(word, 1, 1) = substr(?1, 1, 1)
+          OR substr(word, -2) = substr(?1, -2))
+      ORDER BY ${pairMatches.join(
+        ' + ',
+      )} DESC, abs(length(word) - length(?1)), word
+      LIMIT ${MAX_CANDIDATE_COUNT}`,
+    [word],
   );
   return rows.map(row => row.word);
 }

@@ -11,16 +11,20 @@ const LETTER_FOLDS = {
   đ: 'd',
   ı: 'i',
   ς: 'σ',
-  // iOS keyboards type curly quotation marks.
-  '‘': "'",
-  '’': "'",
-  '“': '"',
-  '”': '"',
 };
-const FOLDED_CHARACTER = new RegExp(
-  `[\\u0300-\\u036f]|[${Object.keys(LETTER_FOLDS).join('')}]`,
+const FOLDED_LETTER = new RegExp(
+  `[${Object.keys(LETTER_FOLDS).join('')}]`,
   'g',
 );
+const APOSTROPHE = /[`´‘’‚‛′ʻʼ｀]/g;
+const QUOTATION_MARK = /[“”„″]/g;
+const HYPHEN = /[\p{Pd}\u2212]/gu;
+// Accents, Hebrew points, Arabic vowel marks and tatweel, and invisible
+// characters. The marks of other scripts distinguish letters, so they stay.
+const IGNORED_CHARACTER =
+  /[\u0300-\u036f\u0591-\u05c7\u0610-\u061a\u064b-\u065f\u0670\ufe00-\ufe0f\u0640\p{Cf}]/gu;
+const NON_ASCII_CHARACTER = /[^\0-~]/;
+const WORD_OR_SYMBOL = /[\p{L}\p{M}\p{N}]+|\S/gu;
 
 const SORTED_NUMBER_WIDTH = 6;
 const MAX_CORRECTION_COUNT = 3;
@@ -31,47 +35,82 @@ const FUSE_OPTIONS = {
   includeScore: true,
 };
 
-/** Joins `values` into lower-case text without accents, on one line. */
+/** Removes the differences that a search ignores. */
+function foldText(text) {
+  // NFKD would split an acute accent or a double prime, so they are folded first.
+  const quotedText = text.replace(APOSTROPHE, "'").replace(QUOTATION_MARK, '"');
+  if (!NON_ASCII_CHARACTER.test(quotedText)) {
+    return quotedText.toLowerCase();
+  }
+  return quotedText
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(HYPHEN, '-')
+    .replace(IGNORED_CHARACTER, '')
+    .replace(FOLDED_LETTER, letter => LETTER_FOLDS[letter]);
+}
+
+function separateWords(foldedText) {
+  return foldedText.match(WORD_OR_SYMBOL)?.join(' ') ?? '';
+}
+
+/**
+ * One folded line for each of `values`, with a space on both sides of each word
+ * and symbol. A phrase of whole words is therefore a substring, in this form.
+ */
 export function toSearchText(...values) {
   return values
     .filter(Boolean)
-    .join(' ')
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(FOLDED_CHARACTER, character => LETTER_FOLDS[character] ?? '')
-    .replace(/\s+/g, ' ');
+    .map(value => ` ${separateWords(foldText(value))} `)
+    .join('\n');
 }
 
-export function splitSearchTerms(search) {
-  const terms = toSearchText(search.slice(0, MAX_ASSET_TAG_LENGTH)).split(' ');
-  return [...new Set(terms)].filter(Boolean);
+/** As `toSearchText`, with tabs that mark both ends of a tag or a serial. */
+export function toCodeSearchText(code) {
+  return code ? `\t${toSearchText(code)}\t` : '';
+}
+
+/**
+ * The substrings of search text that make an item match (all of `terms`), match
+ * as a `phrase`, and match as an exact `code`. Null for an empty search.
+ */
+export function parseSearch(search) {
+  const words = foldText(search.slice(0, MAX_ASSET_TAG_LENGTH)).match(/\S+/g);
+  return (
+    words && {
+      words,
+      terms: [...new Set(words.map(separateWords))],
+      phrase: toSearchText(words.join(' ')),
+      code: toCodeSearchText(words.join(' ')),
+    }
+  );
 }
 
 /** A unique key that orders items by name, with 2 before 10, then by tag. */
 export function createSortKey(name, assetTagKey) {
-  const paddedName = toSearchText(name).replace(/\d+/g, digits =>
-    digits.padStart(SORTED_NUMBER_WIDTH, '0'),
-  );
+  const paddedName = foldText(name)
+    .replace(/\s+/g, ' ')
+    .replace(/\d+/g, digits => digits.padStart(SORTED_NUMBER_WIDTH, '0'));
   return `${paddedName}\n${assetTagKey}`;
 }
 
-/** The distinct words in `values` that a misspelled term may be corrected to. */
+/** The distinct words in `values` that a misspelled word may be corrected to. */
 export function extractWords(values) {
-  const text = toSearchText([...new Set(values)].join(' '));
+  const text = foldText([...new Set(values)].join(' '));
   return [...new Set(text.match(/\p{L}{3,}/gu))];
 }
 
-/** A term with a digit or punctuation may be a tag or a serial. */
-export function isCorrectable(term) {
-  return /^\p{L}{4,32}$/u.test(term);
+/** A word with a digit or punctuation may be a tag or a serial. */
+export function isCorrectable(word) {
+  return /^\p{L}{4,32}$/u.test(word);
 }
 
-/** The words of `vocabulary` that are nearest to `term`, best first. */
-export function rankCorrections(term, vocabulary) {
+/** The entries of `vocabulary` that are nearest to `word`, best first. */
+export function rankCorrections(word, vocabulary) {
   const getLengthDifference = match =>
-    Math.abs(match.item.length - term.length);
+    Math.abs(match.item.length - word.length);
   return new Fuse(vocabulary, FUSE_OPTIONS)
-    .search(term)
+    .search(word)
     .sort(
       (left, right) =>
         left.score - right.score ||

@@ -10,10 +10,10 @@ const FIRST_SCREEN_ROW_COUNT = 6;
  * not delay the answer to a keystroke or a tap.
  */
 export function usePagedRows(query) {
-  const { data, isError, hasNextPage, isFetching, fetchNextPage } = query;
+  const { data, hasNextPage, isFetching, fetchNextPage } = query;
   const loadedRows = useMemo(
-    () => (data && !isError ? data.pages.flatMap(page => page.rows) : NO_ROWS),
-    [data, isError],
+    () => data?.pages.flatMap(page => page.rows) ?? NO_ROWS,
+    [data],
   );
   const deferredRows = useDeferredValue(loadedRows);
   const rows = useMemo(() => {

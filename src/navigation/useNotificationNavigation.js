@@ -1,10 +1,11 @@
 import { useEffect } from 'react';
+import { getReminderFilter } from '../domain/itemSections';
 import { useDialogs } from '../hooks/useDialogs';
 import { useOperations, useServices } from '../hooks/useRuntime';
 import { openInventory } from '../shell/routing';
 import { showErrorToast } from '../shell/toasts';
 
-/** A tap on a reminder opens Overdue, or Checked out if nothing is overdue. */
+/** A tap on a reminder opens the list of what it named. */
 export function useNotificationNavigation(navigationRef) {
   const { notifications } = useServices();
   const { getItemCounts } = useOperations();
@@ -12,10 +13,7 @@ export function useNotificationNavigation(navigationRef) {
 
   useEffect(() => {
     const openLoans = counts =>
-      openInventory(
-        navigationRef,
-        counts.overdue > 0 ? 'overdue' : 'checked_out',
-      );
+      openInventory(navigationRef, getReminderFilter(counts));
     return notifications.subscribeToPress(() => {
       dismissDialog();
       getItemCounts().then(openLoans, showErrorToast);

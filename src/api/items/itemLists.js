@@ -1,73 +1,133 @@
+import { PAGE_SIZE } from '../../config/limits';
 import {
   countItems,
-  hasItemWithTerm,
-  selectItemPage,
+  countRangeRows,
+  selectBorrowerRows,
+  selectMatchRanges,
+  selectRangeRows,
 } from '../../db/itemLists';
-import { selectCandidateWords } from '../../db/searchWords';
 import {
-  isCorrectable,
-  rankCorrections,
-  splitSearchTerms,
-} from '../../domain/search';
+  getMatchSection,
+  listDueSections,
+  UNTITLED_SECTION,
+} from '../../domain/itemSections';
+import { parseSearch } from '../../domain/search';
+import { correctWords } from '../steps/spellingCorrection';
 import { createPage } from '../support/pages';
 import { getToday } from '../support/time';
 
-async function correctTerm(execute, term, isKnownMissing) {
-  if (
-    !isCorrectable(term) ||
-    (!isKnownMissing && (await hasItemWithTerm(execute, term)))
-  ) {
-    return term;
+/** The consecutive ranges of a list, each with a section `key` and a `rowCount`. */
+async function readRanges(execute, query) {
+  if (query.search) {
+    return (await selectMatchRanges(execute, query)).map((range, index) => ({
+      ...range,
+      ...getMatchSection(range.rank, index),
+    }));
   }
-  const vocabulary = await selectCandidateWords(execute, term);
-  for (const word of rankCorrections(term, vocabulary)) {
-    // The vocabulary keeps the words of renamed and deleted items.
-    if (await hasItemWithTerm(execute, word)) {
-      return word;
+  if (query.filter !== 'checked_out') {
+    return [{ ...UNTITLED_SECTION, rowCount: Infinity }];
+  }
+  const sections = listDueSections(query.today);
+  const rowCounts = await countRangeRows(execute, query, sections);
+  return sections.map((section, index) => ({
+    ...section,
+    rowCount: rowCounts[index],
+  }));
+}
+
+async function readRangeRows(execute, query, range, slice) {
+  const { key, title, rowCount } = range;
+  if (query.filter === 'overdue' && !title) {
+    const rows = await selectBorrowerRows(execute, query, range, slice);
+    return rows.map(({ groupRowCount, ...row }) => ({
+      ...row,
+      section: {
+        key: `${range.rank} ${row.borrowerKey}`,
+        title: row.borrower,
+        rowCount: groupRowCount,
+        borrowerKey: row.borrowerKey,
+      },
+    }));
+  }
+  const section = title ? { key, title, rowCount } : { key };
+  const rows = await selectRangeRows(execute, query, range, slice);
+  return rows.map(row => Object.assign(row, { section }));
+}
+
+async function readRows(execute, query, ranges, { offset, rowCount }) {
+  let rows = [];
+  let rangeOffset = offset;
+  for (const range of ranges) {
+    const slice = {
+      offset: rangeOffset,
+      rowCount: Math.min(range.rowCount - rangeOffset, rowCount - rows.length),
+    };
+    if (slice.rowCount > 0) {
+      rows = rows.concat(await readRangeRows(execute, query, range, slice));
+    }
+    rangeOffset = Math.max(0, rangeOffset - range.rowCount);
+  }
+  return rows;
+}
+
+/** Returns the ranges of `query`, or of its corrected search if it has none. */
+async function resolveQuery(execute, query) {
+  const ranges = await readRanges(execute, query);
+  const correctedSearch =
+    ranges.length === 0 && (await correctWords(execute, query));
+  if (correctedSearch) {
+    const correctedQuery = { ...query, search: parseSearch(correctedSearch) };
+    const correctedRanges = await readRanges(execute, correctedQuery);
+    if (correctedRanges.length > 0) {
+      return {
+        query: correctedQuery,
+        ranges: correctedRanges,
+        correctedSearch,
+      };
     }
   }
-  return term;
-}
-
-/** Returns the terms with misspellings replaced, or null if there are none. */
-async function correctTerms(execute, { filter, terms }) {
-  const isKnownMissing = filter === 'all' && terms.length === 1;
-  const correctedTerms = [];
-  for (const term of terms) {
-    correctedTerms.push(await correctTerm(execute, term, isKnownMissing));
-  }
-  return correctedTerms.join() === terms.join() ? null : correctedTerms;
-}
-
-async function readItemPage(execute, query) {
-  return createPage(
-    await selectItemPage(execute, query),
-    ({ sortKey, dueDate }) => ({ sortKey, dueDate, terms: query.terms }),
-  );
+  return { query, ranges };
 }
 
 /**
- * One page of the items in `filter` that match `search`. A first page found by
- * correcting the spelling has `correctedSearch`.
+ * One page of the items in `filter` that match `search`. Each row has its
+ * `section` and `isSectionStart`. The page of a search has `resultCount`, and
+ * `correctedSearch` if its spelling was corrected. A call whose `signal` aborts
+ * while it waits for the database runs no statement.
  */
-export function listItems(context, { filter, search = '', cursor = null }) {
-  const query = {
-    filter,
-    terms: cursor?.terms ?? splitSearchTerms(search),
-    after: cursor,
-    today: getToday(context),
-  };
+export function listItems(
+  context,
+  { filter, search = '', cursor = null, rowCount = PAGE_SIZE },
+  { signal } = {},
+) {
   return context.database.runQuery(async execute => {
-    const page = await readItemPage(execute, query);
-    const terms =
-      !cursor && page.rows.length === 0 && (await correctTerms(execute, query));
-    if (!terms) {
-      return page;
+    if (signal?.aborted) {
+      return createPage([]);
     }
-    const correctedPage = await readItemPage(execute, { ...query, terms });
-    return correctedPage.rows.length === 0
-      ? page
-      : { ...correctedPage, correctedSearch: terms.join(' ') };
+    const offset = cursor?.offset ?? 0;
+    const searchedText = cursor?.search ?? search;
+    const { query, ranges, correctedSearch } = await resolveQuery(execute, {
+      filter,
+      search: parseSearch(searchedText),
+      today: getToday(context),
+    });
+    const rows = await readRows(execute, query, ranges, { offset, rowCount });
+    rows.forEach((row, index) => {
+      const previousKey = rows[index - 1]?.section.key ?? cursor?.sectionKey;
+      row.isSectionStart = row.section.key !== previousKey;
+    });
+    const createCursor = ({ section }) => ({
+      offset: offset + rowCount,
+      search: correctedSearch ?? searchedText,
+      sectionKey: section.key,
+    });
+    return {
+      ...createPage(rows, createCursor, rowCount),
+      ...(query.search && {
+        resultCount: ranges.reduce((sum, range) => sum + range.rowCount, 0),
+        correctedSearch,
+      }),
+    };
   });
 }
 

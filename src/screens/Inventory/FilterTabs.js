@@ -26,6 +26,7 @@ export const FilterTabs = memo(function FilterTabs({
             aria-label={`${label}, ${countLabel}`}
             isSelected={filter === selectedFilter}
             onPress={() => onChange(filter)}
+            style={styles.tab}
           >
             <AppText
               variant="heading"
@@ -47,7 +48,7 @@ const styles = StyleSheet.create({
   tabs: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    paddingTop: spacing.xxs,
     overflow: 'hidden',
   },
+  tab: { paddingTop: spacing.xs + spacing.xxs },
 });

@@ -2,11 +2,13 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { hasResult, QueryFallback } from '../../components/EmptyState';
+import { QueryFallback } from '../../components/EmptyState';
 import { layoutStyles, Stack } from '../../components/layout';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
+import { SearchSummary } from '../../components/SearchSummary';
 import { ROUTES } from '../../config/routes';
+import { getReminderFilter } from '../../domain/itemSections';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { usePagedRows } from '../../hooks/usePagedRows';
 import { selectToday } from '../../store/deviceSlice';
@@ -18,7 +20,7 @@ import { sizes, spacing } from '../../theme';
 import { ActionCards } from './ActionCards';
 import { EmptyInventory, EmptyResults } from './EmptyInventory';
 import { FilterTabs } from './FilterTabs';
-import { ItemCard } from './ItemCard';
+import { ItemRow } from './ItemRow';
 import { OverdueBanner } from './OverdueBanner';
 import { ScanButton } from './ScanButton';
 
@@ -46,24 +48,37 @@ export function InventoryScreen({ navigation, route }) {
     }
   }, [route.params, showWholeFilter]);
 
+  // A new item is available, and no other filter or earlier search may hide it.
+  const itemCount = counts?.all;
+  const previousItemCount = useRef(itemCount);
+  useEffect(() => {
+    if (itemCount > previousItemCount.current) {
+      showWholeFilter(filter === 'available' ? filter : 'all');
+    }
+    previousItemCount.current = itemCount ?? previousItemCount.current;
+  }, [itemCount, filter, showWholeFilter]);
+
   const openItem = useCallback(
     itemId => navigation.navigate(ROUTES.itemEdit, { itemId }),
     [navigation],
   );
   const renderItem = useCallback(
-    ({ item }) => <ItemCard item={item} today={today} onOpen={openItem} />,
-    [today, openItem],
+    ({ item, index }) => (
+      <ItemRow
+        item={item}
+        isSectionEnd={rows[index + 1]?.isSectionStart ?? true}
+        today={today}
+        onOpen={openItem}
+      />
+    ),
+    [rows, today, openItem],
   );
 
-  if (!hasResult(countsQuery) || counts.all === 0) {
+  if (!counts || counts.all === 0) {
     return (
       <Screen isTab>
         <ScrollBody isCentered>
-          {hasResult(countsQuery) ? (
-            <EmptyInventory />
-          ) : (
-            <QueryFallback query={countsQuery} />
-          )}
+          {counts ? <EmptyInventory /> : <QueryFallback query={countsQuery} />}
         </ScrollBody>
       </Screen>
     );
@@ -75,7 +90,7 @@ export function InventoryScreen({ navigation, route }) {
       <Stack style={[layoutStyles.content, styles.controls]}>
         <OverdueBanner
           counts={counts}
-          onPress={() => showWholeFilter('overdue')}
+          onPress={() => showWholeFilter(getReminderFilter(counts))}
         />
         <FilterTabs
           counts={counts}
@@ -83,11 +98,11 @@ export function InventoryScreen({ navigation, route }) {
           onChange={setFilter}
         />
         <SearchField
-          query={query}
           placeholder="Search name, tag or borrower"
           value={search}
           onChangeText={setSearch}
         />
+        <SearchSummary query={query} />
       </Stack>
     </>
   );
@@ -107,7 +122,7 @@ export function InventoryScreen({ navigation, route }) {
         contentContainerStyle={styles.list}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          hasResult(query) ? (
+          query.data ? (
             <EmptyResults
               filter={filter}
               search={search}
@@ -124,6 +139,6 @@ export function InventoryScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingTop: spacing.md, paddingBottom: spacing.sm },
-  list: { paddingBottom: sizes.floatingButton + spacing.xl },
+  controls: { paddingTop: spacing.sm },
+  list: { paddingBottom: sizes.floatingButton + 2 * spacing.lg },
 });

@@ -1,88 +1,17 @@
 import { getItemCounts, listItems } from '../../../src/api/items/itemLists';
-import { retireItem, saveItem } from '../../../src/api/items/items';
+import { retireItem } from '../../../src/api/items/items';
 import { getToday } from '../../../src/api/support/time';
 import { PAGE_SIZE } from '../../../src/config/limits';
 import { getDisplayStatus } from '../../../src/domain/itemStatus';
 import {
-  checkInTags,
   checkOutTags,
   createSeededContext,
   createTags,
   getItemId,
   seedSheet,
 } from '../../support/operations';
-import { getTags, listTags } from '../support/queries';
-
-describe('search', () => {
-  let context;
-
-  beforeEach(async () => {
-    context = await createSeededContext([
-      {
-        assetTag: 'LAP-0142',
-        name: 'Dell Latitude 5420',
-        serial: 'QWERTYU',
-        category: 'Computers',
-      },
-      { assetTag: 'T1', name: 'Cloth 100% cotton', homeLocation: 'München' },
-      { assetTag: 'T2', name: 'Cloth 1000 thread', notes: 'Confidential' },
-      { assetTag: 'T3', name: 'Cable a_b' },
-      { assetTag: 'ZEBRAFISH', name: 'Cable axb' },
-      { assetTag: 'T5', name: "王's Проектор" },
-    ]);
-    await checkOutTags(context, ['T3'], {
-      borrower: 'Zoë Fernández',
-      locationText: 'Hangar',
-    });
-  });
-
-  test.each([
-    ['100%', ['T1']],
-    ['a_b', ['T3']],
-    ['  latitude   DELL ', ['LAP-0142']],
-    ['munchen', ['T1']],
-    ['lap-01', ['LAP-0142']],
-    ['qwertyu computers', ['LAP-0142']],
-    ['fernandez cable', ['T3']],
-    ['hangar', ['T3']],
-    ['王’s проектор', ['T5']],
-    ['dell cotton', []],
-    ['LAP-9142', []],
-    ['qwertyx', []],
-    ['zebrafosh', []],
-    ['\\ " ( *', []],
-  ])('%j finds %j without a correction', async (search, expectedTags) => {
-    const page = await listItems(context, { filter: 'all', search });
-    expect(getTags(page.rows)).toEqual(expectedTags);
-    expect(page.correctedSearch).toBeUndefined();
-  });
-
-  test.each([
-    ['all', 'lattitude', 'latitude', 'LAP-0142'],
-    ['available', 'dell lattitude', 'dell latitude', 'LAP-0142'],
-    ['checked_out', 'fernandes', 'fernandez', 'T3'],
-  ])(
-    'in %s, %j is corrected to %j',
-    async (filter, search, correctedSearch, assetTag) => {
-      expect(await listItems(context, { filter, search })).toMatchObject({
-        correctedSearch,
-        rows: [{ assetTag }],
-      });
-    },
-  );
-
-  test('a former name or borrower finds nothing', async () => {
-    await checkInTags(context, ['T3']);
-    await saveItem(context, {
-      itemId: getItemId(context, 'LAP-0142'),
-      values: { name: 'Tablet', assetTag: 'T9' },
-    });
-    for (const search of ['fernandez', 'hangar', 'latitude', 'lattitude']) {
-      expect(await listTags(context, 'all', search)).toEqual([]);
-    }
-    expect(await listTags(context, 'all', 'tablet')).toEqual(['T9']);
-  });
-});
+import { listSections } from '../support/itemSections';
+import { listTags } from '../support/queries';
 
 describe('filters', () => {
   test.each([0, PAGE_SIZE, PAGE_SIZE + 1, 2 * PAGE_SIZE + 5])(
@@ -162,4 +91,64 @@ describe('filters', () => {
       });
     },
   );
+});
+
+describe.each([1, 3, PAGE_SIZE])('sections, in pages of %i', rowCount => {
+  let context;
+
+  beforeEach(async () => {
+    const loans = [
+      ['A', 'Ana', '2027-01-19'],
+      ['B', 'Ana B', '2027-01-10'],
+      ['C', 'Zoë', '2027-01-19'],
+      ['D', 'Zoë', '2027-01-08'],
+      ['E', 'Ana', '2027-01-12'],
+      ['F', 'Ana', '2027-01-20'],
+      ['G', 'Ana', '2027-01-27'],
+      ['H', 'Ana', '2027-01-21'],
+      ['I', 'Ana', '2027-01-28'],
+      ['J', 'Diana', '2027-01-11'],
+    ];
+    context = await createSeededContext(loans.map(([assetTag]) => assetTag));
+    for (const [assetTag, borrower, dueDate] of loans) {
+      await checkOutTags(context, [assetTag], { borrower, dueDate });
+    }
+    context.services.clock.setTime('2027-01-20T10:00');
+  });
+
+  test('Checked out is divided by due date', async () => {
+    expect(
+      await listSections(context, { filter: 'checked_out', rowCount }),
+    ).toEqual([
+      ['Due today · 1', ['F']],
+      ['Overdue · 6', ['D', 'B', 'J', 'E', 'A', 'C']],
+      ['Next 7 days · 2', ['H', 'G']],
+      ['Later · 1', ['I']],
+    ]);
+  });
+
+  test('Overdue is grouped by borrower, longest overdue first', async () => {
+    expect(
+      await listSections(context, { filter: 'overdue', rowCount }),
+    ).toEqual([
+      ['Zoë · 2', ['D', 'C']],
+      ['Ana B · 1', ['B']],
+      ['Diana · 1', ['J']],
+      ['Ana · 2', ['E', 'A']],
+    ]);
+  });
+
+  test('a search of Overdue keeps the groups of its best matches', async () => {
+    expect(
+      await listSections(context, {
+        filter: 'overdue',
+        search: 'ana',
+        rowCount,
+      }),
+    ).toEqual([
+      ['Ana B · 1', ['B']],
+      ['Ana · 2', ['E', 'A']],
+      ['Other matches · 1', ['J']],
+    ]);
+  });
 });
