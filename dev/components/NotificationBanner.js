@@ -22,7 +22,7 @@ export function NotificationBanner({ notifications }) {
       </button>
       <button
         aria-label="Dismiss notification"
-        onClick={() => notifications.dismissNotification(id)}
+        onClick={() => notifications.dismissDeliveredNotification(id)}
       >
         <CloseIcon color={colors.secondaryText} size={sizes.icon} />
       </button>

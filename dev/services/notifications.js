@@ -22,6 +22,13 @@ export function createNotifications(clock, permissions) {
     deliveredStore.setValue(listOthers(deliveredStore, id));
   }
 
+  function displayNotification(notification) {
+    deliveredStore.setValue([
+      ...listOthers(deliveredStore, notification.id),
+      notification,
+    ]);
+  }
+
   function deliverDueNotifications() {
     const dueNotifications = scheduledStore
       .getValue()
@@ -30,10 +37,7 @@ export function createNotifications(clock, permissions) {
       removeScheduled(notification.id);
       // A phone discards a notification that fires without the permission.
       if (permissions.readStatus('notifications') === 'granted') {
-        deliveredStore.setValue([
-          ...listOthers(deliveredStore, notification.id),
-          notification,
-        ]);
+        displayNotification(notification);
       }
     }
   }
@@ -56,7 +60,6 @@ export function createNotifications(clock, permissions) {
   return {
     scheduledStore,
     deliveredStore,
-    dismissNotification,
 
     pressNotification(id) {
       dismissNotification(id);
@@ -85,7 +88,13 @@ export function createNotifications(clock, permissions) {
 
     cancelNotification: async id => removeScheduled(id),
 
-    dismissDeliveredNotifications: async () => deliveredStore.setValue([]),
+    getDeliveredNotifications: async () =>
+      structuredClone(deliveredStore.getValue()),
+
+    replaceDeliveredNotification: async notification =>
+      displayNotification(notification),
+
+    dismissDeliveredNotification: async id => dismissNotification(id),
 
     subscribeToPress(listener) {
       if (hasLaunchPress) {

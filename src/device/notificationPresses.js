@@ -1,4 +1,7 @@
 import notifee, { EventType } from '@notifee/react-native';
+import { attemptTask } from '../utils/async';
+import { guardLogger } from '../utils/errorLog';
+import { logger } from './logger';
 
 const listeners = new Set();
 const reportedKeys = new Set();
@@ -34,14 +37,18 @@ export function registerNotificationHandlers() {
   notifee.onForegroundEvent(handleEvent);
 }
 
+async function reportLaunchPress() {
+  const launchPress = await notifee.getInitialNotification();
+  if (launchPress) {
+    reportPress(launchPress.notification);
+  }
+}
+
 export function subscribeToPress(listener) {
   listeners.add(listener);
-  notifee.getInitialNotification().then(launchPress => {
-    if (launchPress) {
-      reportPress(launchPress.notification);
-    }
-    deliverPendingPress();
-  });
+  attemptTask(guardLogger(logger), 'reportLaunchPress', reportLaunchPress).then(
+    deliverPendingPress,
+  );
   return () => {
     listeners.delete(listener);
   };

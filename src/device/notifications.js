@@ -9,6 +9,8 @@ import { Platform } from 'react-native';
 import { colors } from '../theme';
 import { subscribeToPress } from './notificationPresses';
 
+const ANDROID_12_API_LEVEL = 31;
+
 export const REMINDER_CHANNEL = {
   id: 'reminders',
   name: 'Due and overdue items',
@@ -23,47 +25,77 @@ function encodeText(text) {
     : text;
 }
 
-export const notifications = {
-  async scheduleNotification({ id, title, body, fireAt }) {
-    const encodedBody = encodeText(body);
-    await notifee.createChannel(REMINDER_CHANNEL);
-    await notifee.createTriggerNotification(
-      {
-        id,
-        title: encodeText(title),
-        body: encodedBody,
-        data: { title, body, fireAt: String(fireAt) },
-        android: {
-          channelId: REMINDER_CHANNEL.id,
-          smallIcon: 'ic_notification',
-          color: colors.primary,
-          pressAction: { id: 'default' },
-          style: { type: AndroidStyle.BIGTEXT, text: encodedBody },
-        },
-        ios: { sound: 'default' },
-      },
-      {
-        type: TriggerType.TIMESTAMP,
-        timestamp: fireAt,
-        // An inexact alarm needs no permission, and this type fires in Doze.
-        alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
-      },
-    );
-  },
+function toNativeNotification({ id, title, body, fireAt }) {
+  const encodedBody = encodeText(body);
+  return {
+    id,
+    title: encodeText(title),
+    body: encodedBody,
+    data: { title, body, fireAt: String(fireAt) },
+    android: {
+      channelId: REMINDER_CHANNEL.id,
+      smallIcon: 'ic_notification',
+      color: colors.primary,
+      onlyAlertOnce: true,
+      pressAction: { id: 'default' },
+      style: { type: AndroidStyle.BIGTEXT, text: encodedBody },
+    },
+    ios: { sound: 'default' },
+  };
+}
 
-  async getScheduledNotifications() {
-    const entries = await notifee.getTriggerNotifications();
-    return entries.map(({ notification: { id, data } }) => ({
+// Android also lists the summary that it adds to a group, which has no `data`.
+function parseEntries(entries) {
+  return entries
+    .filter(({ notification }) => notification.data?.fireAt)
+    .map(({ notification: { id, data } }) => ({
       id,
       title: data.title,
       body: data.body,
       fireAt: Number(data.fireAt),
     }));
+}
+
+// Both types fire in Doze. An exact alarm needs a permission from Android 12,
+// which is also the first version to deliver an inexact one within an hour.
+function getAlarmType() {
+  return Platform.OS === 'android' && Platform.Version < ANDROID_12_API_LEVEL
+    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
+}
+
+export const notifications = {
+  async scheduleNotification(notification) {
+    await notifee.createChannel(REMINDER_CHANNEL);
+    await notifee.createTriggerNotification(
+      toNativeNotification(notification),
+      {
+        type: TriggerType.TIMESTAMP,
+        timestamp: notification.fireAt,
+        alarmManager: { type: getAlarmType() },
+      },
+    );
   },
+
+  getScheduledNotifications: async () =>
+    parseEntries(await notifee.getTriggerNotifications()),
 
   cancelNotification: id => notifee.cancelTriggerNotification(id),
 
-  dismissDeliveredNotifications: () => notifee.cancelDisplayedNotifications(),
+  getDeliveredNotifications: async () =>
+    parseEntries(await notifee.getDisplayedNotifications()),
+
+  async replaceDeliveredNotification(notification) {
+    await notifee.displayNotification({
+      ...toNativeNotification(notification),
+      ios: {
+        interruptionLevel: 'passive',
+        foregroundPresentationOptions: { banner: false, sound: false },
+      },
+    });
+  },
+
+  dismissDeliveredNotification: id => notifee.cancelDisplayedNotification(id),
 
   subscribeToPress,
 };

@@ -1,22 +1,42 @@
 import { MAX_NOTIFICATION_COUNT } from '../config/limits';
-import { formatCount, formatNumber, truncateText } from '../utils/text';
 import {
   addCalendarDays,
+  countCalendarDays,
   isOverdue,
   toCalendarDate,
   toLocalDate,
 } from './dueDates';
+import {
+  createContent,
+  FIXED_CONTENT,
+  hasSameContent,
+} from './notificationText';
 
-/** How many loans a notification names before it counts the rest. */
-export const NAMED_LOAN_COUNT = 3;
+const DAILY_REPEAT_COUNT = 7;
+const WEEKLY_REPEAT_COUNT = 12;
 
-const MAX_NAMED_TEXT_LENGTH = 40;
+// Days after the due date on which an unreturned loan is notified.
+const REPEAT_OFFSETS = [
+  ...Array.from({ length: DAILY_REPEAT_COUNT + 1 }, (_, index) => index),
+  ...Array.from(
+    { length: WEEKLY_REPEAT_COUNT },
+    (_, index) => DAILY_REPEAT_COUNT + 7 * (index + 1),
+  ),
+];
 
-// A rewritten late notification needs a time that is still in the future when
-// it reaches the scheduler.
-const LATE_REWRITE_DELAY_MS = 10000;
+const DETAILED_NOTIFICATION_COUNT = 10;
 
-/** The id and time that all reminders of `calendarDate` share. */
+// Today's notification may have been delivered and, after travel, tomorrow's.
+const SPARE_DAY_COUNT = 2;
+
+/** How many reminder days need their `borrowers` and `items`. */
+export const DETAILED_DAY_COUNT = DETAILED_NOTIFICATION_COUNT + SPARE_DAY_COUNT;
+
+// A late notification needs a time that is still in the future when it reaches
+// the scheduler.
+const LATE_DELAY_MS = 10000;
+
+/** The id and time that all reminders of `calendarDate` share. Ids sort by date. */
 export function getNotificationSlot(calendarDate, { reminderHour }) {
   return {
     id: `reminder-${calendarDate}`,
@@ -24,100 +44,84 @@ export function getNotificationSlot(calendarDate, { reminderHour }) {
   };
 }
 
-/** The dates, past ones included, whose notification covers `dueDate`. */
-function getNotificationDates(dueDate, settings, now) {
-  const today = toCalendarDate(now);
-  if (!isOverdue(dueDate, today)) {
-    return [dueDate, addCalendarDays(dueDate, 1)];
-  }
-  const isBeforeHour = now < getNotificationSlot(today, settings).fireAt;
-  return [isBeforeHour ? today : addCalendarDays(today, 1)];
-}
-
-export function getNextReminderTime(dueDate, settings, now) {
-  return getNotificationDates(dueDate, settings, now)
-    .map(date => getNotificationSlot(date, settings).fireAt)
-    .find(fireAt => fireAt > now);
-}
-
-function formatTitle(dueCount, overdueCount) {
-  if (dueCount === 0) {
-    return `${formatCount(overdueCount, 'item')} overdue`;
-  }
-  const dueTitle = `${formatCount(dueCount, 'item')} due today`;
-  return overdueCount === 0
-    ? dueTitle
-    : `${dueTitle}, ${formatNumber(overdueCount)} overdue`;
-}
-
-function formatLoanLine({ name, assetTag, borrower }) {
-  return [name, assetTag, borrower]
-    .map(text => truncateText(text, MAX_NAMED_TEXT_LENGTH))
-    .join(' · ');
-}
-
-/** The text for `calendarDate`, or null when nothing is due by then. */
-function createContent(loanGroups, calendarDate) {
-  const groups = loanGroups
-    .filter(group => group.dueDate <= calendarDate)
-    .reverse();
-  if (groups.length === 0) {
-    return null;
-  }
-  const loanCount = groups.reduce((sum, group) => sum + group.loanCount, 0);
-  const dueCount = groups[0].dueDate === calendarDate ? groups[0].loanCount : 0;
-  const lines = groups
-    .slice(0, NAMED_LOAN_COUNT)
-    .flatMap(group => group.namedLoans)
-    .slice(0, NAMED_LOAN_COUNT)
-    .map(formatLoanLine);
-  if (loanCount > lines.length) {
-    lines.push(`and ${formatNumber(loanCount - lines.length)} more`);
-  }
-  return {
-    title: formatTitle(dueCount, loanCount - dueCount),
-    body: lines.join('\n'),
-  };
+/** The repeats of an overdue loan start again from `today`. */
+function listReminderDates(dueDates, today) {
+  const startOffsets = new Set(
+    dueDates.map(dueDate =>
+      isOverdue(dueDate, today) ? 0 : countCalendarDays(today, dueDate),
+    ),
+  );
+  const offsets = new Set(
+    [...startOffsets].flatMap(start =>
+      REPEAT_OFFSETS.map(offset => start + offset),
+    ),
+  );
+  return [...offsets]
+    .sort((left, right) => left - right)
+    .slice(0, MAX_NOTIFICATION_COUNT + SPARE_DAY_COUNT)
+    .map(offset => addCalendarDays(today, offset));
 }
 
 /**
- * Returns the earliest future notifications, at most one a day. `loanGroups`
- * is the active loans by ascending due date: `{ dueDate, loanCount, namedLoans }`.
+ * The earliest days, from `today`, that have a notification, as
+ * `{ date, dueCount, overdueCount }`. `loanGroups` is the active loans by
+ * ascending due date: `{ dueDate, loanCount }`.
  */
-export function planNotifications({ loanGroups, settings, now }) {
-  const dates = new Set(
-    loanGroups.flatMap(group =>
-      getNotificationDates(group.dueDate, settings, now),
-    ),
+export function listReminderDays(loanGroups, today) {
+  const dueDates = loanGroups.map(group => group.dueDate);
+  let groupIndex = 0;
+  let overdueCount = 0;
+  return listReminderDates(dueDates, today).map(date => {
+    while (groupIndex < dueDates.length && dueDates[groupIndex] < date) {
+      overdueCount += loanGroups[groupIndex].loanCount;
+      groupIndex += 1;
+    }
+    const dueCount =
+      dueDates[groupIndex] === date ? loanGroups[groupIndex].loanCount : 0;
+    return { date, dueCount, overdueCount };
+  });
+}
+
+/** False once the slot's day has been notified, even at another hour. */
+function isUpcoming({ id, fireAt }, { now, lastDeliveredId = '' }) {
+  return fireAt > now && id > lastDeliveredId;
+}
+
+/** `inputs` is `{ settings, now, lastDeliveredId }`. */
+export function getNextReminderTime(dueDate, inputs) {
+  return listReminderDates([dueDate], toCalendarDate(inputs.now))
+    .map(date => getNotificationSlot(date, inputs.settings))
+    .find(slot => isUpcoming(slot, inputs)).fireAt;
+}
+
+/** The latest of the `recorded` slots that came due and left the scheduler. */
+export function findLastDelivered(recorded, scheduled, now) {
+  return recorded.findLast(
+    ({ id, fireAt }) =>
+      fireAt <= now && !scheduled.some(existing => existing.id === id),
   );
-  return [...dates]
-    .sort()
-    .filter(date => getNotificationSlot(date, settings).fireAt > now)
+}
+
+/**
+ * Returns the earliest notifications, at most one a day. Today's has a past
+ * `fireAt` if its hour has come while the system still holds it in `scheduled`.
+ */
+function planNotifications({ reminderDays, scheduled, ...inputs }) {
+  const today = toCalendarDate(inputs.now);
+  return reminderDays
+    .map(day => ({ day, slot: getNotificationSlot(day.date, inputs.settings) }))
+    .filter(
+      ({ day, slot }) =>
+        isUpcoming(slot, inputs) ||
+        (day.date === today && scheduled.some(({ id }) => id === slot.id)),
+    )
     .slice(0, MAX_NOTIFICATION_COUNT)
-    .map(date => ({
-      ...getNotificationSlot(date, settings),
-      ...createContent(loanGroups, date),
+    .map(({ day, slot }, index) => ({
+      ...slot,
+      ...(index < DETAILED_NOTIFICATION_COUNT
+        ? createContent(day)
+        : FIXED_CONTENT),
     }));
-}
-
-function hasSameContent(left, right) {
-  return left.title === right.title && left.body === right.body;
-}
-
-/** Today's notification if its time has come but the system still holds it. */
-function planLateNotification({ loanGroups, settings, now, scheduled }) {
-  const today = toCalendarDate(now);
-  const slot = getNotificationSlot(today, settings);
-  const undelivered = scheduled.find(
-    ({ id, fireAt }) => id === slot.id && fireAt <= now + LATE_REWRITE_DELAY_MS,
-  );
-  const content = createContent(loanGroups, today);
-  if (!undelivered || !content || slot.fireAt > now) {
-    return null;
-  }
-  return hasSameContent(undelivered, content)
-    ? undelivered
-    : { id: slot.id, fireAt: now + LATE_REWRITE_DELAY_MS, ...content };
 }
 
 /**
@@ -125,23 +129,38 @@ function planLateNotification({ loanGroups, settings, now, scheduled }) {
  * false when the system may list alarms that it has dropped.
  */
 export function planSchedulerChanges({ areAlarmsTrusted, ...inputs }) {
-  const { scheduled } = inputs;
-  const planned = [planLateNotification(inputs), ...planNotifications(inputs)]
-    .filter(Boolean)
-    .slice(0, MAX_NOTIFICATION_COUNT);
-  const isScheduled = notification =>
-    scheduled.some(
-      existing =>
-        existing.id === notification.id &&
-        existing.fireAt === notification.fireAt &&
-        hasSameContent(existing, notification),
-    );
+  const { scheduled, now } = inputs;
+  const unplannedById = new Map(scheduled.map(entry => [entry.id, entry]));
+  const missingNotifications = planNotifications(inputs).flatMap(planned => {
+    const existing = unplannedById.get(planned.id);
+    unplannedById.delete(planned.id);
+    const isLate = planned.fireAt <= now;
+    const fireAt = isLate ? now + LATE_DELAY_MS : planned.fireAt;
+    const isScheduled =
+      areAlarmsTrusted &&
+      existing &&
+      hasSameContent(existing, planned) &&
+      (isLate ? existing.fireAt <= fireAt : existing.fireAt === fireAt);
+    return isScheduled ? [] : [{ ...planned, fireAt }];
+  });
+  return { obsoleteIds: [...unplannedById.keys()], missingNotifications };
+}
+
+/**
+ * Leaves at most the newest of the `delivered` notifications in the tray, with
+ * the text that is true at `now`.
+ */
+export function planTrayChanges({ delivered, reminderDays, now }) {
+  const today = toCalendarDate(now);
+  const day = reminderDays.find(({ date }) => date === today);
+  const obsoleteIds = delivered.map(({ id }) => id).sort();
+  if (!day || delivered.length === 0) {
+    return { obsoleteIds, replacement: null };
+  }
+  const current = { id: obsoleteIds.pop(), fireAt: now, ...createContent(day) };
+  const newest = delivered.find(({ id }) => id === current.id);
   return {
-    obsoleteIds: scheduled
-      .map(({ id }) => id)
-      .filter(id => !planned.some(notification => notification.id === id)),
-    missingNotifications: planned.filter(
-      notification => !areAlarmsTrusted || !isScheduled(notification),
-    ),
+    obsoleteIds,
+    replacement: hasSameContent(newest, current) ? null : current,
   };
 }

@@ -9,6 +9,23 @@ const REMINDER = {
   fireAt: Date.parse('2027-01-14T09:00:00Z'),
 };
 
+test.each([
+  [26, 'SET_EXACT_AND_ALLOW_WHILE_IDLE'],
+  [30, 'SET_EXACT_AND_ALLOW_WHILE_IDLE'],
+  [31, 'SET_AND_ALLOW_WHILE_IDLE'],
+])(
+  'Android API level %i gets the alarm type %s',
+  async (apiLevel, typeName) => {
+    jest.useFakeTimers({ now: Date.parse('2027-01-07T10:00:00Z') });
+    const { modules } = installNativeStubs('android', { apiLevel });
+    const { AlarmType } = require('@notifee/react-native');
+    const { notifications } = require('../../src/device/notifications');
+    await notifications.scheduleNotification(REMINDER);
+    const { trigger } = modules.NotifeeApiModule.triggers.get(REMINDER.id);
+    expect(trigger.alarmManager.type).toBe(AlarmType[typeName]);
+  },
+);
+
 describe.each(PLATFORMS)('notifications on %s', platform => {
   let notifee, notifications, listener, notification;
 
@@ -68,9 +85,37 @@ describe.each(PLATFORMS)('notifications on %s', platform => {
     ).rejects.toThrow('must be in the future');
   });
 
-  test('clears the tray and keeps the schedule', async () => {
-    await notifications.dismissDeliveredNotifications();
-    expect(notifee.cancelDisplayedNotifications).toHaveBeenCalledTimes(1);
+  test('replaces a delivered notification silently, and dismisses it', async () => {
+    const groupSummary = {
+      id: '2147483647',
+      android: { group: 'ranker_group' },
+    };
+    notifee.displayed.set(REMINDER.id, { notification });
+    notifee.displayed.set(groupSummary.id, { notification: groupSummary });
+    expect(await notifications.getDeliveredNotifications()).toEqual([REMINDER]);
+
+    const replacement = { ...REMINDER, body: 'Zoë: Tripod' };
+    await notifications.replaceDeliveredNotification(replacement);
+    expect(await notifications.getDeliveredNotifications()).toEqual([
+      replacement,
+    ]);
+    const silentOptions = {
+      android: { onlyAlertOnce: true },
+      ios: {
+        interruptionLevel: 'passive',
+        foregroundPresentationOptions: {
+          banner: false,
+          list: true,
+          sound: false,
+        },
+      },
+    };
+    expect(
+      notifee.displayed.get(REMINDER.id).notification[platform],
+    ).toMatchObject(silentOptions[platform]);
+
+    await notifications.dismissDeliveredNotification(REMINDER.id);
+    expect(await notifications.getDeliveredNotifications()).toEqual([]);
     expect(notifee.triggers.size).toBe(1);
   });
 

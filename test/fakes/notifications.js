@@ -10,6 +10,8 @@ export function createFakeNotifications(clock) {
   let pressListener = null;
   let hasLaunchPress = false;
 
+  const listOtherDelivered = id => fake.tray.filter(entry => entry.id !== id);
+
   const fake = {
     scheduleError: null,
     cancelError: null,
@@ -43,8 +45,16 @@ export function createFakeNotifications(clock) {
       fake.cancelledIds.push(id);
     },
 
-    async dismissDeliveredNotifications() {
-      fake.tray = [];
+    async getDeliveredNotifications() {
+      return [...fake.tray];
+    },
+
+    async replaceDeliveredNotification({ id, title, body, fireAt }) {
+      fake.tray = [...listOtherDelivered(id), { id, title, body, fireAt }];
+    },
+
+    async dismissDeliveredNotification(id) {
+      fake.tray = listOtherDelivered(id);
     },
 
     subscribeToPress(listener) {
@@ -67,7 +77,7 @@ export function createFakeNotifications(clock) {
         if (fireAt <= clock.getTime() && !droppedIds.has(id)) {
           scheduled.delete(id);
           fake.fired.push(notification);
-          fake.tray.push(notification);
+          fake.tray = [...listOtherDelivered(id), notification];
         }
       }
     },

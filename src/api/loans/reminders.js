@@ -1,95 +1,101 @@
-import { replaceReminders, selectLoanGroups } from '../../db/reminders';
 import {
+  countMissingReminders,
+  deleteReminders,
+  insertMissingReminders,
+  selectDueBorrowers,
+  selectDueItems,
+  selectLoanGroups,
+} from '../../db/reminders';
+import {
+  DETAILED_DAY_COUNT,
   getNotificationSlot,
-  planSchedulerChanges,
+  listReminderDays,
 } from '../../domain/notificationPlan';
 import { attemptTask } from '../../utils/async';
 import { refreshPermission } from '../preferences/permissions';
+import { updateScheduler, updateTray } from '../support/notificationScheduler';
 import { getToday } from '../support/time';
 
-/** Runs every task even if one fails, then throws the first error. */
-async function runAllTasks(tasks) {
-  const errors = [];
-  for (const task of tasks) {
-    await task().catch(error => errors.push(error));
-  }
-  if (errors.length > 0) {
-    throw errors[0];
-  }
+/** Adds `borrowers` to each day and, where it has only one, that one's `items`. */
+async function readDayDetails(execute, days) {
+  const getDayRows = (rows, day) => rows.filter(row => row.date === day.date);
+  const borrowers = await selectDueBorrowers(
+    execute,
+    days.map(day => day.date),
+  );
+  const items = await selectDueItems(
+    execute,
+    days
+      .filter(day => getDayRows(borrowers, day).length === 1)
+      .map(day => day.date),
+  );
+  return days.map(day => ({
+    ...day,
+    borrowers: getDayRows(borrowers, day),
+    items: getDayRows(items, day),
+  }));
 }
 
-async function updateReminderRows({ database }, loanGroups, settings) {
-  const staleSchedules = loanGroups.flatMap(group => {
-    const slot = getNotificationSlot(group.dueDate, settings);
+function readLoans(context) {
+  return context.database.runQuery(async execute => {
+    const loanGroups = await selectLoanGroups(execute);
+    const days = listReminderDays(loanGroups, getToday(context));
+    return {
+      loanGroups,
+      missingReminderCount: await countMissingReminders(execute),
+      reminderDays: [
+        ...(await readDayDetails(execute, days.slice(0, DETAILED_DAY_COUNT))),
+        ...days.slice(DETAILED_DAY_COUNT),
+      ],
+    };
+  });
+}
+
+async function updateReminderRows(
+  { database, state },
+  { loanGroups, missingReminderCount },
+) {
+  const schedules = loanGroups.map(({ dueDate, fireAt: storedFireAt }) => {
+    const slot = getNotificationSlot(dueDate, state.settings);
     const fireAt = new Date(slot.fireAt).toISOString();
-    return fireAt === group.fireAt
-      ? []
-      : [{ dueDate: group.dueDate, notificationId: slot.id, fireAt }];
+    const isStale = storedFireAt !== null && storedFireAt !== fireAt;
+    return { dueDate, notificationId: slot.id, fireAt, isStale };
   });
-  if (staleSchedules.length > 0) {
-    await database.runTransaction(execute =>
-      replaceReminders(execute, staleSchedules),
-    );
-  }
-}
-
-/** Returns false if the time of a notification passed before it was scheduled. */
-async function applyPlan(context, loanGroups, settings) {
-  const { clock, notifications } = context.services;
-  const { obsoleteIds, missingNotifications } = planSchedulerChanges({
-    scheduled: await notifications.getScheduledNotifications(),
-    loanGroups,
-    settings,
-    now: clock.getTime(),
-    areAlarmsTrusted: context.areAlarmsTrusted,
-  });
-  let isComplete = true;
-  await runAllTasks([
-    ...obsoleteIds.map(id => () => notifications.cancelNotification(id)),
-    ...missingNotifications.map(notification => async () => {
-      if (notification.fireAt > clock.getTime()) {
-        await notifications.scheduleNotification(notification);
-      } else {
-        isComplete = false;
-      }
-    }),
-  ]);
-  context.areAlarmsTrusted = true;
-  return isComplete;
-}
-
-async function updateNotifications(context, loanGroups, settings) {
-  const status = await refreshPermission(context, 'notifications');
-  const notifiedGroups = status === 'granted' ? loanGroups : [];
-  if (!(await applyPlan(context, notifiedGroups, settings))) {
-    // The second plan treats that notification as late, and rewrites it.
-    await applyPlan(context, notifiedGroups, settings);
-  }
-  const today = getToday(context);
-  if (loanGroups.every(group => group.dueDate > today)) {
-    await context.services.notifications.dismissDeliveredNotifications();
+  const staleDates = schedules
+    .filter(schedule => schedule.isStale)
+    .map(schedule => schedule.dueDate);
+  if (staleDates.length > 0 || missingReminderCount > 0) {
+    await database.runTransaction(async execute => {
+      await deleteReminders(execute, staleDates);
+      await insertMissingReminders(execute, schedules);
+    });
   }
 }
 
 /**
- * Makes the Reminder table and the system's notifications match the active
- * loans. Never rejects: returns whether it succeeded, and records a failure in
+ * Makes the Reminder table, the scheduler and the tray match the active loans.
+ * Never rejects: returns whether it succeeded, and records a failure in
  * `context.state.haveRemindersFailed`.
  */
 export function reconcileReminders(context) {
   return context.reminderMutex.runExclusive(async () => {
-    const hasSucceeded = await attemptTask(
-      context.services.logger,
-      'reconcileReminders',
-      async () => {
-        const loanGroups = await context.database.runQuery(selectLoanGroups);
-        const { settings } = context.state;
-        await runAllTasks([
-          () => updateReminderRows(context, loanGroups, settings),
-          () => updateNotifications(context, loanGroups, settings),
-        ]);
-      },
-    );
+    let hasSucceeded = true;
+
+    async function attemptStep(step) {
+      const { logger } = context.services;
+      if (!(await attemptTask(logger, 'reconcileReminders', step))) {
+        hasSucceeded = false;
+      }
+    }
+
+    await attemptStep(async () => {
+      const loans = await readLoans(context);
+      await attemptStep(() => updateReminderRows(context, loans));
+      const status = await refreshPermission(context, 'notifications');
+      const reminderDays = status === 'granted' ? loans.reminderDays : [];
+      await attemptStep(() => updateScheduler(context, reminderDays));
+      await updateTray(context, reminderDays);
+    });
     context.updateState({ haveRemindersFailed: !hasSucceeded });
     return hasSucceeded;
   });

@@ -12,12 +12,19 @@ import {
   selectToday,
 } from '../../store/deviceSlice';
 
+const selectLastDeliveredId = state => state.device.lastDeliveredId;
+
 export function NextReminder({ dueDate }) {
   const { clock } = useServices();
   const today = useSelector(selectToday);
   const settings = useSelector(selectSettings);
   const problem = useSelector(selectReminderProblem);
-  const fireAt = getNextReminderTime(dueDate, settings, clock.getTime());
+  const lastDeliveredId = useSelector(selectLastDeliveredId);
+  const fireAt = getNextReminderTime(dueDate, {
+    settings,
+    now: clock.getTime(),
+    lastDeliveredId,
+  });
   const [, forceRender] = useReducer(count => count + 1, 0);
 
   useEffect(() => clock.scheduleCallback(fireAt, forceRender), [clock, fireAt]);

@@ -1,7 +1,9 @@
 const EVENT_NAME = 'app.notifee.notification-event';
 const FIRST_EXACT_ALARM_TYPE = 2;
+const EXACT_ALARM_PERMISSION_API_LEVEL = 31;
+const DISPLAYED_NOTIFICATION_TYPE = 1;
 
-/** NotifeeApiModule. `triggers` maps an id to `{ notification, trigger }`. */
+/** NotifeeApiModule. `triggers` and `displayed` map an id to `{ notification, trigger }`. */
 export function createNotifeeStub({ platform, apiLevel, permissions }) {
   const { AppRegistry, DeviceEventEmitter } = require('react-native');
   const registerTask = jest.spyOn(AppRegistry, 'registerHeadlessTask');
@@ -12,7 +14,10 @@ export function createNotifeeStub({ platform, apiLevel, permissions }) {
     if (!channelIds.has(channelId)) {
       throw new Error(`Unknown channel: channelId=${channelId}`);
     }
-    if (alarmManager?.type >= FIRST_EXACT_ALARM_TYPE) {
+    if (
+      apiLevel >= EXACT_ALARM_PERMISSION_API_LEVEL &&
+      alarmManager?.type >= FIRST_EXACT_ALARM_TYPE
+    ) {
       throw new Error(`Exact alarm not permitted: type=${alarmManager.type}`);
     }
   }
@@ -20,6 +25,7 @@ export function createNotifeeStub({ platform, apiLevel, permissions }) {
   const stub = {
     ANDROID_API_LEVEL: apiLevel,
     triggers: new Map(),
+    displayed: new Map(),
     launchPress: null,
     blockedChannelIds: [],
 
@@ -40,10 +46,22 @@ export function createNotifeeStub({ platform, apiLevel, permissions }) {
     isChannelBlocked: async id => stub.blockedChannelIds.includes(id),
     getInitialNotification: async () => stub.launchPress,
     getTriggerNotifications: async () => [...stub.triggers.values()],
-    cancelDisplayedNotifications: jest.fn(async () => {}),
+    getDisplayedNotifications: async () => [...stub.displayed.values()],
+    cancelDisplayedNotification: async id => stub.displayed.delete(id),
     cancelTriggerNotification: async id => stub.triggers.delete(id),
-    cancelAllNotificationsWithIds: async ids =>
-      ids.forEach(id => stub.triggers.delete(id)),
+
+    async cancelAllNotificationsWithIds(ids, type) {
+      const entries =
+        type === DISPLAYED_NOTIFICATION_TYPE ? stub.displayed : stub.triggers;
+      ids.forEach(id => entries.delete(id));
+    },
+
+    async displayNotification(notification) {
+      if (platform === 'android') {
+        assertDeliverable(notification, {});
+      }
+      stub.displayed.set(notification.id, { notification });
+    },
 
     async createTriggerNotification(notification, trigger) {
       if (platform === 'android') {

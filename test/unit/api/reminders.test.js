@@ -1,4 +1,3 @@
-import { createContext } from '../../../src/api/context';
 import { saveItem } from '../../../src/api/items/items';
 import { changeDueDate } from '../../../src/api/loans/corrections';
 import { reconcileReminders } from '../../../src/api/loans/reminders';
@@ -16,8 +15,12 @@ import {
   seedItems,
 } from '../../support/operations';
 import { shiftDate } from '../model/reminderModel';
-
-const DEFAULT_TIMES = ['2027-01-14T09:00', '2027-01-15T09:00'];
+import {
+  DEFAULT_TIMES,
+  deliverUntil,
+  expectSchedule,
+  lendAndSchedule,
+} from '../support/reminders';
 
 let context;
 let clock;
@@ -30,90 +33,123 @@ beforeEach(async () => {
 
 const getReminderRows = () => queryRows(context, 'SELECT * FROM reminders');
 
-/** Reconciles, then asserts the scheduled local times. Returns the notifications. */
-async function expectSchedule(expectedTimes) {
-  expect(await reconcileReminders(context)).toBe(true);
-  const scheduled = notifications.listScheduled();
-  expect(scheduled.map(({ fireAt }) => new Date(fireAt))).toEqual(
-    expectedTimes.map(time => new Date(time)),
-  );
-  return scheduled;
-}
-
-async function lendAndSchedule(assetTags) {
-  await checkOutTags(context, assetTags);
-  return expectSchedule(DEFAULT_TIMES);
-}
-
-function deliverUntil(time) {
-  clock.setTime(time);
-  notifications.deliverDueNotifications();
-  return notifications.fired.map(notification => notification.title);
-}
-
 describe('the schedule', () => {
-  test('a loan has one Reminder row, a notification on its due date and one the day after', async () => {
-    const [due, overdue] = await lendAndSchedule(['A']);
+  test('a loan has one Reminder row, for the notification of its due date', async () => {
+    const [due, overdue] = await lendAndSchedule(context, ['A']);
     expect([due.title, overdue.title]).toEqual([
       '1 item due today',
       '1 item overdue',
     ]);
-    expect(due.body).toMatch(/Item A.*Field team B/);
+    expect(due.body).toBe('Field team B: Item A (A)');
     expect(getReminderRows()).toMatchObject([
       { notification_id: due.id, fire_at: '2027-01-14T08:00:00.000Z' },
     ]);
   });
 
-  test('100 items share one notification, which names the last one out and goes with it', async () => {
+  test('with the app closed for 100 days, a loan is notified on its due date, 7 days and 12 weeks', async () => {
+    await lendAndSchedule(context, ['A']);
+    deliverUntil(context, '2027-04-24T10:00');
+    const dayCounts = [0, 1, 2, 3, 4, 5, 6];
+    for (let weekCount = 1; weekCount <= 13; weekCount += 1) {
+      dayCounts.push(7 * weekCount);
+    }
+    expect(notifications.fired.map(({ fireAt }) => new Date(fireAt))).toEqual(
+      dayCounts.map(
+        count => new Date(`${shiftDate('2027-01-14', count)}T09:00`),
+      ),
+    );
+
+    await checkInTags(context, ['A']);
+    await reconcileReminders(context);
+    expect(deliverUntil(context, '2028-01-01')).toHaveLength(20);
+  });
+
+  test('100 items share one notification, which is cancelled when the last is checked in', async () => {
     const tags = createTags(100);
     await seedItems(context, tags);
-    expect((await lendAndSchedule(tags))[0].title).toBe('100 items due today');
+    expect((await lendAndSchedule(context, tags))[0].title).toBe(
+      '100 items due today',
+    );
     expect(getReminderRows()).toHaveLength(100);
 
     await checkInTags(context, tags.slice(0, 99));
-    for (const { body } of await expectSchedule(DEFAULT_TIMES)) {
-      expect(body).toBe('Item LAP-0100 · LAP-0100 · Field team B');
-    }
+    const [{ body }] = await expectSchedule(context, DEFAULT_TIMES);
+    expect(body).toBe('Field team B: Item LAP-0100 (LAP-0100)');
 
     await checkInTags(context, ['LAP-0100']);
-    await expectSchedule([]);
+    await expectSchedule(context, []);
     expect(getReminderRows()).toEqual([]);
   });
 
-  test('of 80 due dates the earliest 50 are scheduled, and a later run adds the rest', async () => {
-    const tags = createTags(80);
-    const dates = Array.from({ length: 81 }, (_, index) =>
-      shiftDate('2027-01-08', index),
-    );
+  test('of 120 due dates the earliest 50 are scheduled, and a check-out rewrites only 10', async () => {
+    const tags = createTags(120);
+    const dates = tags.map((_, index) => shiftDate('2027-01-08', index));
     await seedItems(context, tags);
     for (const [index, tag] of tags.entries()) {
-      await checkOutTags(context, [tag], { dueDate: dates[79 - index] });
+      await checkOutTags(context, [tag], { dueDate: dates[119 - index] });
     }
     const times = dates.map(date => `${date}T09:00`);
-    await expectSchedule(times.slice(0, 50));
-    deliverUntil(times[39]);
-    await expectSchedule(times.slice(40));
+    const scheduled = await expectSchedule(context, times.slice(0, 50));
+    expect(scheduled[9].title).toBe('1 item due today, 9 overdue');
+    expect(scheduled[49].body).toMatch(/^Open LendTag/);
+
+    await checkOutTags(context, ['A'], { dueDate: dates[0] });
+    const rescheduled = await expectSchedule(context, times.slice(0, 50));
+    expect(
+      rescheduled.filter(entry => !scheduled.includes(entry)),
+    ).toHaveLength(10);
+    expect(notifications.cancelledIds).toEqual([]);
+
+    deliverUntil(context, times[39]);
+    await expectSchedule(context, times.slice(40, 90));
   });
+
+  test.each([
+    [
+      'Team',
+      'Team 6 (4), Team 5 (3), Team 3 (2), Team 4 (2), Team 1 (1), Team 2 (1)',
+    ],
+    [
+      'Department of Earth Sciences, survey',
+      expect.stringMatching(
+        /^D.* 6 \(4\), D.* 5 \(3\), D.* 3 \(2\) and 4 more items$/,
+      ),
+    ],
+  ])(
+    '13 items with six borrowers named %j list as many borrowers as fit',
+    async (name, body) => {
+      const tags = createTags(13);
+      await seedItems(context, tags);
+      for (const [index, itemCount] of [1, 1, 2, 2, 3, 4].entries()) {
+        await checkOutTags(context, tags.splice(0, itemCount), {
+          borrower: `${name} ${index + 1}`,
+        });
+      }
+      const [notification] = await expectSchedule(context, DEFAULT_TIMES);
+      expect(notification).toMatchObject({ title: '13 items due today', body });
+    },
+  );
 
   test('a loan due today, made after the reminder hour, is announced as overdue tomorrow', async () => {
     await checkOutTags(context, ['A'], { dueDate: '2027-01-07' });
-    expect(await expectSchedule(['2027-01-08T09:00'])).toMatchObject([
-      { title: '1 item overdue' },
-    ]);
+    const [{ title }] = await expectSchedule(context, ['2027-01-08T09:00']);
+    expect(title).toBe('1 item overdue');
   });
 
-  test('an overdue loan always has the next reminder hour', async () => {
-    await lendAndSchedule(['A']);
-    deliverUntil('2027-01-20T08:00');
-    await expectSchedule(['2027-01-20T09:00']);
-    deliverUntil('2027-01-20T09:00');
-    await expectSchedule(['2027-01-21T09:00']);
+  test('each use of the app starts the repeats of an overdue loan again', async () => {
+    await lendAndSchedule(context, ['A']);
+    deliverUntil(context, '2027-01-20T08:00');
+    await expectSchedule(context, ['2027-01-20T09:00']);
+    deliverUntil(context, '2027-01-20T09:00');
+    expect(
+      await expectSchedule(context, ['2027-01-21T09:00', '2027-01-22T09:00']),
+    ).toHaveLength(19);
   });
 
   test('a day with due and overdue loans has one notification', async () => {
     await checkOutTags(context, ['A'], { dueDate: '2027-01-13' });
     await checkOutTags(context, ['B']);
-    const scheduled = await expectSchedule([
+    const scheduled = await expectSchedule(context, [
       '2027-01-13T09:00',
       ...DEFAULT_TIMES,
     ]);
@@ -126,32 +162,38 @@ describe('the schedule', () => {
     await checkOutTags(context, ['A'], {
       dueDate: addCalendarDays(toCalendarDate(clock.getTime()), 7),
     });
-    await expectSchedule(['2027-03-17T09:00-04:00', '2027-03-18T09:00-04:00']);
+    await expectSchedule(context, [
+      '2027-03-17T09:00-04:00',
+      '2027-03-18T09:00-04:00',
+    ]);
   });
 
   test('a new due date, hour or time zone leaves nothing at the old time', async () => {
-    await lendAndSchedule(['A']);
+    await lendAndSchedule(context, ['A']);
     await changeDueDate(context, {
       itemId: getItemId(context, 'A'),
       dueDate: '2027-02-01',
     });
-    await expectSchedule(['2027-02-01T09:00', '2027-02-02T09:00']);
+    await expectSchedule(context, ['2027-02-01T09:00', '2027-02-02T09:00']);
     await updateSettings(context, { reminderHour: 0 });
-    await expectSchedule(['2027-02-01T00:00', '2027-02-02T00:00']);
+    await expectSchedule(context, ['2027-02-01T00:00', '2027-02-02T00:00']);
     setTimeZone('Asia/Tokyo');
-    await expectSchedule(['2027-02-01T00:00+09:00', '2027-02-02T00:00+09:00']);
+    await expectSchedule(context, [
+      '2027-02-01T00:00+09:00',
+      '2027-02-02T00:00+09:00',
+    ]);
     expect(getReminderRows()).toMatchObject([
       { fire_at: '2027-01-31T15:00:00.000Z' },
     ]);
   });
 
   test('renaming an item rewrites its notification', async () => {
-    await lendAndSchedule(['A']);
+    await lendAndSchedule(context, ['A']);
     await saveItem(context, {
       itemId: getItemId(context, 'A'),
       values: { name: 'Projector', assetTag: 'A' },
     });
-    expect((await expectSchedule(DEFAULT_TIMES))[0].body).toContain(
+    expect((await expectSchedule(context, DEFAULT_TIMES))[0].body).toContain(
       'Projector',
     );
   });
@@ -162,19 +204,11 @@ describe('the schedule', () => {
       'scheduleNotification',
     );
     await checkOutTags(context, ['A']);
-    await Promise.all([1, 2, 3].map(() => expectSchedule(DEFAULT_TIMES)));
-    expect(scheduleNotification).toHaveBeenCalledTimes(2);
+    await Promise.all(
+      [1, 2, 3].map(() => expectSchedule(context, DEFAULT_TIMES)),
+    );
+    expect(scheduleNotification).toHaveBeenCalledTimes(20);
     expect(notifications.cancelledIds).toEqual([]);
-  });
-
-  test('a delivered notification stays in the tray until its last item is back', async () => {
-    await lendAndSchedule(['A']);
-    deliverUntil('2027-01-14T10:00');
-    await expectSchedule(['2027-01-15T09:00']);
-    expect(notifications.tray).toHaveLength(1);
-    await checkInTags(context, ['A']);
-    await expectSchedule([]);
-    expect(notifications.tray).toEqual([]);
   });
 
   test.each([
@@ -186,111 +220,11 @@ describe('the schedule', () => {
     'at %s, the next reminder of a loan due on 14 January is at %s',
     (now, expectedTime) => {
       expect(
-        getNextReminderTime('2027-01-14', { reminderHour: 9 }, Date.parse(now)),
+        getNextReminderTime('2027-01-14', {
+          settings: { reminderHour: 9 },
+          now: Date.parse(now),
+        }),
       ).toBe(Date.parse(expectedTime));
     },
   );
-});
-
-describe('late delivery', () => {
-  beforeEach(async () => {
-    await lendAndSchedule(['A', 'B']);
-    clock.setTime('2027-01-14T09:02');
-    context = await createContext(context.services);
-  });
-
-  function expectOnlyItemB() {
-    expect(deliverUntil('2027-01-14T09:05')).toEqual(['1 item due today']);
-    expect(notifications.fired[0].body).toMatch(/^Item B[^\n]*$/);
-  }
-
-  test('a launch at 09:02 leaves the undelivered 09:00 notification alone', async () => {
-    await expectSchedule(DEFAULT_TIMES);
-    expect(deliverUntil('2027-01-14T09:05')).toEqual(['2 items due today']);
-  });
-
-  test('it is rewritten when one of its items comes back', async () => {
-    await checkInTags(context, ['A']);
-    await reconcileReminders(context);
-    await reconcileReminders(context);
-    expectOnlyItemB();
-  });
-
-  test('it is rewritten when the reminder hour arrives during the run', async () => {
-    clock.setTime('2027-01-14T08:59:59.999');
-    await checkInTags(context, ['A']);
-    await notifications.scheduleNotification({
-      id: 'orphan',
-      fireAt: Date.parse('2027-02-01'),
-    });
-    const { cancelNotification } = notifications;
-    notifications.cancelNotification = id => {
-      clock.advanceTime(5);
-      return cancelNotification(id);
-    };
-    expect(await reconcileReminders(context)).toBe(true);
-    expectOnlyItemB();
-  });
-
-  test('it is cancelled when all of them come back', async () => {
-    await checkInTags(context, ['A', 'B']);
-    await expectSchedule([]);
-  });
-});
-
-describe('recovery', () => {
-  test('a failed cancellation keeps the return, and a relaunch cancels the orphan', async () => {
-    await lendAndSchedule(['A']);
-    notifications.cancelError = new Error('Cancellation failed');
-    await checkInTags(context, ['A']);
-    expect(await reconcileReminders(context)).toBe(false);
-
-    notifications.cancelError = null;
-    context = await createContext(context.services);
-    await expectSchedule([]);
-    expect(getStatuses(context, ['A'])).toEqual(['available']);
-  });
-
-  test('a scheduling failure is reported until the next run repairs it', async () => {
-    notifications.scheduleError = new Error('Scheduling failed');
-    await checkOutTags(context, ['A']);
-    await reconcileReminders(context);
-    expect(context.state.haveRemindersFailed).toBe(true);
-
-    notifications.scheduleError = null;
-    await expectSchedule(DEFAULT_TIMES);
-    expect(context.state.haveRemindersFailed).toBe(false);
-  });
-
-  test('alarms that the system dropped but still lists fire after a relaunch', async () => {
-    await lendAndSchedule(['A']);
-    notifications.dropAlarms();
-    await reconcileReminders(await createContext(context.services));
-    expect(deliverUntil('2027-01-16T00:00')).toEqual([
-      '1 item due today',
-      '1 item overdue',
-    ]);
-  });
-
-  test('a permission granted in the system settings schedules every loan', async () => {
-    const { statuses, requestedNames } = context.services.permissions;
-    statuses.notifications = 'denied';
-    await checkOutTags(context, ['A']);
-    await expectSchedule([]);
-    expect(context.state.permissions.notifications).toBe('denied');
-
-    statuses.notifications = 'granted';
-    await expectSchedule(DEFAULT_TIMES);
-    expect(requestedNames).toEqual([]);
-  });
-
-  test('a permission status that cannot be read is a failure and cancels nothing', async () => {
-    const scheduled = await lendAndSchedule(['A']);
-    context.services.permissions.getStatus = () =>
-      Promise.reject(new Error('No activity'));
-    expect(
-      await reconcileReminders(await createContext(context.services)),
-    ).toBe(false);
-    expect(notifications.listScheduled()).toEqual(scheduled);
-  });
 });

@@ -31,9 +31,10 @@ const ACTION_NAMES = expandWeights({
   advanceClock: 4,
   passReminderHour: 2,
   rewindClock: 1,
-  changeHour: 1,
+  changeHour: 3,
   changeTimeZone: 1,
-  restartApp: 2,
+  restartApp: 1,
+  forceStopApp: 1,
 });
 
 async function createStepRunner(random, observed) {
@@ -45,6 +46,8 @@ async function createStepRunner(random, observed) {
   const { clock, notifications } = context.services;
   const loans = new Map();
   const firedIds = new Set();
+  let lastFired = null;
+  let hasFailed = false;
   let reminderHour = 9;
 
   const getToday = () => getLocalDate(clock.getTime());
@@ -60,9 +63,15 @@ async function createStepRunner(random, observed) {
 
   function deliverNotifications() {
     notifications.deliverDueNotifications();
-    for (const { id } of notifications.fired.splice(0)) {
-      expect([...firedIds]).not.toContain(id);
-      firedIds.add(id);
+    // An alarm that a force-stop dropped would stay listed after its time.
+    expect(
+      hasFailed ||
+        !(notifications.listScheduled()[0]?.fireAt <= clock.getTime()),
+    ).toBe(true);
+    for (const notification of notifications.fired.splice(0)) {
+      expect([...firedIds]).not.toContain(notification.id);
+      firedIds.add(notification.id);
+      lastFired = notification;
       observed.add('delivery');
     }
   }
@@ -108,18 +117,23 @@ async function createStepRunner(random, observed) {
     rewindClock() {
       clock.advanceTime(-random.getInteger(1, 1500) * MINUTE_MS);
       firedIds.clear();
+      if (lastFired?.fireAt > clock.getTime()) {
+        lastFired = null;
+      }
     },
     async changeHour() {
       reminderHour = random.getInteger(0, 23);
       await updateSettings(context, { reminderHour });
-      firedIds.clear();
     },
     changeTimeZone() {
       setTimeZone(random.pickValue(TIME_ZONES));
-      firedIds.clear();
     },
     async restartApp() {
       context = await createContext(context.services);
+    },
+    forceStopApp() {
+      notifications.dropAlarms();
+      return actions.restartApp();
     },
   };
 
@@ -128,12 +142,7 @@ async function createStepRunner(random, observed) {
     return (
       getLocalTime(getToday(), reminderHour) <= now &&
       [...loans.values()].some(({ dueDate }) => dueDate <= getToday()) &&
-      notifications
-        .listScheduled()
-        .some(
-          ({ id, fireAt }) =>
-            fireAt < now + MINUTE_MS && id.includes(getToday()),
-        )
+      notifications.listScheduled().some(({ id }) => id.includes(getToday()))
     );
   }
 
@@ -144,7 +153,8 @@ async function createStepRunner(random, observed) {
       random.getBoolean(8) ? new Error('Scheduler failed') : null;
     notifications.scheduleError = pickError();
     notifications.cancelError = pickError();
-    if (!(await reconcileReminders(context))) {
+    hasFailed = !(await reconcileReminders(context));
+    if (hasFailed) {
       expect(
         notifications.scheduleError ?? notifications.cancelError,
       ).not.toBeNull();
@@ -154,7 +164,10 @@ async function createStepRunner(random, observed) {
     assertReminders(context, {
       loans: [...loans.values()],
       reminderHour,
-      hasLateNotification,
+      isPending: date =>
+        (hasLateNotification && date === getToday()) ||
+        (getLocalTime(date, reminderHour) > clock.getTime() &&
+          !(date <= lastFired?.id.slice(-date.length))),
     });
     observed.add(hasLateNotification ? 'late' : 'punctual');
     observed.add(
