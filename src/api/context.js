@@ -33,7 +33,6 @@ export async function createContext(deviceServices, onFatalError) {
       settings: settingsSchema.getDefault(),
       areSettingsLoaded: false,
       permissions: UNKNOWN_PERMISSIONS,
-      isLocating: false,
       haveRemindersFailed: false,
       importSummary: null,
     },

@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ROUTES } from '../config/routes';
 import { useDialogs } from '../hooks/useDialogs';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
-import { colors, sizes, spacing } from '../theme';
 import { closeScreen } from '../shell/routing';
+import { colors, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './buttons';
 import { Icon } from './Icon';
@@ -34,6 +34,52 @@ export function BrandRow({ isCollapsed, children }) {
           {children}
         </Row>
       )}
+    </View>
+  );
+}
+
+function TitleRow({
+  title,
+  variant = 'title',
+  hasBackButton,
+  style,
+  children,
+}) {
+  const navigation = useNavigation();
+  return (
+    <Row style={[styles.row, style]}>
+      {hasBackButton && (
+        <IconButton
+          label="Back"
+          icon="ArrowLeft"
+          color="onPrimary"
+          onPress={() => closeScreen(navigation)}
+          style={styles.back}
+        />
+      )}
+      <Fill>
+        <AppText
+          role="heading"
+          variant={variant}
+          color="onPrimary"
+          numberOfLines={1}
+        >
+          {title}
+        </AppText>
+      </Fill>
+      {children}
+    </Row>
+  );
+}
+
+/** One navy row, which leaves a cart screen's height to its list. */
+export function CompactHeader({ title, children }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.brand, { paddingTop: insets.top }]}>
+      <TitleRow title={title} variant="heading" hasBackButton>
+        {children}
+      </TitleRow>
     </View>
   );
 }
@@ -66,25 +112,11 @@ export const AppHeader = memo(function AppHeader({ title, hasBackButton }) {
         />
       </BrandRow>
       {title && (
-        <Row style={[styles.row, styles.titleRow]}>
-          {hasBackButton && (
-            <IconButton
-              label="Back"
-              icon="ArrowLeft"
-              color="onPrimary"
-              onPress={() => closeScreen(navigation)}
-              style={styles.back}
-            />
-          )}
-          <AppText
-            role="heading"
-            variant="title"
-            color="onPrimary"
-            numberOfLines={1}
-          >
-            {title}
-          </AppText>
-        </Row>
+        <TitleRow
+          title={title}
+          hasBackButton={hasBackButton}
+          style={styles.titleRow}
+        />
       )}
     </View>
   );

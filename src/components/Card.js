@@ -3,9 +3,9 @@ import { colors, radii, shadows, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Column } from './layout';
 
-export function CardTitle({ children }) {
+export function CardTitle({ color = 'primary', children }) {
   return (
-    <AppText role="heading" aria-level={2} variant="strong" color="primary">
+    <AppText role="heading" aria-level={2} variant="strong" color={color}>
       {children}
     </AppText>
   );

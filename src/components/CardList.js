@@ -5,27 +5,23 @@ import {
   useRef,
   useState,
 } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, spacing } from '../theme';
+import { FlatList } from 'react-native';
 import { AppText } from './AppText';
-import { CardTitle } from './Card';
-import { layoutStyles, SplitRow, Stack } from './layout';
+import { CardSegment, SegmentHeading } from './CardSegment';
+import { layoutStyles, Stack } from './layout';
 
 const INITIAL_ROW_COUNT = 10;
 
-function RowFrame({ children }) {
+const MemoizedRow = memo(function MemoizedRow({
+  RowComponent,
+  row,
+  rowProps,
+  isLast,
+}) {
   return (
-    <View style={styles.sides}>
-      <View style={styles.row}>{children}</View>
-    </View>
-  );
-}
-
-const MemoizedRow = memo(function MemoizedRow({ RowComponent, row, rowProps }) {
-  return (
-    <RowFrame>
+    <CardSegment isLast={isLast}>
       <RowComponent row={row} {...rowProps} />
-    </RowFrame>
+    </CardSegment>
   );
 });
 
@@ -43,6 +39,7 @@ export function CardList({
   RowComponent,
   rowProps,
   emptyText,
+  emptyContent,
   panel,
   ...listProps
 }) {
@@ -65,11 +62,17 @@ export function CardList({
     panelOffset.current = nativeEvent.layout.y;
   }
 
+  const lastRow = rows.at(-1);
   const renderRow = useCallback(
     ({ item }) => (
-      <MemoizedRow RowComponent={RowComponent} row={item} rowProps={rowProps} />
+      <MemoizedRow
+        RowComponent={RowComponent}
+        row={item}
+        rowProps={rowProps}
+        isLast={item === lastRow}
+      />
     ),
-    [RowComponent, rowProps],
+    [RowComponent, rowProps, lastRow],
   );
 
   return (
@@ -90,54 +93,18 @@ export function CardList({
         <Stack>
           {header}
           {isPanelFirst && <Stack onLayout={recordPanelOffset}>{panel}</Stack>}
-          <SplitRow style={[styles.sides, styles.top]}>
-            <CardTitle>{title}</CardTitle>
-            {titleAction}
-          </SplitRow>
+          <CardSegment isFirst>
+            <SegmentHeading title={title}>{titleAction}</SegmentHeading>
+          </CardSegment>
         </Stack>
       }
       ListEmptyComponent={
-        <RowFrame>
-          <AppText color="secondary">{emptyText}</AppText>
-        </RowFrame>
+        <CardSegment isLast>
+          {emptyContent ?? <AppText color="secondary">{emptyText}</AppText>}
+        </CardSegment>
       }
-      ListFooterComponent={
-        <Stack>
-          <View style={[styles.sides, styles.bottom]} />
-          {!isPanelFirst && panel}
-        </Stack>
-      }
+      ListFooterComponent={<Stack>{!isPanelFirst && panel}</Stack>}
       {...listProps}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  sides: {
-    paddingHorizontal: spacing.md,
-    backgroundColor: colors.card,
-    borderColor: colors.border,
-    borderLeftWidth: sizes.border,
-    borderRightWidth: sizes.border,
-  },
-  top: {
-    minHeight: sizes.touchTarget + sizes.border,
-    borderTopWidth: sizes.border,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  row: {
-    minHeight: sizes.listRow,
-    justifyContent: 'center',
-    paddingVertical: spacing.xs,
-    borderColor: colors.border,
-    borderTopWidth: sizes.border,
-  },
-  bottom: {
-    height: radii.card,
-    marginTop: -spacing.xs,
-    borderBottomWidth: sizes.border,
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-  },
-});

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, spacing, tones } from '../theme';
-import { mapValues } from '../utils/objects';
+import { colors, radii, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
+import { toneBackgrounds } from './chips';
+import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 /** A radio group. `labels`, and `optionTones` if given, are keyed by value. */
@@ -17,8 +18,13 @@ export function OptionGroup({ label, labels, optionTones, value, onChange }) {
             role="radio"
             aria-checked={isChecked}
             onPress={() => onChange(optionValue)}
-            style={[styles.option, isChecked && checkedStyles[tone]]}
+            style={[styles.option, isChecked && toneBackgrounds[tone]]}
           >
+            {isChecked && (
+              <View style={styles.mark}>
+                <Icon name="Check" color={tone} size={sizes.smallIcon} />
+              </View>
+            )}
             <AppText variant="detailStrong" color={isChecked ? tone : 'text'}>
               {optionLabel}
             </AppText>
@@ -29,23 +35,24 @@ export function OptionGroup({ label, labels, optionTones, value, onChange }) {
   );
 }
 
-const checkedStyles = StyleSheet.create(
-  mapValues(tones, tone => ({
-    borderColor: tone.text,
-    backgroundColor: tone.background,
-  })),
-);
-
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  // The background shows through the gaps as dividers.
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: sizes.border,
+    overflow: 'hidden',
+    backgroundColor: colors.fieldBorder,
+    borderColor: colors.fieldBorder,
+    borderWidth: sizes.border,
+    borderRadius: radii.field,
+  },
   option: {
     flexGrow: 1,
     minWidth: '28%',
     alignItems: 'center',
     paddingHorizontal: spacing.sm,
     backgroundColor: colors.card,
-    borderColor: colors.fieldBorder,
-    borderWidth: sizes.border,
-    borderRadius: radii.small,
   },
+  mark: { position: 'absolute', top: spacing.xxs, left: spacing.xs },
 });

@@ -5,7 +5,7 @@ import { AppHeader } from './AppHeader';
 import { layoutStyles, Stack } from './layout';
 
 /** The header over `children`: a scrolling body, then an optional ActionBar. */
-export function Screen({ title, isTab, children }) {
+export function Screen({ title, isTab, header, children }) {
   const { left, right } = useSafeAreaInsets();
   // Android draws edge to edge, so it too leaves the keyboard to the app.
   return (
@@ -13,7 +13,7 @@ export function Screen({ title, isTab, children }) {
       behavior="padding"
       style={[styles.screen, { paddingLeft: left, paddingRight: right }]}
     >
-      <AppHeader title={title} hasBackButton={!isTab} />
+      {header ?? <AppHeader title={title} hasBackButton={!isTab} />}
       {children}
     </KeyboardAvoidingView>
   );

@@ -1,22 +1,53 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { navigationRef } from '../shell/routing';
+import { hideToast } from '../shell/toasts';
 import { colors, radii, shadows, sizes, spacing, tones } from '../theme';
 import { AppText } from './AppText';
+import { TextButton } from './buttons';
 import { Icon } from './Icon';
-import { layoutStyles, Row } from './layout';
+import { Fill, layoutStyles, Row } from './layout';
 import { TONE_ICONS } from './Notice';
 
-function renderMessage({ isVisible, text1, props: { tone } }) {
+function UndoButton({ routeKey, onUndo }) {
+  useEffect(
+    () =>
+      navigationRef.addListener('state', () => {
+        if (navigationRef.getCurrentRoute()?.key !== routeKey) {
+          hideToast();
+        }
+      }),
+    [routeKey],
+  );
+  return <TextButton label="Undo" onPress={onUndo} />;
+}
+
+function renderMessage({ isVisible, text1, props: { tone, ...undoProps } }) {
+  const hasUndo = Boolean(undoProps.onUndo);
   return (
     isVisible && (
       <View style={[layoutStyles.content, styles.frame]}>
         <Row
           role="status"
-          style={[styles.toast, { borderColor: tones[tone].text }]}
+          style={[
+            styles.toast,
+            !hasUndo && styles.passive,
+            { borderColor: tones[tone].text },
+          ]}
         >
           <Icon name={TONE_ICONS[tone]} color={tone} />
-          <AppText variant="detailStrong">{text1}</AppText>
+          <Fill style={styles.text}>
+            {/* Two lines keep a toast that takes taps within the brand row. */}
+            <AppText
+              variant="detailStrong"
+              numberOfLines={hasUndo ? 2 : undefined}
+            >
+              {text1}
+            </AppText>
+          </Fill>
+          {hasUndo && <UndoButton {...undoProps} />}
         </Row>
       </View>
     )
@@ -38,13 +69,14 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
+  frame: { pointerEvents: 'box-none' },
   // Taps pass through to the header, so a toast never has to be dismissed.
-  frame: { pointerEvents: 'none' },
+  passive: { pointerEvents: 'none' },
+  text: { paddingVertical: spacing.xs },
   toast: {
     minHeight: sizes.touchTarget,
     marginRight: sizes.touchTarget,
     paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
     backgroundColor: colors.card,
     borderLeftWidth: 2 * sizes.underline,
     borderRadius: radii.small,

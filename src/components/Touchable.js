@@ -1,5 +1,6 @@
 import { useContext } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
+import { WedgeContext } from '../hooks/useWedgeScanner';
 import { opacities, sizes } from '../theme';
 import { DoubleTapContext } from './DoubleTapGuard';
 
@@ -12,12 +13,14 @@ export function Touchable({
   ...props
 }) {
   const blockSecondTap = useContext(DoubleTapContext);
+  const wedgeScope = useContext(WedgeContext);
   return (
     <Pressable
       role={role}
       disabled={disabled}
       onPress={event => {
         blockSecondTap(event);
+        wedgeScope?.ensureFocus();
         onPress();
       }}
       style={({ pressed }) => [

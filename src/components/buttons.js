@@ -7,6 +7,8 @@ import { Icon } from './Icon';
 import { Column, Columns } from './layout';
 import { Touchable } from './Touchable';
 
+const WIDE_WEIGHT = 9;
+
 /** A pill. `variant` is `primary`, `secondary` or `danger`. */
 export function Button({
   label,
@@ -40,14 +42,21 @@ export function Button({
   );
 }
 
-/** Buttons of equal width, which stack when the text is large. */
-export function ButtonRow({ children }) {
+/** Buttons that stack when the text is large. `isPrimaryWide` widens the primary. */
+export function ButtonRow({ isPrimaryWide, children }) {
   return (
     <Columns>
       {Children.map(
         children,
         child =>
-          child && <Column minWidth={sizes.narrowColumn}>{child}</Column>,
+          child && (
+            <Column
+              weight={isPrimaryWide && !child.props.variant ? WIDE_WEIGHT : 1}
+              minWidth={sizes.narrowColumn}
+            >
+              {child}
+            </Column>
+          ),
       )}
     </Columns>
   );

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { CONDITION_LABELS } from '../domain/conditions';
 import { STATUS_LABELS } from '../domain/itemStatus';
-import { SHEET_STATE_LABELS } from '../domain/sheetState';
 import { radii, spacing, tones } from '../theme';
 import { mapValues } from '../utils/objects';
 import { AppText } from './AppText';
@@ -21,14 +20,6 @@ export const CONDITION_TONES = {
   missing_part: 'warning',
 };
 
-const SHEET_STATE_TONES = {
-  draft: 'neutral',
-  pending: 'warning',
-  approved: 'success',
-  rejected: 'danger',
-  fulfilled: 'info',
-};
-
 export function Chip({ label, tone }) {
   return (
     <View style={[styles.chip, toneBackgrounds[tone]]}>
@@ -41,12 +32,6 @@ export function Chip({ label, tone }) {
 
 export function StatusChip({ status }) {
   return <Chip label={STATUS_LABELS[status]} tone={STATUS_TONES[status]} />;
-}
-
-export function SheetStateChip({ state }) {
-  return (
-    <Chip label={SHEET_STATE_LABELS[state]} tone={SHEET_STATE_TONES[state]} />
-  );
 }
 
 /** Renders nothing for an item that is OK. */

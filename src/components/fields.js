@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useWedgeInput } from '../hooks/useWedgeScanner';
 import { colors, radii, sizes, spacing, typography } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -37,9 +38,15 @@ export function TextField({
   icon,
   accessory,
   errorMessage,
-  ...inputProps
+  isStrong,
+  ...props
 }) {
   const [isFocused, setIsFocused] = useState(false);
+  const inputProps = useWedgeInput({
+    ...props,
+    onFocus: () => setIsFocused(true),
+    onBlur: () => setIsFocused(false),
+  });
   return (
     <FieldFrame label={!isLabelHidden && label} errorMessage={errorMessage}>
       <View
@@ -53,11 +60,9 @@ export function TextField({
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.placeholder}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
           // iOS keeps a multiline input above the keyboard only if it does not scroll.
           scrollEnabled={!inputProps.multiline}
-          style={styles.input}
+          style={[styles.input, isStrong && styles.strongInput]}
           {...inputProps}
         />
         {accessory}
@@ -88,9 +93,16 @@ export function FormTextField({ control, name, ...props }) {
 }
 
 /** Looks like a field, and opens a dialog to change its `value`. */
-export function PickerField({ label, value, icon, errorMessage, onPress }) {
+export function PickerField({
+  label,
+  isLabelHidden,
+  value,
+  icon,
+  errorMessage,
+  onPress,
+}) {
   return (
-    <FieldFrame label={label} errorMessage={errorMessage}>
+    <FieldFrame label={!isLabelHidden && label} errorMessage={errorMessage}>
       <Touchable
         aria-label={`${label}: ${value}`}
         onPress={onPress}
@@ -134,6 +146,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  strongInput: { fontFamily: typography.strong.fontFamily },
   picker: { paddingRight: spacing.sm },
   pickerValue: { flexGrow: 1 },
 });

@@ -50,5 +50,5 @@ export const layoutStyles = StyleSheet.create({
     alignSelf: 'center',
     paddingHorizontal: spacing.md,
   },
-  page: { paddingVertical: spacing.md },
+  page: { paddingVertical: spacing.sm },
 });

@@ -3,6 +3,7 @@ export const MAX_ASSET_TAG_LENGTH = 256;
 export const MAX_LONG_TEXT_LENGTH = 5000;
 export const MAX_TEXT_LENGTH = 200;
 export const MAX_CART_ITEM_COUNT = 500;
+export const MAX_REJECTED_SCAN_COUNT = 50;
 export const MAX_LOAN_DAYS = 365;
 
 export const MAX_IMPORT_ROW_COUNT = 5000;

@@ -82,3 +82,12 @@ export async function selectRecentBorrowers(execute, typedText) {
   );
   return rows.map(row => row.name);
 }
+
+export async function countOverdueLoans(execute, name, today) {
+  const [{ loanCount }] = await execute(
+    `SELECT COUNT(*) AS loanCount FROM active_loans
+      WHERE borrower_key = ? AND due_date < ?`,
+    [toBorrowerKey(name), today],
+  );
+  return loanCount;
+}

@@ -1,14 +1,23 @@
-import { toComparisonKey, toUnpaddedKey } from '../domain/textKeys';
+import { toBareKey, toComparisonKey, toUnpaddedKey } from '../domain/textKeys';
 import { ITEM_VIEW_COLUMNS, ITEM_VIEW_TABLES } from './itemView';
 import { executeWhereIn } from './statements';
 
-/** The indexed columns by which a code finds or suggests `item`. */
+/** A variant is stored only where it differs, which keeps its index small. */
+function toKeyVariant(key, createVariant) {
+  const variant = createVariant(key);
+  return variant === key ? null : variant;
+}
+
+/** The indexed columns by which a code finds or suggests an item. */
 export function toLookupColumns({ assetTag, serial }) {
   const assetTagKey = toComparisonKey(assetTag);
+  const serialKey = toComparisonKey(serial ?? '');
   return {
     asset_tag_key: assetTagKey,
     unpadded_tag_key: toUnpaddedKey(assetTagKey),
-    serial_key: serial && toComparisonKey(serial),
+    bare_tag_key: toKeyVariant(assetTagKey, toBareKey),
+    serial_key: serialKey,
+    unpadded_serial_key: toKeyVariant(serialKey, toUnpaddedKey),
   };
 }
 
@@ -36,12 +45,48 @@ export async function selectItemByTags(execute, assetTags) {
   return assetTags.map(findItem).find(Boolean) ?? null;
 }
 
-/** Up to two items whose serial, or tag but for leading zeros, is `code`. */
-export function selectSimilarItems(execute, code) {
-  const key = toComparisonKey(code);
+/** Views of up to two items that have one of `keys` in one of `columns`. */
+async function selectItemsByKeys(execute, columns, keys) {
+  if (keys.length === 0) {
+    return [];
+  }
+  const matches = columns.flatMap(column =>
+    keys.map(
+      (_, index) =>
+        `SELECT sequence FROM items WHERE ${column} = ?${index + 1}`,
+    ),
+  );
+  // An item matches each column at most once, so this many rows include a second item.
   return execute(
-    `SELECT id, name, asset_tag AS assetTag FROM items
-      WHERE serial_key = ? OR unpadded_tag_key = ? LIMIT 2`,
-    [key, toUnpaddedKey(key)],
+    `SELECT ${ITEM_VIEW_COLUMNS} FROM ${ITEM_VIEW_TABLES} WHERE items.sequence IN
+      (${matches.join(' UNION ALL ')} LIMIT ${columns.length + 1}) LIMIT 2`,
+    keys,
+  );
+}
+
+/** Up to two items whose tag is `code` but for asterisks or GS1 brackets. */
+export function selectItemsByBareTag(execute, code) {
+  return selectItemsByKeys(
+    execute,
+    ['asset_tag_key', 'bare_tag_key'],
+    [toBareKey(toComparisonKey(code))],
+  );
+}
+
+/** Up to two items whose tag or serial is `code` but for leading zeros. */
+export function selectItemsByUnpaddedCode(execute, code) {
+  return selectItemsByKeys(
+    execute,
+    ['unpadded_tag_key', 'serial_key', 'unpadded_serial_key'],
+    [toUnpaddedKey(toComparisonKey(code))],
+  );
+}
+
+/** Up to two items whose tag or serial is one of `codes`. */
+export function selectItemsByCodes(execute, codes) {
+  return selectItemsByKeys(
+    execute,
+    ['asset_tag_key', 'serial_key'],
+    [...new Set(codes.map(toComparisonKey))],
   );
 }

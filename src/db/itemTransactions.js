@@ -35,7 +35,7 @@ export function selectLatestTransactions(execute, itemIds) {
   return executeWhereIn(
     execute,
     `SELECT items.id AS itemId, latest.sequence AS sequence, latest.type AS type,
-        borrowers.name AS borrower,
+        latest.id AS id, borrowers.name AS borrower,
         latest.location_text AS locationText,
         COALESCE(latest.condition, 'ok') AS condition,
         latest.condition_note AS conditionNote
@@ -74,5 +74,3 @@ export async function selectLastSighting(execute, itemId) {
   );
   return sighting;
 }
-
-export { selectTransactionsForExport } from './history';

@@ -1,4 +1,5 @@
 import { ITEM_FIELDS } from '../domain/schemas';
+import { toSearchText } from '../domain/search';
 import { toLookupColumns } from './itemLookups';
 import {
   insertItemWords,
@@ -72,6 +73,7 @@ export function updateItemConditions(execute, items) {
     id,
     condition,
     condition_note: conditionNote,
+    condition_search_text: toSearchText(conditionNote),
   }));
   return updateRows(execute, 'items', rows);
 }
@@ -92,4 +94,12 @@ export async function selectItem(execute, itemId) {
     [itemId],
   );
   return item;
+}
+
+export function selectItemViews(execute, itemIds) {
+  return executeWhereIn(
+    execute,
+    `SELECT ${ITEM_VIEW_COLUMNS} FROM ${ITEM_VIEW_TABLES} WHERE items.id IN`,
+    itemIds,
+  );
 }

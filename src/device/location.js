@@ -1,6 +1,4 @@
 import Geolocation from '@react-native-community/geolocation';
-import { LOCATION_MAX_AGE_MS, LOCATION_TIMEOUT_MS } from '../config/timing';
-import { applyTimeout } from './timeout';
 
 const RETRY_DELAY_MS = 500;
 
@@ -11,45 +9,45 @@ Geolocation.setRNConfiguration({
   locationProvider: 'android',
 });
 
-function requestPosition(enableHighAccuracy, timeout) {
+function requestPosition(options) {
   return new Promise((resolve, reject) => {
     Geolocation.getCurrentPosition(
       resolve,
       ({ code, message }) =>
         reject(new Error(`Location failed: code=${code} message=${message}`)),
-      {
-        enableHighAccuracy,
-        timeout,
-        maximumAge: LOCATION_MAX_AGE_MS,
-        distanceFilter: 0,
-      },
+      { ...options, distanceFilter: 0 },
     );
   });
 }
 
-// iOS answers with the first fix that it receives, however old.
-async function requestRecentPosition(enableHighAccuracy) {
-  const deadline = Date.now() + LOCATION_TIMEOUT_MS;
+// iOS answers with the first fix that it receives, however old. The native
+// timeout switches the receiver off; the caller enforces its own.
+async function requestRecentPosition(
+  enableHighAccuracy,
+  { timeoutMs, maxAgeMs },
+) {
+  const deadline = Date.now() + timeoutMs;
   while (Date.now() < deadline) {
-    const { coords, timestamp } = await requestPosition(
+    const { coords, timestamp } = await requestPosition({
       enableHighAccuracy,
-      deadline - Date.now(),
-    );
-    if (Date.now() - timestamp <= LOCATION_MAX_AGE_MS) {
-      return { lat: coords.latitude, lng: coords.longitude };
+      timeout: deadline - Date.now(),
+      maximumAge: maxAgeMs,
+    });
+    const ageMs = Math.max(Date.now() - timestamp, 0);
+    if (ageMs <= maxAgeMs) {
+      return { lat: coords.latitude, lng: coords.longitude, ageMs };
     }
     await new Promise(resolve => setTimeout(resolve, RETRY_DELAY_MS));
   }
-  throw new Error(`Location is stale: maximumAge=${LOCATION_MAX_AGE_MS}`);
+  throw new Error(`Location is stale: maxAgeMs=${maxAgeMs}`);
 }
 
 export const location = {
-  // Android uses one provider a request. GPS fails indoors and under an
+  // Android uses one provider per request. GPS fails indoors and under an
   // approximate-only permission; the network provider fails offline.
-  getPosition: () =>
-    applyTimeout(
-      Promise.any([requestRecentPosition(true), requestRecentPosition(false)]),
-      LOCATION_TIMEOUT_MS,
-      'getCurrentPosition',
-    ),
+  getPosition: options =>
+    Promise.any([
+      requestRecentPosition(true, options),
+      requestRecentPosition(false, options),
+    ]).catch(({ errors }) => Promise.reject(errors[0])),
 };

@@ -79,6 +79,10 @@ export function canTransition(transitionName, item) {
   );
 }
 
+export function listSourceStatuses(transitionName) {
+  return STATUS_TRANSITIONS[transitionName].from;
+}
+
 export function formatItemLabel({ name, assetTag }) {
   return `${name} (${assetTag})`;
 }

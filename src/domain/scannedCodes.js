@@ -2,8 +2,9 @@ import { trimCode } from './textKeys';
 
 // An ISO/IEC 15424 symbology identifier, which some scanners prepend.
 const SYMBOLOGY_PREFIX = /^\][A-Za-z][0-9A-Za-z]/;
-const SNIPE_IT_TAG_URL =
-  /^https?:\/\/[^?#]+\/(?:ht|hardware\/bytag)\/([^/?#]+)\/?(?:[?#].*)?$/i;
+const MAX_QUERY_VALUE_COUNT = 50;
+const URL_PARTS = /^https?:\/\/[^/?#]+([^?#]*)(?:\?([^#]*))?/i;
+const SNIPE_IT_TAG_PATH = /\/(?:ht|hardware\/bytag)\/(.+?)\/?$/i;
 
 function hasValidCheckDigit(digits) {
   const sum = [...digits]
@@ -20,27 +21,55 @@ function getEquivalentBarcode(code) {
   return code.length === 12 ? `0${code}` : code.slice(1);
 }
 
-function extractUrlTag(code) {
-  const match = SNIPE_IT_TAG_URL.exec(code);
+function decodeUrlPart(text = '') {
   try {
-    return match && decodeURIComponent(match[1]);
+    return decodeURIComponent(text);
   } catch {
-    return null;
+    // A percent sign that starts no escape is part of the tag.
+    return text;
   }
 }
 
+/** A Snipe-IT `tag`, and the `values` of the last path segment and the query. */
+function parseUrl(code) {
+  const [, path = '', query = ''] = URL_PARTS.exec(code) ?? [];
+  const queryValues = query
+    .split('&', MAX_QUERY_VALUE_COUNT)
+    .map(pair => pair.slice(pair.indexOf('=') + 1).replaceAll('+', ' '));
+  return {
+    tag: decodeUrlPart(SNIPE_IT_TAG_PATH.exec(path)?.[1]),
+    values: [path.split('/').findLast(Boolean), ...queryValues].map(
+      decodeUrlPart,
+    ),
+  };
+}
+
+function listDistinctCodes(codes) {
+  return [...new Set(codes)].filter(Boolean);
+}
+
 /**
- * Returns `tagCandidates`, the tags that `rawCode` may stand for in order of
- * precedence, and `code`, the tag that a new item for this label would get.
+ * Interprets a read. `tagCandidates` are the tags that it finds, in order of
+ * precedence. `code` is the tag that a new item for this label would get.
+ * `suggestionTiers` are the other tags or serials that it resembles, closest first.
  */
 export function parseScannedCode(rawCode) {
-  const trimmedCode = trimCode(rawCode);
+  const trimmedCode = trimCode(rawCode).replace(/\r\n?/g, '\n');
   const payload = trimCode(trimmedCode.replace(SYMBOLOGY_PREFIX, ''));
-  const urlTag = extractUrlTag(payload);
+  const url = parseUrl(payload);
+  const code = trimCode(url.tag) || payload || trimmedCode;
   return {
-    code: urlTag || payload || trimmedCode,
-    tagCandidates: [
-      ...new Set([trimmedCode, payload, getEquivalentBarcode(payload), urlTag]),
-    ].filter(Boolean),
+    code,
+    tagCandidates: listDistinctCodes([
+      trimmedCode,
+      payload,
+      getEquivalentBarcode(payload),
+      code,
+    ]),
+    suggestionTiers: [
+      [code.slice(1), code.slice(0, -1)],
+      [code.slice(1, -1)],
+      url.values,
+    ].map(listDistinctCodes),
   };
 }

@@ -88,22 +88,6 @@ export const conditionSchema = returnNoteSchema.shape({
   condition: string().required().oneOf(Object.keys(CONDITION_LABELS)),
 });
 
-const pngSchema = string()
-  .nullable()
-  .default(null)
-  .matches(/^iVBORw0KGgo[A-Za-z0-9+/]*={0,2}$/, {
-    message: "The signature couldn't be read. Clear it and sign again.",
-    excludeEmptyString: true,
-  });
-
-export const signOffSchema = object({
-  approverName: createTextSchema('Approver name').required(
-    "Enter the approver's name.",
-  ),
-  signaturePng: pngSchema.required('A signature is required to approve.'),
-  borrowerSignaturePng: pngSchema,
-});
-
 function createIntegerSchema(minimum, maximum, message) {
   return number()
     .typeError(message)

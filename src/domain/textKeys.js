@@ -35,3 +35,16 @@ export function toBorrowerKey(name) {
       .normalize('NFC')
   );
 }
+
+const GS1_IDENTIFIER = /\((\d{2,4})\)/g;
+const GS1_SEPARATOR = '\u001d';
+
+/** An `assetTagKey` without Code 39 asterisks, or GS1 brackets and separators. */
+export function toBareKey(assetTagKey) {
+  const key = assetTagKey
+    .replace(/^\*(.+)\*$/, '$1')
+    .replaceAll(GS1_SEPARATOR, '');
+  return key.search(GS1_IDENTIFIER) === 0
+    ? key.replace(GS1_IDENTIFIER, '$1')
+    : key;
+}

@@ -4,7 +4,8 @@ export const DialogContext = createContext(null);
 
 /**
  * Besides `dismissDialog`, each function opens a dialog and resolves on close:
- * `confirmAction` to a boolean, and `chooseOption`, `pickDueDate` and
+ * `confirmAction` to the button's boolean or null;
+ * `chooseOption`, `pickDueDate` and
  * `pickHour` to the choice or null. `openDialog(Dialog, props)` resolves to
  * what `Dialog` passes to its `onClose`, or to null when it is dismissed.
  */

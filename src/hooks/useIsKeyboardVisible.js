@@ -1,6 +1,15 @@
 import { useSyncExternalStore } from 'react';
 import { Keyboard } from 'react-native';
 
+// iOS also reports an empty input view, and a hardware keyboard's shortcut bar.
+const MIN_KEYBOARD_HEIGHT = 100;
+
+function isKeyboardVisible() {
+  return (
+    Keyboard.isVisible() && Keyboard.metrics().height >= MIN_KEYBOARD_HEIGHT
+  );
+}
+
 function subscribeToKeyboard(listener) {
   const subscriptions = ['keyboardDidShow', 'keyboardDidHide'].map(eventName =>
     Keyboard.addListener(eventName, listener),
@@ -9,5 +18,5 @@ function subscribeToKeyboard(listener) {
 }
 
 export function useIsKeyboardVisible() {
-  return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+  return useSyncExternalStore(subscribeToKeyboard, isKeyboardVisible);
 }

@@ -1,9 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import {
-  DefaultTheme,
-  NavigationContainer,
-  useNavigationContainerRef,
-} from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSelector } from 'react-redux';
 import { ROUTES } from '../config/routes';
@@ -18,6 +14,7 @@ import { LookupScreen } from '../screens/Lookup/LookupScreen';
 import { RequestsScreen } from '../screens/Requests/RequestsScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { SheetDetailScreen } from '../screens/SheetDetail/SheetDetailScreen';
+import { navigationRef } from '../shell/routing';
 import { selectNavigationKey } from '../store/deviceSlice';
 import { colors } from '../theme';
 import { TabBar } from './TabBar';
@@ -47,7 +44,6 @@ function TabsScreen() {
 }
 
 export function AppNavigator() {
-  const navigationRef = useNavigationContainerRef();
   const navigationKey = useSelector(selectNavigationKey);
   useNotificationNavigation(navigationRef);
 

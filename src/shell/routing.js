@@ -1,4 +1,7 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
 import { ROUTES } from '../config/routes';
+
+export const navigationRef = createNavigationContainerRef();
 
 // A commit can outlast its screen, so these do nothing once it has been left.
 

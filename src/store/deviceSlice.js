@@ -20,7 +20,6 @@ export const deviceSlice = createSlice({
     selectAreSettingsLoaded: state => state.areSettingsLoaded,
     selectPermissions: state => state.permissions,
     selectImportSummary: state => state.importSummary,
-    selectIsLocating: state => state.isLocating,
     /** `failed`, `denied`, or null while reminders work. */
     selectReminderProblem(state) {
       if (state.permissions.notifications === 'denied') {
@@ -40,7 +39,6 @@ export const {
   selectAreSettingsLoaded,
   selectPermissions,
   selectImportSummary,
-  selectIsLocating,
   selectReminderProblem,
 } = deviceSlice.selectors;
 

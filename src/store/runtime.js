@@ -10,7 +10,6 @@ import { deviceSlice, updateDeviceState } from './deviceSlice';
 import { invalidateRecords, requestNotificationPermission } from './effects';
 import { bindOperations } from './operations';
 import { queries } from './queries';
-import { scanResultsSlice } from './scanResultsSlice';
 
 export { getDatabaseErrorType } from '../api/context';
 
@@ -18,7 +17,6 @@ function createStore(context) {
   return configureStore({
     reducer: {
       device: deviceSlice.reducer,
-      scanResults: scanResultsSlice.reducer,
       queries: queries.reducer,
     },
     preloadedState: { device: { ...context.state, today: getToday(context) } },

@@ -61,7 +61,9 @@ test('Delete is blocked while the item is out, and confirmed after its return', 
   });
 
   await pressButtons(/Tripod/, 'More', 'Delete');
-  expectText("Tripod (SUR-1) is checked out, so it can't be deleted.");
+  expectText(
+    "Tripod (SUR-1) is checked out, so it can't be deleted. Choose Check in or Mark as lost.",
+  );
   await pressButtons('Check in', 'Check in 1 item');
   expectText('Checked in from Field team B');
   expectText('Checked out to Field team B');
@@ -79,7 +81,7 @@ test('retiring an item on a sheet names the sheet, and Restore reverses it', asy
   });
 
   await pressButtons(/Tripod/, 'More', 'Retire');
-  expectText(/is on SH-0001 for Field team B/);
+  expectText(/is pending on SH-0001 for Field team B/);
   await pressControl('Retire');
   expect(getItemRow(context, 'SUR-1').status).toBe('retired');
   await pressControl('Restore');

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { FAKE_SIGNATURE_PNG } from '../fakes/services';
 import {
+  CHECK_OUT_NOW,
   chooseImportFile,
   drawSignature,
   enterText,
@@ -92,7 +93,7 @@ test('4. with the camera denied, a manual check-out schedules a reminder', async
   expect(context.services.scanner.getProps()).toBeNull();
   await enterText('Borrower', 'Field team B');
   await pressControl(/Laptop 14in/, 'checkbox');
-  await pressControl('Check out now');
+  await pressControl(CHECK_OUT_NOW);
 
   const fireAt = new Date('2027-01-14T09:00');
   expect(getStatuses(context, assetTags)).toEqual(['checked_out', 'available']);
@@ -250,7 +251,7 @@ test('12. with location denied, only the typed location is saved', async () => {
   expectText(/Location is off/);
   await pressControl('Purpose and location');
   await enterText('Location', 'Store B');
-  await pressControl('Check out now');
+  await pressControl(CHECK_OUT_NOW);
 
   expect(
     queryRows(context, 'SELECT lat, lng, location_text FROM item_transactions'),

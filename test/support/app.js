@@ -9,6 +9,8 @@ const SAFE_AREA_METRICS = {
   insets: { top: 47, left: 0, right: 0, bottom: 34 },
 };
 
+export const CHECK_OUT_NOW = /^Check out now/;
+
 afterEach(() => {
   jest.useRealTimers();
 });
@@ -95,6 +97,20 @@ export async function submitText(label, text) {
 /** Emits all of `codes` in one tick. */
 export function scanCodes({ services }, ...codes) {
   return runInApp(() => codes.forEach(services.scanner.emitCode));
+}
+
+/** Appends `keys` to a field one at a time, `intervalMs` apart. "\n" is Enter. */
+export async function typeKeys(label, keys, intervalMs) {
+  for (const key of keys) {
+    const field = screen.getByLabelText(label);
+    if (key === '\n' && !field.props.multiline) {
+      fireEvent(field, 'submitEditing');
+    } else {
+      fireEvent.changeText(field, field.props.value + key);
+    }
+    await act(() => jest.advanceTimersByTimeAsync(intervalMs));
+  }
+  await waitForIdle();
 }
 
 export function confirmPicker(localTime) {

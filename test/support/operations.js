@@ -4,7 +4,11 @@ import {
   rejectSheet,
   releaseSheet,
 } from '../../src/api/sheets/approvals';
-import { scanIntoCart } from '../../src/api/carts/cartAdditions';
+import {
+  acceptRejectedScans,
+  scanIntoCart,
+} from '../../src/api/carts/cartAdditions';
+import { getRejectedScans, updateReturnRow } from '../../src/api/carts/carts';
 import { createContext } from '../../src/api/context';
 import {
   createDraftSheet,
@@ -87,6 +91,26 @@ export async function checkOutTags(context, assetTags, details) {
 export async function checkInTags(context, assetTags) {
   await scanTags(context, 'check_in', assetTags);
   return checkInItems(context);
+}
+
+/** Puts the item on the return list in `condition`. */
+export async function addReturnRow(context, assetTag, condition, note) {
+  await scanTags(context, 'check_in', [assetTag]);
+  await updateReturnRow(context, {
+    itemId: getItemId(context, assetTag),
+    condition,
+    note,
+  });
+}
+
+/** Scans `assetTags` into a cart and accepts whatever each rejected scan offers. */
+export async function acceptTags(context, assetTags, cartType = 'check_out') {
+  await scanTags(context, cartType, assetTags);
+  const scans = await getRejectedScans(context, cartType);
+  return acceptRejectedScans(context, {
+    cartType,
+    scanIds: scans.map(scan => scan.id),
+  });
 }
 
 export function signSheet(context, sheetId) {

@@ -1,176 +1,135 @@
 import { MAX_CART_ITEM_COUNT } from '../../config/limits';
 import {
   countCartRows,
-  hasCartRow,
-  insertCartRows,
+  replaceCartDetails,
   selectCartDetails,
-  selectCartRows,
-  updateCartRows,
 } from '../../db/carts';
-import { selectRemainingItemIds } from '../../db/remainingLoans';
-import { AppError } from '../../domain/AppError';
+import { selectItemViews } from '../../db/items';
 import {
-  CART_FULL_MESSAGE,
-  getScanOutcome,
-  SCAN_OUTCOME_HAPTICS,
-} from '../../domain/carts';
+  deleteRejectedScans,
+  selectRejectedScans,
+} from '../../db/rejectedScans';
+import { selectRemainingLoans } from '../../db/remainingLoans';
+import { selectSheetItems } from '../../db/sheetItems';
+import { selectSheet } from '../../db/sheets';
+import { acceptPrerequisite, SCAN_OUTCOME_HAPTICS } from '../../domain/carts';
+import { toBorrowerKey } from '../../domain/textKeys';
 import { getIds } from '../../utils/arrays';
-import { attemptTask } from '../../utils/async';
-import { playHaptic } from '../support/haptics';
-import { requireItem } from '../steps/itemTransitions';
-import { endLoans } from '../steps/loanTransitions';
+import { storeScans } from '../steps/cartEdits';
 import { resolveScannedCode } from '../steps/codeResolution';
-import { removeItemsFromSheet } from '../steps/sheetTransitions';
+import { requireItem } from '../steps/itemTransitions';
+import { playHaptic } from '../support/haptics';
 import { getTimestamp } from '../support/time';
 
 /**
- * Inserts `items` with the position at hand, or adds it when it arrives. That
- * update is queued before a commit that waits for the same request; if it
- * fails, the rows stay without coordinates.
+ * Stores the scans of `listScans(execute)`, with the current position unless one
+ * has its own. The result's `outcome` is `added`, `duplicate`, `unavailable`,
+ * `full` or `unknown`; see `storeScans`.
  */
-async function insertWithPosition(context, execute, cartType, items) {
-  const { database, locationTracker } = context;
-  const freshPosition = locationTracker.getFreshPosition();
-  const rows = items.map(item => ({ ...item, ...freshPosition }));
-  await insertCartRows(execute, cartType, rows);
-  if (!freshPosition) {
-    const itemIds = getIds(items);
-    locationTracker.requestPosition().then(
-      position =>
-        position &&
-        attemptTask(context.services.logger, 'storePosition', () =>
-          database.runTransaction(executeUpdate =>
-            updateCartRows(executeUpdate, cartType, itemIds, {
-              lat: position.lat,
-              lng: position.lng,
-            }),
-          ),
-        ),
-    );
-  }
-}
-
-async function isCartFull(execute, cartType) {
-  return (await countCartRows(execute, cartType)) >= MAX_CART_ITEM_COUNT;
-}
-
-async function addResolvedItem(context, execute, cartType, item) {
-  if (!item) {
-    return 'unknown';
-  }
-  const outcome = getScanOutcome({
-    cartType,
-    item,
-    isInCart: await hasCartRow(execute, cartType, item.id),
-    isCartFull: await isCartFull(execute, cartType),
-  });
-  if (outcome === 'added') {
-    await insertWithPosition(context, execute, cartType, [item]);
-  }
-  return outcome;
-}
-
-/**
- * Adds the item that `resolveItem(execute)` finds, and returns that result with
- * its `outcome`: `added`, `duplicate`, `unavailable`, `full` or `unknown`.
- */
-async function runAddition(context, cartType, resolveItem) {
+async function runAddition(context, cartType, listScans) {
   let hapticType = 'error';
   try {
-    const result = await context.database.runTransaction(async execute => {
-      const resolution = await resolveItem(execute);
-      const outcome =
-        resolution.outcome ??
-        (await addResolvedItem(context, execute, cartType, resolution.item));
-      return { ...resolution, outcome };
-    });
+    const result = await context.locationTracker.runWithPosition(
+      async (execute, position) =>
+        storeScans(execute, {
+          cartType,
+          scans: (
+            await listScans(execute)
+          ).map(scan => ({ position, ...scan })),
+          timestamp: getTimestamp(context),
+        }),
+    );
     hapticType = SCAN_OUTCOME_HAPTICS[result.outcome];
     return result;
   } finally {
-    playHaptic(context, hapticType);
+    if (hapticType) {
+      playHaptic(context, hapticType);
+    }
   }
 }
 
-/**
- * Adds `itemId` after `prepareItem(execute, item)` in the same transaction. A
- * full cart leaves the item unprepared.
- */
-function addPreparedItem(context, { cartType, itemId }, prepareItem) {
+/** Deletes the rejected scans `scanIds`, and returns them oldest first. */
+async function takeRejectedScans(execute, cartType, scanIds) {
+  const scans = await selectRejectedScans(execute, cartType);
+  await deleteRejectedScans(execute, scanIds);
+  return scans.filter(scan => scanIds.includes(scan.id)).reverse();
+}
+
+export function scanIntoCart(context, { cartType, code }) {
+  return runAddition(context, cartType, async execute => [
+    await resolveScannedCode(execute, code),
+  ]);
+}
+
+/** As `scanIntoCart`, but returns null and stores nothing if `code` finds no item. */
+export async function enterTypedCode(context, { cartType, code }) {
+  const { item } = await context.database.runQuery(execute =>
+    resolveScannedCode(execute, code),
+  );
+  return item && scanIntoCart(context, { cartType, code });
+}
+
+/** `scanId` is the rejected scan that the item was created for, if any. */
+export function addItemToCart(context, { cartType, itemId, scanId }) {
   return runAddition(context, cartType, async execute => {
-    const item = await requireItem(execute, itemId);
-    if (
-      (await isCartFull(execute, cartType)) &&
-      !(await hasCartRow(execute, cartType, itemId))
-    ) {
-      return { item, outcome: 'full' };
-    }
-    await prepareItem(execute, item);
-    return { item: await requireItem(execute, itemId) };
+    const [scan] = scanId
+      ? await takeRejectedScans(execute, cartType, [scanId])
+      : [];
+    return [{ ...scan, item: await requireItem(execute, itemId) }];
   });
 }
 
-export async function scanIntoCart(context, { cartType, code }) {
-  const result = await runAddition(context, cartType, execute =>
-    resolveScannedCode(execute, code),
-  );
-  if (result.outcome === 'unavailable') {
-    // "Check in and add" may follow, and records where this scan was made.
-    context.locationTracker.requestPosition();
-  }
-  return result;
-}
-
-export function addItemToCart(context, { cartType, itemId }) {
-  return runAddition(context, cartType, async execute => ({
-    item: await requireItem(execute, itemId),
-  }));
-}
-
 /**
- * Records the return and adds the item. The return has the condition and note
- * of the item's row on the return list, or else the condition it went out in.
+ * Does what each rejected scan offers: adds its item, marked to be taken from
+ * its loan or sheet by the commit, or scans its suggestion.
  */
-export async function checkInAndAdd(context, { cartType, itemId }) {
-  const { locationTracker } = context;
-  await locationTracker.waitForRequest();
-  async function returnItem(execute, item) {
-    const returnRows = await selectCartRows(execute, 'check_in');
-    const row = returnRows.find(({ id }) => id === itemId) ?? item;
-    const { locationText } = await selectCartDetails(execute, cartType);
-    await endLoans(execute, {
-      locationText: locationText.trim(),
-      items: [{ ...row, ...locationTracker.getFreshPosition() }],
-      timestamp: getTimestamp(context),
-    });
-  }
-  return addPreparedItem(context, { cartType, itemId }, returnItem);
-}
-
-export function takeOffSheetAndAdd(context, { cartType, itemId, sheetId }) {
-  return addPreparedItem(context, { cartType, itemId }, execute =>
-    removeItemsFromSheet(execute, {
-      sheetId,
-      itemIds: [itemId],
-      timestamp: getTimestamp(context),
-    }),
-  );
+export function acceptRejectedScans(context, { cartType, scanIds }) {
+  return runAddition(context, cartType, async execute => {
+    const scans = await takeRejectedScans(execute, cartType, scanIds);
+    for (const scan of scans) {
+      scan.item = scan.item
+        ? acceptPrerequisite(scan.item)
+        : scan.suggestion && (await requireItem(execute, scan.suggestion.id));
+    }
+    return scans;
+  });
 }
 
 /** Adds as many of the borrower's other loans as the return list can hold. */
-export async function addRemainingLoans(context, borrower) {
-  await context.database.runTransaction(async execute => {
-    const rowCount = await countCartRows(execute, 'check_in');
-    if (rowCount >= MAX_CART_ITEM_COUNT) {
-      throw new AppError(
-        `Cart is full: rowCount=${rowCount}`,
-        CART_FULL_MESSAGE,
-      );
-    }
-    const itemIds = await selectRemainingItemIds(execute, borrower);
-    const items = itemIds
-      .slice(rowCount - MAX_CART_ITEM_COUNT)
-      .map(id => ({ id }));
-    await insertWithPosition(context, execute, 'check_in', items);
+export function addRemainingLoans(context, { borrower }) {
+  return runAddition(context, 'check_in', async execute => {
+    const { rowCount } = await countCartRows(execute, 'check_in');
+    const items = await selectRemainingLoans(execute, [
+      // A full list is offered one item, so that it reports the limit.
+      {
+        borrowerKey: toBorrowerKey(borrower),
+        rowCount: Math.max(MAX_CART_ITEM_COUNT - rowCount, 1),
+      },
+    ]);
+    return items.reverse().map(item => ({ item }));
   });
-  playHaptic(context, 'tick');
+}
+
+/** Adds a sheet's items, and its borrower and purpose unless the cart has a borrower. */
+export function copySheetToCart(context, { cartType, sheetId }) {
+  return runAddition(context, cartType, async execute => {
+    const details = await selectCartDetails(execute, cartType);
+    if (!details.borrower) {
+      const { borrower, purpose } = await selectSheet(execute, sheetId);
+      await replaceCartDetails(execute, cartType, {
+        ...details,
+        borrower,
+        purpose: details.purpose || purpose,
+      });
+    }
+    const sheetItems = (await selectSheetItems(execute, [sheetId])).get(
+      sheetId,
+    );
+    const items = await selectItemViews(execute, getIds(sheetItems));
+    const itemsById = new Map(items.map(item => [item.id, item]));
+    return sheetItems.map(({ id, assetTag }) => ({
+      code: assetTag,
+      item: itemsById.get(id),
+    }));
+  });
 }

@@ -1,23 +1,68 @@
-import { selectRecentBorrowers } from '../../db/borrowers';
 import {
+  countCartRows,
+  deleteCart,
   deleteCartRows,
-  deleteUnchangedCartDetails,
   replaceCartDetails,
   selectCartDetails,
-  selectCartItemIds,
   selectCartRows,
   updateCartRows,
 } from '../../db/carts';
-import { countRemainingLoans } from '../../db/remainingLoans';
-import { AppError } from '../../domain/AppError';
-import { getIds } from '../../utils/arrays';
+import { replaceProperty, selectProperty } from '../../db/properties';
+import {
+  deleteRejectedScans,
+  selectRejectedScans,
+} from '../../db/rejectedScans';
+import {
+  countRemainingLoans,
+  selectRemainingLoans,
+} from '../../db/remainingLoans';
+import { groupValues } from '../../utils/arrays';
+import { readCartChange } from '../steps/cartEdits';
 
-export function getCartRows({ database }, cartType) {
-  return database.runQuery(execute => selectCartRows(execute, cartType));
+const INPUT_MODE_PROPERTY = 'inputMode';
+const MAX_NAMED_LOAN_COUNT = 100;
+const MIN_NAMED_LOAN_COUNT = 5;
+
+export function getCart({ database }, cartType) {
+  return database.runQuery(async execute => ({
+    cartType,
+    rows: await selectCartRows(execute, cartType),
+    rejectedScans: await selectRejectedScans(execute, cartType),
+    details: await selectCartDetails(execute, cartType),
+    inputMode: (await selectProperty(execute, INPUT_MODE_PROPERTY)) ?? 'scan',
+  }));
 }
 
-export function getCartDetails({ database }, cartType) {
-  return database.runQuery(execute => selectCartDetails(execute, cartType));
+export function getCartCounts({ database }, cartType) {
+  return database.runQuery(execute => countCartRows(execute, cartType));
+}
+
+export function getRejectedScans({ database }, cartType) {
+  return database.runQuery(execute => selectRejectedScans(execute, cartType));
+}
+
+/**
+ * What the return list's borrowers have out besides: `{ borrower, loanCount,
+ * items }`. The borrowers share MAX_NAMED_LOAN_COUNT `items`.
+ */
+export function getRemainingLoans({ database }) {
+  return database.runQuery(async execute => {
+    const borrowers = await countRemainingLoans(execute);
+    const namedBorrowers = borrowers.slice(
+      0,
+      MAX_NAMED_LOAN_COUNT / MIN_NAMED_LOAN_COUNT,
+    );
+    const rowCount = Math.floor(MAX_NAMED_LOAN_COUNT / namedBorrowers.length);
+    const items = await selectRemainingLoans(
+      execute,
+      namedBorrowers.map(({ borrowerKey }) => ({ borrowerKey, rowCount })),
+    );
+    const itemsByKey = groupValues(items, item => item.borrowerKey);
+    return borrowers.map(borrower => ({
+      ...borrower,
+      items: itemsByKey.get(borrower.borrowerKey) ?? [],
+    }));
+  });
 }
 
 /** Stores the form as typed. `dueDate` is null unless the custodian chose one. */
@@ -27,62 +72,45 @@ export function saveCartDetails({ database }, { cartType, details }) {
   );
 }
 
-export async function removeCartItems({ database }, { cartType, itemIds }) {
-  await database.runTransaction(execute =>
+/** Remembers `scan` or `manual` for every cart. */
+export function saveInputMode({ database }, inputMode) {
+  return database.runTransaction(execute =>
+    replaceProperty(execute, INPUT_MODE_PROPERTY, inputMode),
+  );
+}
+
+/** Deletes the rows, the rejected scans and the details. */
+export function discardCart({ database }, { cartType }) {
+  return database.runTransaction(execute => deleteCart(execute, cartType));
+}
+
+function runCartEdit({ database }, cartType, itemIds, task) {
+  return database.runTransaction(async execute => {
+    await task(execute);
+    return { change: await readCartChange(execute, cartType, itemIds) };
+  });
+}
+
+export function removeCartItems(context, { cartType, itemIds }) {
+  return runCartEdit(context, cartType, itemIds, execute =>
     deleteCartRows(execute, cartType, itemIds),
   );
 }
 
+export function dismissRejectedScans(context, { cartType, scanIds }) {
+  return runCartEdit(context, cartType, [], execute =>
+    deleteRejectedScans(execute, scanIds),
+  );
+}
+
 /** Stores the given fields of a return row as typed; `checkInItems` validates them. */
-export async function updateReturnRow(
-  { database },
-  { itemId, condition, note },
-) {
+export function updateReturnRow(context, { itemId, condition, note }) {
   const changes = Object.fromEntries(
     Object.entries({ condition, note }).filter(
       ([, value]) => value !== undefined,
     ),
   );
-  await database.runTransaction(execute =>
+  return runCartEdit(context, 'check_in', [itemId], execute =>
     updateCartRows(execute, 'check_in', [itemId], changes),
   );
-}
-
-export function getRecentBorrowers({ database }, typedText) {
-  return database.runQuery(execute =>
-    selectRecentBorrowers(execute, typedText),
-  );
-}
-
-/** What the borrowers on the return list have out besides. */
-export function getRemainingLoans({ database }) {
-  return database.runQuery(countRemainingLoans);
-}
-
-/**
- * Runs `task(execute, rows)` and removes those rows in one database transaction.
- * Rows and details entered while it waits for a location belong to the next
- * commit, and stay in the cart.
- */
-export async function commitCart(context, cartType, task) {
-  // Queued behind any scan, which has then started its location request.
-  const snapshot = await context.database.runQuery(async execute => ({
-    itemIds: new Set(await selectCartItemIds(execute, cartType)),
-    details: await selectCartDetails(execute, cartType),
-  }));
-  await context.locationTracker.waitForRequest();
-  return context.database.runTransaction(async execute => {
-    const currentRows = await selectCartRows(execute, cartType);
-    const rows = currentRows.filter(row => snapshot.itemIds.has(row.id));
-    if (rows.length === 0) {
-      throw new AppError(
-        `Cart is empty: cartType=${cartType}`,
-        'Scan or pick at least one item first.',
-      );
-    }
-    const result = await task(execute, rows);
-    await deleteCartRows(execute, cartType, getIds(rows));
-    await deleteUnchangedCartDetails(execute, cartType, snapshot.details);
-    return result;
-  });
 }

@@ -28,8 +28,8 @@ import { createPage } from '../support/pages';
 import { getTimestamp } from '../support/time';
 
 /**
- * The item, or null. `undoableSequence` is the transaction that Undo applies to,
- * if there is one.
+ * The item, or null. `undoableTransactionId` is the transaction that Undo
+ * applies to, if there is one.
  */
 export function getItem({ database }, itemId) {
   return database.runQuery(async execute => {
@@ -42,7 +42,7 @@ export function getItem({ database }, itemId) {
       latest && canTransition(UNDO_TRANSITIONS[latest.type], item);
     return {
       ...item,
-      undoableSequence: canUndo ? latest.sequence : null,
+      undoableTransactionId: canUndo ? latest.id : null,
       lastSighting: await selectLastSighting(execute, itemId),
     };
   });

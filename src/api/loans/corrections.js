@@ -31,6 +31,7 @@ async function selectScope(execute, item, isWholeCheckout) {
     : [item];
 }
 
+/** Returns how many loans had another due date. */
 export function changeDueDate(context, { itemId, dueDate, isWholeCheckout }) {
   return runItemWrite(context, itemId, async (execute, item, timestamp) => {
     const value = parseDueDate(context, dueDate);
@@ -42,6 +43,7 @@ export function changeDueDate(context, { itemId, dueDate, isWholeCheckout }) {
       value,
     });
     await updateLoanDueDates(execute, items, value);
+    return items.length;
   });
 }
 

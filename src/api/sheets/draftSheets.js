@@ -1,10 +1,13 @@
-import { recordBorrower } from '../../db/borrowers';
+import {
+  deleteUnusedBorrower,
+  recordCorrectedBorrower,
+} from '../../db/borrowers';
 import { deleteCart, insertCartRows, replaceCartDetails } from '../../db/carts';
 import { replaceSheetItems, selectAssignedItems } from '../../db/sheetItems';
 import { deleteSheet } from '../../db/sheets';
-import { commitCart } from '../carts/carts';
 import { assertAssignable, insertDraft, submitDraft } from '../steps/drafts';
 import { requireSheet, transitionSheet } from '../steps/sheetTransitions';
+import { commitCart } from '../support/cartCommit';
 import { parseCheckoutDetails } from '../support/loanDetails';
 
 /** Turns the check-out cart into a draft. Returns the sheet's id. */
@@ -30,19 +33,26 @@ export function loadDraftIntoCart({ database }, sheetId) {
 export async function updateDraftSheet(context, { sheetId, values }) {
   const details = parseCheckoutDetails(context, values);
   await commitCart(context, 'draft', async (execute, items) => {
+    const { borrower } = await requireSheet(execute, sheetId, 'edit');
     await transitionSheet(execute, sheetId, 'edit', {
       ...details,
-      borrower: await recordBorrower(execute, details.borrower),
+      borrower: await recordCorrectedBorrower(
+        execute,
+        details.borrower,
+        borrower,
+      ),
     });
     assertAssignable(items, sheetId);
     await replaceSheetItems(execute, sheetId, items);
+    await deleteUnusedBorrower(execute, borrower);
   });
 }
 
 export function discardDraftSheet({ database }, sheetId) {
   return database.runTransaction(async execute => {
-    await requireSheet(execute, sheetId, 'discard');
+    const { borrower } = await requireSheet(execute, sheetId, 'discard');
     await deleteSheet(execute, sheetId);
+    await deleteUnusedBorrower(execute, borrower);
   });
 }
 

@@ -15,7 +15,7 @@ import {
 import { formatSheetHtml, formatSheetTitle } from '../../formats/sheetHtml';
 import { getIds } from '../../utils/arrays';
 import { attemptTask } from '../../utils/async';
-import { commitCart } from '../carts/carts';
+import { commitCart } from '../support/cartCommit';
 import { insertDraft, submitDraft } from '../steps/drafts';
 import { requireSheet } from '../steps/sheetTransitions';
 import { runFileWrite, shareFiles } from '../support/fileSharing';

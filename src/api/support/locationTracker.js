@@ -1,69 +1,78 @@
 import { LOCATION_MAX_AGE_MS, LOCATION_TIMEOUT_MS } from '../../config/timing';
+import { updateRequestedPositions } from '../../db/positions';
+import { attemptTask } from '../../utils/async';
+import { createId } from '../../utils/ids';
 import { ensurePermission } from '../preferences/permissions';
 
-/** Shares one location request, and its result while fresh, between scans. */
+/** Owns the location request, its timeout and the write of a late position. */
 export function createLocationTracker(context) {
-  const { clock, location } = context.services;
-  let lastResult = null;
-  let runningRequest = null;
-  let deadline = 0;
+  const { clock, location, logger } = context.services;
+  let cachedFix = null;
+  let runningRequestId = null;
 
-  /** Resolves as `promise` does, or to null at the deadline. */
-  function raceDeadline(promise) {
-    return new Promise(resolve => {
-      const cancelTimer = clock.scheduleCallback(deadline, () => resolve(null));
-      promise.then(value => {
-        cancelTimer();
-        resolve(value);
-      });
+  async function readFix() {
+    let cancelTimer;
+    const expiry = new Promise((resolve, reject) => {
+      cancelTimer = clock.scheduleCallback(
+        clock.getTime() + LOCATION_TIMEOUT_MS,
+        () =>
+          reject(
+            new Error(`Location timed out: timeoutMs=${LOCATION_TIMEOUT_MS}`),
+          ),
+      );
     });
+    const request = location.getPosition({
+      timeoutMs: LOCATION_TIMEOUT_MS,
+      maxAgeMs: LOCATION_MAX_AGE_MS,
+    });
+    const {
+      lat,
+      lng,
+      ageMs = 0,
+    } = await Promise.race([request, expiry]).finally(cancelTimer);
+    return { position: { lat, lng }, time: clock.getTime() - ageMs };
   }
 
-  function hasFreshResult() {
-    return (
-      lastResult !== null &&
-      context.state.permissions.location === 'granted' &&
-      Math.abs(clock.getTime() - lastResult.time) < LOCATION_MAX_AGE_MS
+  async function runRequest(requestId) {
+    cachedFix = null;
+    await attemptTask(logger, 'getPosition', async () => {
+      // The timeout starts after the permission prompt.
+      if (await ensurePermission(context, 'location')) {
+        cachedFix = await readFix();
+      }
+    });
+    runningRequestId = null;
+    const position = cachedFix?.position;
+    await attemptTask(logger, 'storePosition', () =>
+      context.database.runTransaction(execute =>
+        updateRequestedPositions(execute, requestId, position),
+      ),
     );
   }
 
-  async function runRequest() {
-    if (!(await ensurePermission(context, 'location'))) {
-      return null;
+  /**
+   * Runs `task(execute, position)` in a database transaction without waiting for
+   * a fix. `position` is the cached `{ lat, lng }`, or `{ positionRequestId }`,
+   * which rows store until the request ends; that write is queued behind `task`.
+   */
+  function runWithPosition(task) {
+    let position = {};
+    if (context.state.permissions.location === 'denied') {
+      cachedFix = null;
+    } else if (
+      cachedFix &&
+      Math.abs(clock.getTime() - cachedFix.time) < LOCATION_MAX_AGE_MS
+    ) {
+      position = cachedFix.position;
+    } else {
+      if (!runningRequestId) {
+        runningRequestId = createId();
+        runRequest(runningRequestId);
+      }
+      position = { positionRequestId: runningRequestId };
     }
-    // The time spent on a permission prompt does not count against the fix.
-    deadline = clock.getTime() + LOCATION_TIMEOUT_MS;
-    context.updateState({ isLocating: true });
-    const position = await raceDeadline(
-      location.getPosition().catch(() => null),
-    );
-    lastResult = { position, time: clock.getTime() };
-    context.updateState({ isLocating: false });
-    return position;
+    return context.database.runTransaction(execute => task(execute, position));
   }
 
-  return {
-    getFreshPosition: () => (hasFreshResult() ? lastResult.position : null),
-
-    /** Resolves to `{ lat, lng }` or null, and never rejects. */
-    requestPosition() {
-      if (hasFreshResult()) {
-        return Promise.resolve(lastResult.position);
-      }
-      if (!runningRequest) {
-        deadline = clock.getTime() + LOCATION_TIMEOUT_MS;
-        runningRequest = runRequest().finally(() => {
-          runningRequest = null;
-        });
-      }
-      return runningRequest;
-    },
-
-    /** Waits for what remains of a running request's timeout. */
-    async waitForRequest() {
-      if (runningRequest) {
-        await raceDeadline(runningRequest);
-      }
-    },
-  };
+  return { runWithPosition };
 }

@@ -1,80 +1,87 @@
-import { useCallback, useMemo } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDialogs } from '../../hooks/useDialogs';
-import { useOperations } from '../../hooks/useRuntime';
-import { getIds } from '../../utils/arrays';
+import { spacing } from '../../theme';
 import { formatCount } from '../../utils/text';
-import { showErrorToast } from '../../shell/toasts';
+import { AppText } from '../AppText';
 import { TextButton } from '../buttons';
-import { CardList } from '../CardList';
-import { ItemPicker } from './ItemPicker';
-import { usePickerScroll } from './usePickerScroll';
+import { SegmentHeading } from '../CardSegment';
+import { useCartEditor } from './CartContext';
+import { listRejectedSegments } from './RejectedScans';
+import { SegmentList } from './SegmentList';
 
-/** The body of a cart screen: `summary`, the picker, `notices`, then the rows. */
-export function CartList({
-  cartType,
-  title,
-  rows,
-  summary,
-  notices,
-  isSaving,
-  sheetId,
-  ...listProps
-}) {
-  const { removeCartItems } = useOperations();
+function CartHeading({ title, rowCount, rejectedCount }) {
+  const { sheetId, editCart } = useCartEditor();
   const { confirmAction } = useDialogs();
-  const scroll = usePickerScroll();
-  const newestFirstRows = useMemo(() => rows.toReversed(), [rows]);
-  const countLabel = formatCount(rows.length, 'item');
+  const scanCount = rowCount + rejectedCount;
 
-  const removeItems = useCallback(
-    itemIds => removeCartItems({ cartType, itemIds }).catch(showErrorToast),
-    [removeCartItems, cartType],
-  );
-  const rowProps = useMemo(
-    () => ({ sheetId, onRemove: itemId => removeItems([itemId]) }),
-    [sheetId, removeItems],
-  );
-
-  async function removeAllItems() {
-    const isConfirmed = await confirmAction({
-      title: `Remove ${countLabel}?`,
-      message: 'This empties the list. No status or loan changes.',
-      confirmLabel: 'Remove',
-      isDestructive: true,
-    });
+  async function discardCart() {
+    const isConfirmed =
+      scanCount === 0 ||
+      (await confirmAction({
+        title: `Discard ${formatCount(scanCount, 'item')}?`,
+        message:
+          'This clears the list and everything entered with it. No item, loan or sheet changes.',
+        confirmLabel: 'Discard',
+        isDestructive: true,
+      }));
     if (isConfirmed) {
-      removeItems(getIds(rows));
+      await editCart('discardCart');
     }
   }
 
+  // Back discards the edit of a draft.
   return (
-    <CardList
-      {...scroll.listProps}
-      style={isSaving && styles.locked}
-      header={
-        <>
-          {summary}
-          <ItemPicker
-            cartType={cartType}
-            isSaving={isSaving}
-            {...scroll.pickerProps}
-          />
-          {notices}
-        </>
-      }
-      title={`${title} · ${countLabel}`}
-      titleAction={
-        rows.length > 1 && (
-          <TextButton label="Clear all" onPress={removeAllItems} />
-        )
-      }
-      rows={newestFirstRows}
-      rowProps={rowProps}
-      emptyText="Items that you scan or pick appear here."
-      {...listProps}
-    />
+    <SegmentHeading title={`${title} · ${formatCount(rowCount, 'item')}`}>
+      {!sheetId && <TextButton label="Discard" onPress={discardCart} />}
+    </SegmentHeading>
   );
 }
 
-const styles = StyleSheet.create({ locked: { pointerEvents: 'none' } });
+export function MessageRow({ message }) {
+  return (
+    <AppText color="secondary" style={styles.message}>
+      {message}
+    </AppText>
+  );
+}
+
+const EMPTY_SEGMENT = {
+  key: 'empty',
+  Component: MessageRow,
+  message: 'Items that you scan or pick appear here.',
+};
+
+/** The scans that were not added, the cart's rows, newest first, and `extraCards`. */
+export const CartList = memo(function CartList({
+  cart,
+  title,
+  RowComponent,
+  extraCards = [],
+}) {
+  const { rows, rejectedScans } = cart;
+  const listRef = useRef(null);
+  const newestScanId = rejectedScans[0]?.id;
+
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [newestScanId]);
+
+  const cartCard = [
+    ...listRejectedSegments(cart),
+    {
+      key: 'cart',
+      Component: CartHeading,
+      title,
+      rowCount: rows.length,
+      rejectedCount: rejectedScans.length,
+    },
+    ...rows
+      .map(row => ({ key: row.id, Component: RowComponent, row }))
+      .reverse(),
+    ...(rows.length === 0 ? [EMPTY_SEGMENT] : []),
+  ];
+  return <SegmentList ref={listRef} cards={[cartCard, ...extraCards]} />;
+});
+
+const styles = StyleSheet.create({ message: { paddingVertical: spacing.sm } });

@@ -1,130 +1,113 @@
-import { memo, useCallback, useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { memo, useEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { describeRowDefect, formatNotesPreview } from '../../domain/cartLabels';
+import { getSourceStatus } from '../../domain/carts';
+import { STATUS_LABELS } from '../../domain/itemStatus';
 import { usePagedRows } from '../../hooks/usePagedRows';
-import { useOperations } from '../../hooks/useRuntime';
-import { useCodeInput } from '../../hooks/useCodeInput';
-import { useCartRowsQuery } from '../../store/subjects/carts';
 import { useItemsInfiniteQuery } from '../../store/subjects/itemLists';
-import { colors, sizes, spacing } from '../../theme';
-import { getIds } from '../../utils/arrays';
-import { showErrorToast } from '../../shell/toasts';
-import { AppText } from '../AppText';
-import { cardStyles } from '../Card';
+import { spacing } from '../../theme';
 import { Checkbox } from '../Checkbox';
-import { ConditionWarningChip } from '../chips';
-import { hasResult, QueryFallback } from '../EmptyState';
-import { Fill } from '../layout';
-import { RowSummary } from '../RowSummary';
-import { SearchField } from '../SearchField';
+import { QueryFallback } from '../EmptyState';
+import { ListRow } from '../ListRow';
+import { SearchSummary } from '../SearchSummary';
+import { SectionTitle } from '../SectionTitle';
 import { Touchable } from '../Touchable';
+import { useCartEditor } from './CartContext';
+import { MessageRow } from './CartList';
+import { SegmentList } from './SegmentList';
 
-const ChecklistRow = memo(function ChecklistRow({ item, isChecked, onToggle }) {
+function ChecklistRow({ item, cartRow }) {
+  const { editCart } = useCartEditor();
+  const isChecked = Boolean(cartRow);
   return (
     <Touchable
       role="checkbox"
       aria-checked={isChecked}
-      onPress={() => onToggle(item.id, isChecked)}
+      onPress={() =>
+        isChecked
+          ? editCart('removeCartItems', { itemIds: [item.id] })
+          : editCart('addItemToCart', { itemId: item.id })
+      }
       style={styles.row}
     >
       <Checkbox isChecked={isChecked} />
-      <Fill>
-        <RowSummary
-          title={item.name}
-          details={[item.assetTag, item.borrower ?? item.homeLocation]}
-        >
-          <ConditionWarningChip condition={item.condition} />
-        </RowSummary>
-      </Fill>
-    </Touchable>
-  );
-});
-
-/** Manual mode: the items that the cart accepts, under a search field. */
-export function Checklist({ cartType, onRead, onKeyboardShow }) {
-  const { addItemToCart, removeCartItems } = useOperations();
-  const input = useCodeInput(onRead);
-  const filter = cartType === 'check_in' ? 'checked_out' : 'available';
-  const statusLabel = filter === 'available' ? 'available' : 'checked-out';
-  const query = useItemsInfiniteQuery({ filter, search: input.value });
-  const { rows, loadNextPage } = usePagedRows(query);
-  const cartItemIds = new Set(getIds(useCartRowsQuery(cartType).data ?? []));
-  const isKeyboardVisible = useIsKeyboardVisible();
-  const listRef = useRef(null);
-
-  useEffect(() => {
-    listRef.current.scrollTo({ y: 0, animated: false });
-  }, [input.value]);
-
-  useEffect(() => {
-    if (isKeyboardVisible && input.ref.current.isFocused()) {
-      onKeyboardShow();
-    }
-  }, [isKeyboardVisible, input.ref, onKeyboardShow]);
-
-  const toggleItem = useCallback(
-    (itemId, isChecked) => {
-      const change = isChecked
-        ? removeCartItems({ cartType, itemIds: [itemId] })
-        : addItemToCart({ cartType, itemId });
-      change.catch(showErrorToast);
-    },
-    [addItemToCart, removeCartItems, cartType],
-  );
-
-  function handleScroll({ nativeEvent: { contentOffset, contentSize } }) {
-    if (contentSize.height - contentOffset.y < 2 * sizes.checklist) {
-      loadNextPage();
-    }
-  }
-
-  // A fixed height keeps the cart in reach, and keeps rows still between taps.
-  return (
-    <>
-      <SearchField
-        query={query}
-        placeholder={`Search ${statusLabel} items`}
-        {...input}
+      <ListRow
+        title={item.name}
+        details={[
+          item.assetTag,
+          item.borrower ?? item.homeLocation,
+          formatNotesPreview(item),
+        ]}
+        highlights={[
+          { tone: 'warning', text: describeRowDefect(cartRow ?? item) },
+        ]}
       />
-      <ScrollView
-        ref={listRef}
-        nestedScrollEnabled
-        keyboardShouldPersistTaps="handled"
-        onScroll={handleScroll}
-        scrollEventThrottle={100}
-        style={[cardStyles.surface, styles.list]}
-      >
-        {!hasResult(query) && <QueryFallback query={query} />}
-        {hasResult(query) && rows.length === 0 && (
-          <AppText color="secondary" style={styles.emptyText}>
-            {input.value
-              ? `No ${statusLabel} item matches. Try fewer words.`
-              : `There are no ${statusLabel} items.`}
-          </AppText>
-        )}
-        {rows.map(item => (
-          <ChecklistRow
-            key={item.id}
-            item={item}
-            isChecked={cartItemIds.has(item.id)}
-            onToggle={toggleItem}
-          />
-        ))}
-      </ScrollView>
-    </>
+    </Touchable>
   );
 }
 
+/** The items that the cart accepts and that match `search`. */
+export const Checklist = memo(function Checklist({ cart, search }) {
+  const filter = getSourceStatus(cart.cartType);
+  const statusLabel = STATUS_LABELS[filter].toLowerCase();
+  const query = useItemsInfiniteQuery({ filter, search });
+  const { rows, pagingProps } = usePagedRows(query);
+  const cartRowsById = new Map(cart.rows.map(row => [row.id, row]));
+  const listRef = useRef(null);
+
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [search]);
+
+  const segments = rows.flatMap(item => [
+    ...(search && item.isSectionStart && item.section.title
+      ? [
+          {
+            key: `section-${item.id}`,
+            Component: SectionTitle,
+            section: item.section,
+          },
+        ]
+      : []),
+    {
+      key: item.id,
+      Component: ChecklistRow,
+      item,
+      cartRow: cartRowsById.get(item.id),
+    },
+  ]);
+  const emptyMessage = search
+    ? `Nothing that is ${statusLabel} matches. Try fewer words.`
+    : `Nothing is ${statusLabel}.`;
+
+  return (
+    <SegmentList
+      ref={listRef}
+      cards={[segments]}
+      {...pagingProps}
+      ListHeaderComponent={
+        <SearchSummary query={query} style={styles.summary} />
+      }
+      ListEmptyComponent={
+        query.data ? (
+          <MessageRow message={emptyMessage} />
+        ) : (
+          <QueryFallback query={query} />
+        )
+      }
+    />
+  );
+});
+
 const styles = StyleSheet.create({
-  list: { height: sizes.checklist, flexGrow: 0 },
-  emptyText: { padding: spacing.md },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    marginHorizontal: spacing.md,
+    gap: spacing.sm,
+    marginHorizontal: -spacing.md,
+    marginVertical: -spacing.xs,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
-    borderColor: colors.border,
-    borderBottomWidth: sizes.border,
   },
+  summary: { paddingBottom: spacing.xs },
 });

@@ -1,62 +1,25 @@
 import { memo, useState } from 'react';
-import { useController, useFormState } from 'react-hook-form';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { useController, useFormState, useWatch } from 'react-hook-form';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { formatWeekdayDate } from '../../domain/dateLabels';
-import { toComparisonKey } from '../../domain/textKeys';
+import { toBorrowerKey } from '../../domain/textKeys';
 import { useDialogs } from '../../hooks/useDialogs';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { selectDefaultDueDate, selectToday } from '../../store/deviceSlice';
-import { useRecentBorrowersQuery } from '../../store/subjects/carts';
-import { spacing } from '../../theme';
-import { truncateText } from '../../utils/text';
-import { TextButton } from '../buttons';
+import { useBorrowerHintsQuery } from '../../store/subjects/carts';
+import { sizes, spacing } from '../../theme';
+import { formatNumber, joinDetails, truncateText } from '../../utils/text';
+import { AppText } from '../AppText';
+import { BorrowerChips } from '../BorrowerChips';
+import { IconButton, TextButton } from '../buttons';
 import { Card } from '../Card';
 import { Chip } from '../chips';
 import { FormTextField, PickerField } from '../fields';
-import { Column, Columns, SplitRow, Stack } from '../layout';
-import { Touchable } from '../Touchable';
-import { LocationHint } from './LocationHint';
+import { Column, Columns, Row, Stack } from '../layout';
+import { LocationField, useLocationHint } from './LocationField';
 
-const MAX_CHIP_LENGTH = 28;
-
-/** Completions of a partly typed borrower; otherwise the most recent ones. */
-function BorrowerChips({ control }) {
-  const { field } = useController({ control, name: 'borrower' });
-  const { data: recentNames = [] } = useRecentBorrowersQuery('');
-  const { data: matchingNames = [] } = useRecentBorrowersQuery(field.value);
-  const isEntered = name =>
-    toComparisonKey(name) === toComparisonKey(field.value);
-  const names = matchingNames.some(isEntered)
-    ? [...new Set([...recentNames, ...matchingNames])]
-    : matchingNames;
-
-  function selectName(name) {
-    field.onChange(name);
-    Keyboard.dismiss();
-  }
-
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.chips}
-    >
-      {names.map(name => (
-        <Touchable
-          key={name}
-          aria-label={name}
-          onPress={() => selectName(name)}
-        >
-          <Chip
-            label={truncateText(name, MAX_CHIP_LENGTH)}
-            tone={isEntered(name) ? 'info' : 'neutral'}
-          />
-        </Touchable>
-      ))}
-    </ScrollView>
-  );
-}
+const MAX_SUMMARY_PURPOSE_LENGTH = 80;
 
 function DueDateField({ control }) {
   const { field, fieldState } = useController({ control, name: 'dueDate' });
@@ -75,6 +38,7 @@ function DueDateField({ control }) {
   return (
     <PickerField
       label="Due date"
+      isLabelHidden
       icon="Calendar"
       value={formatWeekdayDate(dueDate, today)}
       errorMessage={fieldState.error?.message}
@@ -83,46 +47,97 @@ function DueDateField({ control }) {
   );
 }
 
+/** The purpose and location on one line, so that they are seen while collapsed. */
+function useDetailsSummary(control) {
+  const [purpose, locationText] = useWatch({
+    control,
+    name: ['purpose', 'locationText'],
+  });
+  return joinDetails([
+    truncateText(
+      purpose.trim().replace(/\s+/g, ' '),
+      MAX_SUMMARY_PURPOSE_LENGTH,
+    ),
+    locationText.trim(),
+    useLocationHint(locationText),
+  ]);
+}
+
 /** The borrower, due date, purpose and location of a check-out or a draft. */
-export const LoanDetailsCard = memo(function LoanDetailsCard({
-  cartType,
-  control,
-}) {
-  const { defaultValues, errors } = useFormState({ control });
-  const [isExpanded, setIsExpanded] = useState(
-    Boolean(defaultValues.purpose || defaultValues.locationText),
+export const LoanDetailsCard = memo(function LoanDetailsCard({ control }) {
+  const { field: borrower } = useController({ control, name: 'borrower' });
+  const { errors } = useFormState({ control });
+  const { names = [], overdueCount } =
+    useBorrowerHintsQuery(borrower.value).data ?? {};
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const [isOpened, setIsOpened] = useState(false);
+  const isExpanded = isOpened || Boolean(errors.purpose || errors.locationText);
+  const borrowerKey = toBorrowerKey(borrower.value);
+  const hasChips =
+    names.length > 0 &&
+    !names.some(name => toBorrowerKey(name) === borrowerKey);
+  const summaryText = useDetailsSummary(control);
+  const summary = summaryText !== '' && (
+    <AppText variant="detail" color="secondary" style={styles.summary}>
+      {summaryText}
+    </AppText>
   );
-  const areDetailsVisible =
-    isExpanded || Boolean(errors.purpose || errors.locationText);
+
+  function selectName(name) {
+    borrower.onChange(name);
+    if (isKeyboardVisible) {
+      Keyboard.dismiss();
+    }
+  }
 
   return (
     <Card style={styles.card}>
       <Columns>
-        <Column weight={8}>
+        <Column weight={20}>
           <FormTextField
             control={control}
             name="borrower"
             label="Borrower"
-            placeholder="Person or team"
+            isLabelHidden
+            isStrong={borrower.value !== ''}
+            placeholder="Borrower"
             autoCapitalize="words"
-            autoCorrect={false}
+            accessory={
+              borrower.value !== '' && (
+                <IconButton
+                  label="Clear borrower"
+                  icon="X"
+                  color="secondary"
+                  onPress={() => borrower.onChange('')}
+                />
+              )
+            }
           />
         </Column>
-        <Column>
+        <Column minWidth={sizes.dateColumn}>
           <DueDateField control={control} />
         </Column>
       </Columns>
-      <BorrowerChips control={control} />
-      <SplitRow canWrap>
-        <LocationHint cartType={cartType} />
+      <Row>
+        <Row canWrap={!hasChips} style={styles.hints}>
+          {hasChips && <BorrowerChips names={names} onSelect={selectName} />}
+          {!hasChips && overdueCount > 0 && (
+            <Chip
+              label={`${formatNumber(overdueCount)} overdue`}
+              tone="danger"
+            />
+          )}
+          {!hasChips && summary}
+        </Row>
         <TextButton
-          label="Purpose and location"
-          icon={areDetailsVisible ? 'ChevronUp' : 'ChevronDown'}
-          aria-expanded={areDetailsVisible}
-          onPress={() => setIsExpanded(!isExpanded)}
+          label="Details"
+          icon={isExpanded ? 'ChevronUp' : 'ChevronDown'}
+          aria-expanded={isExpanded}
+          onPress={() => setIsOpened(!isOpened)}
         />
-      </SplitRow>
-      {areDetailsVisible && (
+      </Row>
+      {hasChips && !isExpanded && summary}
+      {isExpanded && (
         <Stack style={styles.details}>
           <FormTextField
             control={control}
@@ -130,12 +145,7 @@ export const LoanDetailsCard = memo(function LoanDetailsCard({
             label="Purpose"
             multiline
           />
-          <FormTextField
-            control={control}
-            name="locationText"
-            label="Location"
-            placeholder="Room, site or store"
-          />
+          <LocationField control={control} />
         </Stack>
       )}
     </Card>
@@ -143,7 +153,14 @@ export const LoanDetailsCard = memo(function LoanDetailsCard({
 });
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingBottom: 0 },
-  chips: { gap: spacing.xs, minHeight: spacing.sm },
+  card: {
+    gap: 0,
+    marginTop: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingBottom: 0,
+    paddingHorizontal: spacing.sm + spacing.xxs,
+  },
+  hints: { flex: 1 },
+  summary: { paddingVertical: spacing.xs },
   details: { paddingBottom: spacing.md },
 });

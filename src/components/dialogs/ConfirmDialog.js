@@ -13,13 +13,12 @@ export function ConfirmDialog({
   isConfirmFirst,
   onClose,
 }) {
-  const cancelDialog = () => onClose(false);
   const buttons = [
     <Button
       key="cancel"
       label={cancelLabel}
       variant="secondary"
-      onPress={cancelDialog}
+      onPress={() => onClose(false)}
     />,
     <Button
       key="confirm"
@@ -29,7 +28,7 @@ export function ConfirmDialog({
     />,
   ];
   return (
-    <DialogFrame title={title} onDismiss={cancelDialog}>
+    <DialogFrame title={title} onDismiss={() => onClose(null)}>
       <View style={styles.body}>
         <AppText>{message}</AppText>
         <ButtonRow>{isConfirmFirst ? buttons.reverse() : buttons}</ButtonRow>

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import {
   BackHandler,
+  Keyboard,
   KeyboardAvoidingView,
   Platform,
   Pressable,
@@ -18,8 +19,15 @@ import { SplitRow } from '../layout';
 /**
  * A modal card with a tinted title bar. It is an overlay rather than a native
  * Modal, because iOS drops a picker or share sheet that opens while one closes.
+ * With `hasInput`, a tap outside closes only the keyboard and keeps the text.
  */
-export function DialogFrame({ title, isAnchored, onDismiss, children }) {
+export function DialogFrame({
+  title,
+  isAnchored,
+  hasInput,
+  onDismiss,
+  children,
+}) {
   const { top, bottom } = useSafeAreaInsets();
   useAnnouncement(title, title);
 
@@ -50,7 +58,7 @@ export function DialogFrame({ title, isAnchored, onDismiss, children }) {
       <Pressable
         accessible={false}
         tabIndex={-1}
-        onPress={onDismiss}
+        onPress={hasInput ? Keyboard.dismiss : onDismiss}
         style={StyleSheet.absoluteFill}
       />
       <View

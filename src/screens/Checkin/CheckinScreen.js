@@ -1,101 +1,92 @@
 import { useNavigation } from '@react-navigation/native';
-import { ActionBar } from '../../components/ActionBar';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/buttons';
-import { CartList } from '../../components/cart/CartList';
-import { CartLoader } from '../../components/cart/CartLoader';
-import { LocationHint } from '../../components/cart/LocationHint';
-import { FormTextField } from '../../components/fields';
-import { Notice } from '../../components/Notice';
+import { CartBody } from '../../components/cart/CartBody';
+import { CartScreen } from '../../components/cart/CartScreen';
+import {
+  LocationField,
+  useLocationHint,
+} from '../../components/cart/LocationField';
+import { useCartCommit } from '../../components/cart/useCartCommit';
+import { IconText } from '../../components/IconText';
 import { locationSchema } from '../../domain/schemas';
-import { toComparisonKey } from '../../domain/textKeys';
-import { useCartCommit } from '../../hooks/useCartCommit';
 import { useOperations } from '../../hooks/useRuntime';
-import { useRemainingLoansQuery } from '../../store/subjects/carts';
 import { closeScreen } from '../../shell/routing';
-import { formatCount } from '../../utils/text';
-import { showErrorToast, showToast } from '../../shell/toasts';
+import { showUndoToast } from '../../shell/toasts';
+import { spacing } from '../../theme';
+import { formatCount, truncateText } from '../../utils/text';
 import { ReturnRow } from './ReturnRow';
+import { useRemainingLoanCards } from './useRemainingLoanCards';
 
-/** What else is out with the most recently scanned borrower who has more. */
-function RemainingLoansNotice({ rows }) {
-  const { addRemainingLoans } = useOperations();
-  const { data: remainingLoans = [] } = useRemainingLoansQuery();
-  const loanCounts = new Map(
-    remainingLoans.map(entry => [
-      toComparisonKey(entry.borrower),
-      entry.loanCount,
-    ]),
-  );
-  const getLoanCount = row => loanCounts.get(toComparisonKey(row.borrower));
-  const row = rows.findLast(getLoanCount);
-  if (!row) {
-    return null;
-  }
-  const loanCount = getLoanCount(row);
-  return (
-    <Notice
-      tone="info"
-      icon="User"
-      message={`${row.borrower} still has ${formatCount(loanCount, 'item')}`}
-      actions={[
-        {
-          label: loanCount === 1 ? 'Add it' : 'Add them',
-          onPress: () => addRemainingLoans(row.borrower).catch(showErrorToast),
-        },
-      ]}
-    />
-  );
-}
+const MAX_BUTTON_LOCATION_LENGTH = 10;
 
-function CheckinContent({ cart }) {
+function CheckinContent({ session }) {
   const navigation = useNavigation();
-  const { checkInItems } = useOperations();
-  const { form, createHandler, isRunning, listProps, barProps } = useCartCommit(
-    cart,
-    locationSchema,
-  );
-  const countLabel =
-    cart.rows.length > 0 ? formatCount(cart.rows.length, 'item') : 'items';
+  const operations = useOperations();
+  const { form, createHandler } = useCartCommit(session, locationSchema);
+  const { control } = form;
+  const remainingLoanCards = useRemainingLoanCards();
+  const [isLocationOpen, setIsLocationOpen] = useState(false);
+  const locationText = useWatch({ control, name: 'locationText' }).trim();
+  const locationLabel = truncateText(locationText, MAX_BUTTON_LOCATION_LENGTH);
+  const hint = useLocationHint(locationText);
+  // A location that the button shortens is also shown whole.
+  const locationLine = locationLabel === locationText ? hint : locationText;
+  const hasField =
+    isLocationOpen || Boolean(form.formState.errors.locationText);
+  const rowCount = session.cart.rows.length;
 
   async function checkInList(values) {
-    const { returnCount } = await checkInItems(values);
-    showToast(`Checked in ${formatCount(returnCount, 'item')}.`);
+    const { commitId, returnCount } = await operations.checkInItems(values);
     closeScreen(navigation);
+    showUndoToast(`Checked in ${formatCount(returnCount, 'item')}`, () =>
+      operations.undoCommit({ commitId }),
+    );
   }
 
   return (
-    <>
-      <CartList
-        {...listProps}
-        title="Returning"
-        RowComponent={ReturnRow}
-        notices={<RemainingLoansNotice rows={cart.rows} />}
-        panel={
-          <>
-            <FormTextField
-              control={form.control}
-              name="locationText"
-              label="Location"
-              icon="MapPin"
-              placeholder="Where they came back (optional)"
-            />
-            <LocationHint cartType={cart.cartType} />
-          </>
-        }
+    <CartBody
+      session={session}
+      title="Returning"
+      RowComponent={ReturnRow}
+      extraCards={remainingLoanCards}
+      details={
+        (hasField || locationLine) && (
+          <View style={styles.location}>
+            {hasField ? (
+              <LocationField control={control} icon="MapPin" autoFocus />
+            ) : (
+              <IconText icon="MapPin">{locationLine}</IconText>
+            )}
+          </View>
+        )
+      }
+    >
+      <Button
+        label={locationLabel || 'Location'}
+        variant="secondary"
+        icon="MapPin"
+        isCompact
+        aria-expanded={hasField}
+        onPress={() => setIsLocationOpen(!isLocationOpen)}
       />
-      <ActionBar {...barProps}>
-        <Button
-          label={isRunning ? 'Saving…' : `Check in ${countLabel}`}
-          disabled={isRunning}
-          onPress={createHandler(checkInList)}
-        />
-      </ActionBar>
-    </>
+      <Button
+        label={`Check in ${
+          rowCount > 0 ? formatCount(rowCount, 'item') : 'items'
+        }`}
+        isBusy={session.action.isRunning}
+        onPress={createHandler(checkInList)}
+      />
+    </CartBody>
   );
 }
 
 export function CheckinScreen() {
   return (
-    <CartLoader cartType="check_in" title="Check-in" Content={CheckinContent} />
+    <CartScreen cartType="check_in" title="Check-in" Content={CheckinContent} />
   );
 }
+
+const styles = StyleSheet.create({ location: { marginTop: spacing.sm } });

@@ -2,22 +2,25 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { IconButton } from '../../components/buttons';
-import { CONDITION_TONES, StatusChip } from '../../components/chips';
+import { useRowProps } from '../../components/cart/CartItemRow';
+import { CONDITION_TONES } from '../../components/chips';
 import { TextField } from '../../components/fields';
 import { Stack } from '../../components/layout';
+import { ListRow } from '../../components/ListRow';
 import { OptionGroup } from '../../components/OptionGroup';
-import { RowSummary } from '../../components/RowSummary';
+import { describeRowSource, formatNotesPreview } from '../../domain/cartLabels';
 import { CONDITION_LABELS } from '../../domain/conditions';
+import { describeDueDate } from '../../domain/dateLabels';
 import { getDisplayStatus } from '../../domain/itemStatus';
 import { findValidationMessage, returnNoteSchema } from '../../domain/schemas';
 import { useOperations } from '../../hooks/useRuntime';
+import { showErrorToast } from '../../shell/toasts';
 import { selectToday } from '../../store/deviceSlice';
 import { spacing } from '../../theme';
-import { showErrorToast } from '../../shell/toasts';
 
-export function ReturnRow({ row, onRemove }) {
+export function ReturnRow({ row }) {
   const { updateReturnRow } = useOperations();
-  const status = getDisplayStatus(row, useSelector(selectToday));
+  const today = useSelector(selectToday);
   const [isNoteOpen, setIsNoteOpen] = useState(false);
   // Shown until its write ends, so a failed edit falls back to what is stored.
   const [pendingEdit, setPendingEdit] = useState(null);
@@ -41,23 +44,25 @@ export function ReturnRow({ row, onRemove }) {
 
   return (
     <Stack style={styles.row}>
-      <RowSummary
-        title={row.name}
-        details={[row.assetTag, row.borrower]}
-        onRemove={() => onRemove(row.id)}
-        accessory={
-          !hasNoteField && (
-            <IconButton
-              label={`Add note to ${row.assetTag}`}
-              icon="MessageSquarePlus"
-              color="secondary"
-              onPress={() => setIsNoteOpen(true)}
-            />
-          )
-        }
+      <ListRow
+        {...useRowProps(row)}
+        details={[row.assetTag, row.borrower, formatNotesPreview(row)]}
+        highlights={[
+          describeRowSource('check_in', row),
+          getDisplayStatus(row, today) === 'overdue' && {
+            tone: 'danger',
+            text: describeDueDate(row.dueDate, today),
+          },
+        ]}
       >
-        {status !== 'checked_out' && <StatusChip status={status} />}
-      </RowSummary>
+        <IconButton
+          label={`Add note to ${row.assetTag}`}
+          icon="MessageSquarePlus"
+          color="secondary"
+          disabled={hasNoteField}
+          onPress={() => setIsNoteOpen(true)}
+        />
+      </ListRow>
       <OptionGroup
         label={`Condition of ${row.assetTag}`}
         labels={CONDITION_LABELS}

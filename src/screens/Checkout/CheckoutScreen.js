@@ -1,97 +1,107 @@
 import { useNavigation } from '@react-navigation/native';
-import { useSelector } from 'react-redux';
-import { ActionBar } from '../../components/ActionBar';
-import { Button, ButtonRow } from '../../components/buttons';
-import { CartList } from '../../components/cart/CartList';
-import { CartLoader } from '../../components/cart/CartLoader';
-import { CartRow } from '../../components/cart/CartRow';
+import { Button } from '../../components/buttons';
+import { CartBody } from '../../components/cart/CartBody';
+import { CartItemRow } from '../../components/cart/CartItemRow';
+import { CartScreen } from '../../components/cart/CartScreen';
 import { LoanDetailsCard } from '../../components/cart/LoanDetailsCard';
+import { useCartCommit } from '../../components/cart/useCartCommit';
 import { ROUTES } from '../../config/routes';
-import { describeCheckout } from '../../domain/loanLabels';
 import { checkoutSchema } from '../../domain/schemas';
-import { useCartCommit } from '../../hooks/useCartCommit';
-import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { useDialogs } from '../../hooks/useDialogs';
 import { useOperations } from '../../hooks/useRuntime';
-import { selectToday } from '../../store/deviceSlice';
 import { closeScreen, replaceScreen } from '../../shell/routing';
-import { showToast } from '../../shell/toasts';
+import { showToast, showUndoToast } from '../../shell/toasts';
+import { formatCount, joinDetails } from '../../utils/text';
 
-function CheckoutContent({ cart }) {
+const APPROVAL_OPTIONS = [
+  {
+    value: 'sheet',
+    label: 'Create approval sheet',
+    icon: 'ClipboardList',
+    detail: 'Saves a draft to submit and have signed on this phone.',
+  },
+  {
+    value: 'request',
+    label: 'Create request (JSON)',
+    icon: 'Share2',
+    detail: 'Reserves the items and shares a request file.',
+  },
+];
+
+function CheckoutContent({ session }) {
   const navigation = useNavigation();
   const operations = useOperations();
-  const today = useSelector(selectToday);
-  const isKeyboardVisible = useIsKeyboardVisible();
-  const { form, createHandler, isRunning, listProps, barProps } = useCartCommit(
-    cart,
-    checkoutSchema,
-  );
+  const { chooseOption } = useDialogs();
+  const { form, createHandler } = useCartCommit(session, checkoutSchema);
 
   async function checkOutCart(values) {
-    showToast(describeCheckout(await operations.checkOutItems(values), today));
+    const { commitId, loanCount, borrower } = await operations.checkOutItems(
+      values,
+    );
     closeScreen(navigation);
+    showUndoToast(
+      `Checked out ${formatCount(loanCount, 'item')} to ${borrower}`,
+      () => operations.undoCommit({ commitId }),
+    );
   }
 
   async function createRequest(values) {
-    const { sheetId, number, isExported } = await operations.createRequest(
-      values,
-    );
+    const { sheetId, number, isExported, isCancelled } =
+      await operations.createRequest(values);
     if (isExported) {
       showToast(`Request ${number} exported. Its items are reserved.`);
       closeScreen(navigation);
+      return;
+    }
+    if (isCancelled) {
+      showToast(`${number} is pending and not exported yet.`, 'neutral');
     } else {
       showToast(
         `${number} is pending, but it couldn't be exported. Export it again from here.`,
         'danger',
       );
+    }
+    replaceScreen(navigation, ROUTES.sheetDetail, { sheetId });
+  }
+
+  async function requestApproval(values) {
+    const choice = await chooseOption({
+      title: 'Get approval',
+      options: APPROVAL_OPTIONS,
+    });
+    if (choice === 'request') {
+      await createRequest(values);
+    } else if (choice === 'sheet') {
+      const sheetId = await operations.createDraftSheet(values);
       replaceScreen(navigation, ROUTES.sheetDetail, { sheetId });
     }
   }
 
-  async function createDraft(values) {
-    const sheetId = await operations.createDraftSheet(values);
-    replaceScreen(navigation, ROUTES.sheetDetail, { sheetId });
-  }
-
   return (
-    <>
-      <CartList
-        {...listProps}
-        title="Cart"
-        RowComponent={CartRow}
-        summary={
-          <LoanDetailsCard cartType={cart.cartType} control={form.control} />
-        }
+    <CartBody
+      session={session}
+      title="Cart"
+      RowComponent={CartItemRow}
+      details={<LoanDetailsCard control={form.control} />}
+    >
+      <Button
+        label="Get approval"
+        variant="secondary"
+        isCompact
+        onPress={createHandler(requestApproval)}
       />
-      <ActionBar {...barProps}>
-        <Button
-          label={isRunning ? 'Saving…' : 'Check out now'}
-          disabled={isRunning}
-          onPress={createHandler(checkOutCart)}
-        />
-        {!isKeyboardVisible && (
-          <ButtonRow>
-            <Button
-              label="Create request (JSON)"
-              variant="secondary"
-              isCompact
-              onPress={createHandler(createRequest)}
-            />
-            <Button
-              label="Create approval sheet"
-              variant="secondary"
-              isCompact
-              onPress={createHandler(createDraft)}
-            />
-          </ButtonRow>
-        )}
-      </ActionBar>
-    </>
+      <Button
+        label={joinDetails(['Check out now', session.cart.rows.length])}
+        isBusy={session.action.isRunning}
+        onPress={createHandler(checkOutCart)}
+      />
+    </CartBody>
   );
 }
 
 export function CheckoutScreen() {
   return (
-    <CartLoader
+    <CartScreen
       cartType="check_out"
       title="Check-out"
       Content={CheckoutContent}

@@ -1,27 +1,27 @@
 import { useState } from 'react';
-import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/buttons';
-import { CartList } from '../../components/cart/CartList';
-import { CartLoader } from '../../components/cart/CartLoader';
-import { CartRow } from '../../components/cart/CartRow';
+import { CartBody } from '../../components/cart/CartBody';
+import { useCartEditor } from '../../components/cart/CartContext';
+import { CartItemRow } from '../../components/cart/CartItemRow';
+import { CartScreen } from '../../components/cart/CartScreen';
 import { LoanDetailsCard } from '../../components/cart/LoanDetailsCard';
+import { useCartCommit } from '../../components/cart/useCartCommit';
 import { checkoutSchema } from '../../domain/schemas';
-import { useCartCommit } from '../../hooks/useCartCommit';
 import { useOperations } from '../../hooks/useRuntime';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
-import { getIds } from '../../utils/arrays';
 import { showToast } from '../../shell/toasts';
+import { getIds } from '../../utils/arrays';
+import { joinDetails } from '../../utils/text';
 
-function DraftEditContent({ cart, sheetId }) {
+function DraftEditContent({ session }) {
+  const { rows, rejectedScans } = session.cart;
+  const { sheetId } = useCartEditor();
   const { updateDraftSheet } = useOperations();
-  const { form, createHandler, isRunning, listProps, barProps } = useCartCommit(
-    cart,
-    checkoutSchema,
-  );
-  const itemIdList = getIds(cart.rows).join();
-  const [savedItemIdList] = useState(itemIdList);
+  const { form, createHandler } = useCartCommit(session, checkoutSchema);
+  const idList = getIds([...rows, ...rejectedScans]).join();
+  const [savedIdList] = useState(idList);
   const exitScreen = useUnsavedChangesGuard(
-    form.formState.isDirty || itemIdList !== savedItemIdList,
+    form.formState.isDirty || idList !== savedIdList,
   );
 
   async function saveDraft(values) {
@@ -31,24 +31,18 @@ function DraftEditContent({ cart, sheetId }) {
   }
 
   return (
-    <>
-      <CartList
-        {...listProps}
-        title="On the sheet"
-        sheetId={sheetId}
-        RowComponent={CartRow}
-        summary={
-          <LoanDetailsCard cartType={cart.cartType} control={form.control} />
-        }
+    <CartBody
+      session={session}
+      title="On the sheet"
+      RowComponent={CartItemRow}
+      details={<LoanDetailsCard control={form.control} />}
+    >
+      <Button
+        label={joinDetails(['Save draft', rows.length])}
+        isBusy={session.action.isRunning}
+        onPress={createHandler(saveDraft)}
       />
-      <ActionBar {...barProps}>
-        <Button
-          label="Save draft"
-          disabled={isRunning}
-          onPress={createHandler(saveDraft)}
-        />
-      </ActionBar>
-    </>
+    </CartBody>
   );
 }
 
@@ -56,11 +50,11 @@ function DraftEditContent({ cart, sheetId }) {
 export function DraftEditScreen({ route }) {
   const { sheetId, number } = route.params;
   return (
-    <CartLoader
+    <CartScreen
       cartType="draft"
+      sheetId={sheetId}
       title={`Edit ${number}`}
       Content={DraftEditContent}
-      sheetId={sheetId}
     />
   );
 }

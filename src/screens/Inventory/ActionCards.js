@@ -8,13 +8,60 @@ import { Icon } from '../../components/Icon';
 import { layoutStyles } from '../../components/layout';
 import { Touchable } from '../../components/Touchable';
 import { ROUTES } from '../../config/routes';
-import { colors, radii, sizes, spacing } from '../../theme';
+import { useOpenCart } from '../../hooks/useOpenCart';
+import { showErrorToast } from '../../shell/toasts';
+import { useCartCountsQuery } from '../../store/subjects/carts';
+import { colors, radii, sizes, spacing, tones } from '../../theme';
 
-const ACTIONS = [
-  { label: 'Check out', icon: 'LogOut', routeName: ROUTES.checkout },
-  { label: 'Check in', icon: 'LogIn', routeName: ROUTES.checkin },
-  { label: 'Add item', icon: 'Plus', routeName: ROUTES.itemEdit },
-];
+function ActionCard({ label, icon, badge, onPress }) {
+  return (
+    <Touchable
+      aria-label={label}
+      accessibilityHint={badge}
+      onPress={onPress}
+      style={[cardStyles.surface, styles.card]}
+    >
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox="0 0 10 10"
+          preserveAspectRatio="none"
+        >
+          <Polygon points="0,8 10,4 10,10 0,10" fill={colors.tint} />
+        </Svg>
+      </View>
+      <AppText variant="strong">{label}</AppText>
+      <View style={styles.footer}>
+        <Icon name={icon} size={sizes.largeIcon} />
+        {badge && (
+          <AppText variant="chip" color="warning" style={styles.badge}>
+            {badge}
+          </AppText>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+function describeCartCounts({ rowCount, rejectedCount } = {}, listName) {
+  if (rowCount > 0) {
+    return `${rowCount} in ${listName}`;
+  }
+  return rejectedCount > 0 ? `${rejectedCount} waiting` : undefined;
+}
+
+function CartCard({ cartType, listName, ...cardProps }) {
+  const openCart = useOpenCart();
+  const { data: counts } = useCartCountsQuery(cartType);
+  return (
+    <ActionCard
+      {...cardProps}
+      badge={describeCartCounts(counts, listName)}
+      onPress={() => openCart(cartType).catch(showErrorToast)}
+    />
+  );
+}
 
 /** Three cards that overlap the foot of the header. */
 export const ActionCards = memo(function ActionCards() {
@@ -23,28 +70,23 @@ export const ActionCards = memo(function ActionCards() {
     <View>
       <View style={styles.headerExtension} />
       <View style={[layoutStyles.content, styles.cards]}>
-        {ACTIONS.map(({ label, icon, routeName }) => (
-          <Touchable
-            key={label}
-            onPress={() => navigation.navigate(routeName)}
-            style={[cardStyles.surface, styles.card]}
-          >
-            <View aria-hidden style={StyleSheet.absoluteFill}>
-              <Svg
-                width="100%"
-                height="100%"
-                viewBox="0 0 10 10"
-                preserveAspectRatio="none"
-              >
-                <Polygon points="0,8 10,4 10,10 0,10" fill={colors.tint} />
-              </Svg>
-            </View>
-            <AppText variant="strong">{label}</AppText>
-            <View style={styles.icon}>
-              <Icon name={icon} size={sizes.featureIcon} />
-            </View>
-          </Touchable>
-        ))}
+        <CartCard
+          cartType="check_out"
+          listName="cart"
+          label="Check out"
+          icon="LogOut"
+        />
+        <CartCard
+          cartType="check_in"
+          listName="list"
+          label="Check in"
+          icon="LogIn"
+        />
+        <ActionCard
+          label="Add item"
+          icon="Plus"
+          onPress={() => navigation.navigate(ROUTES.itemEdit)}
+        />
       </View>
     </View>
   );
@@ -54,18 +96,29 @@ const styles = StyleSheet.create({
   headerExtension: {
     position: 'absolute',
     width: '100%',
-    height: sizes.touchTarget,
+    height: sizes.actionCard / 2,
     backgroundColor: colors.primary,
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
   },
-  cards: { flexDirection: 'row', gap: spacing.sm, paddingTop: spacing.xs },
+  cards: { flexDirection: 'row', gap: spacing.sm, paddingTop: spacing.xxs },
   card: {
     flex: 1,
     minHeight: sizes.actionCard,
     justifyContent: 'space-between',
-    padding: spacing.sm + spacing.xxs,
+    paddingHorizontal: spacing.sm + spacing.xxs,
+    paddingVertical: spacing.sm,
     overflow: 'hidden',
   },
-  icon: { alignSelf: 'flex-end' },
+  footer: {
+    flexDirection: 'row-reverse',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  badge: {
+    marginLeft: -spacing.xs,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.small,
+    backgroundColor: tones.warning.background,
+  },
 });

@@ -1,73 +1,79 @@
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { AppText } from '../../components/AppText';
+import { TextButton } from '../../components/buttons';
 import { CardList } from '../../components/CardList';
 import { Chip, CONDITION_TONES } from '../../components/chips';
-import { RowSummary } from '../../components/RowSummary';
+import { QueryFallback } from '../../components/EmptyState';
+import { ListRow } from '../../components/ListRow';
 import { CONDITION_LABELS } from '../../domain/conditions';
-import { formatDate, formatDateTime } from '../../domain/dateLabels';
+import { formatDateTime } from '../../domain/dateLabels';
+import { describeHistoryRow } from '../../domain/historyLabels';
 import { usePagedRows } from '../../hooks/usePagedRows';
 import { selectToday } from '../../store/deviceSlice';
 import { useItemHistoryInfiniteQuery } from '../../store/subjects/items';
+import { colors } from '../../theme';
 import { capitalizeText } from '../../utils/text';
+import { useUndo } from './useUndo';
 
-const COORDINATE_DIGIT_COUNT = 4;
-
-function describeLocation({ locationText, lat, lng }) {
-  if (locationText || lat === null) {
-    return locationText;
-  }
-  return [lat, lng]
-    .map(degrees => degrees.toFixed(COORDINATE_DIGIT_COUNT))
-    .join(', ');
-}
-
-function HistoryRow({ row }) {
-  const today = useSelector(selectToday);
-  const isCheckin = row.type === 'check_in';
+function UndoButton({ row, runTask }) {
+  const undoTransaction = useUndo();
   return (
-    <>
-      <RowSummary
-        title={`${isCheckin ? 'Checked in from' : 'Checked out to'} ${
-          row.borrower
-        }`}
-        details={[
-          capitalizeText(formatDateTime(row.at, today)),
-          describeLocation(row),
-          row.dueDate && `Due ${formatDate(row.dueDate, today)}`,
-          row.sheetNumber,
-        ]}
-      >
-        {row.condition && (isCheckin || row.condition !== 'ok') && (
-          <Chip
-            label={CONDITION_LABELS[row.condition]}
-            tone={CONDITION_TONES[row.condition]}
-          />
-        )}
-      </RowSummary>
-      {row.note && <AppText variant="detail">{row.note}</AppText>}
-    </>
+    <TextButton
+      label="Undo"
+      onPress={() => runTask(() => undoTransaction(row))}
+    />
   );
 }
 
-function getEmptyText({ isLoading, isError }) {
-  if (isError) {
-    return "The history couldn't be loaded. Open the item again.";
-  }
-  return isLoading ? 'Loading…' : 'This item has not been checked out yet.';
+function HistoryRow({ row, undoableId, runTask }) {
+  const today = useSelector(selectToday);
+  const { title, details, condition, lateness } = describeHistoryRow(
+    row,
+    today,
+  );
+  return (
+    <ListRow
+      title={title}
+      titleStyle={row.undoneAt && styles.undone}
+      details={[capitalizeText(formatDateTime(row.at, today)), ...details]}
+      highlights={[{ tone: 'danger', text: lateness }]}
+    >
+      {row.undoneAt && <Chip label="Undone" tone="neutral" />}
+      {!row.undoneAt && condition && (
+        <Chip
+          label={CONDITION_LABELS[condition]}
+          tone={CONDITION_TONES[condition]}
+        />
+      )}
+      {row.id === undoableId && <UndoButton row={row} runTask={runTask} />}
+    </ListRow>
+  );
 }
 
-/** `header`, then the item's transactions, newest first. */
-export function HistoryList({ itemId, header }) {
-  const query = useItemHistoryInfiniteQuery({ itemId });
+/** `header`, then the item's transactions and corrections, newest first. */
+export function HistoryList({ item, header, runTask }) {
+  const query = useItemHistoryInfiniteQuery({ itemId: item.id });
   const { rows, pagingProps } = usePagedRows(query);
+  const undoableId = item.undoableTransactionId;
+  const rowProps = useMemo(
+    () => ({ undoableId, runTask }),
+    [undoableId, runTask],
+  );
   return (
     <CardList
       header={header}
       title="History"
       rows={rows}
       RowComponent={HistoryRow}
+      rowProps={rowProps}
       {...pagingProps}
-      emptyText={getEmptyText(query)}
+      emptyText="This item has not been checked out yet."
+      emptyContent={query.data ? null : <QueryFallback query={query} />}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  undone: { color: colors.secondaryText, textDecorationLine: 'line-through' },
+});

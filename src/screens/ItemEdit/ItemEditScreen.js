@@ -1,87 +1,49 @@
-import { yupResolver } from '@hookform/resolvers/yup';
-import { useForm } from 'react-hook-form';
 import { ActionBar } from '../../components/ActionBar';
 import { Button, ButtonRow } from '../../components/buttons';
-import { RecordFallback } from '../../components/EmptyState';
+import { RecordLoader } from '../../components/EmptyState';
 import { Screen, ScrollBody } from '../../components/Screen';
-import { itemSchema } from '../../domain/schemas';
-import { useAction } from '../../hooks/useAction';
-import { useOperations } from '../../hooks/useRuntime';
-import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { useItemQuery } from '../../store/subjects/items';
-import { showErrorToast, showToast } from '../../shell/toasts';
 import { HistoryList } from './HistoryList';
 import { ItemFields } from './ItemFields';
 import { StatusCard } from './StatusCard';
 import { useItemActions } from './useItemActions';
+import { useItemForm } from './useItemForm';
 
-/** Edits `item`, or creates one with `assetTag` and adds it to `cartType`. */
-function ItemEditor({ item, assetTag, cartType }) {
-  const operations = useOperations();
-  const action = useAction();
-  const form = useForm({
-    values: itemSchema.cast(item ?? { assetTag }, { stripUnknown: true }),
-    resetOptions: { keepDirtyValues: true },
-    resolver: yupResolver(itemSchema),
-  });
-  const hasChanges = Object.keys(form.formState.dirtyFields).length > 0;
-  const exitScreen = useUnsavedChangesGuard(hasChanges);
-  const itemActions = useItemActions({
-    item,
-    runTask: action.runTask,
-    exitScreen,
-  });
+const NEXT_ACTIONS = {
+  available: { label: 'Check out', actionName: 'checkOut' },
+  checked_out: { label: 'Check in', actionName: 'checkIn' },
+  pending: { label: 'Open sheet', actionName: 'openSheet' },
+  retired: { label: 'Restore', actionName: 'restore' },
+};
 
-  async function saveItem(values) {
-    try {
-      const itemId = await operations.saveItem({ itemId: item?.id, values });
-      showToast(`Saved ${values.name}.`);
-      if (cartType) {
-        await operations
-          .addItemToCart({ cartType, itemId })
-          .catch(showErrorToast);
-      }
-      exitScreen();
-    } catch (error) {
-      if (!error.details?.field) {
-        throw error;
-      }
-      form.setError(
-        error.details.field,
-        { message: error.userMessage },
-        { shouldFocus: true },
-      );
-    }
-  }
-
-  const fields = <ItemFields form={form} />;
+function ItemEditor({ item }) {
+  const { form, action, hasChanges, exitScreen, submitForm } =
+    useItemForm(item);
+  const { runTask } = action;
+  const itemActions = useItemActions({ item, runTask, exitScreen });
+  const { label, actionName } = NEXT_ACTIONS[item.status];
   return (
     <>
-      {item ? (
-        <HistoryList
-          itemId={item.id}
-          header={
-            <>
-              <StatusCard item={item} itemActions={itemActions} />
-              {fields}
-            </>
-          }
-        />
-      ) : (
-        <ScrollBody>{fields}</ScrollBody>
-      )}
+      <HistoryList
+        item={item}
+        runTask={runTask}
+        header={
+          <>
+            <StatusCard item={item} itemActions={itemActions} />
+            <ItemFields form={form} />
+          </>
+        }
+      />
       <ActionBar action={action}>
-        <ButtonRow>
-          {item && (
-            <Button
-              label="More"
-              variant="secondary"
-              onPress={itemActions.openMoreOptions}
-            />
-          )}
+        <ButtonRow isPrimaryWide>
           <Button
-            label="Save"
-            onPress={() => action.runTask(form.handleSubmit(saveItem))}
+            label="More"
+            variant="secondary"
+            onPress={itemActions.openMoreOptions}
+          />
+          <Button
+            label={hasChanges ? 'Save' : label}
+            onPress={hasChanges ? submitForm : itemActions[actionName]}
           />
         </ButtonRow>
       </ActionBar>
@@ -93,11 +55,23 @@ function StoredItemScreen({ itemId }) {
   const query = useItemQuery(itemId);
   return (
     <Screen title={query.data?.name ?? 'Item'}>
-      {query.data ? (
-        <ItemEditor item={query.data} />
-      ) : (
-        <RecordFallback query={query} />
-      )}
+      <RecordLoader query={query}>
+        {item => <ItemEditor item={item} />}
+      </RecordLoader>
+    </Screen>
+  );
+}
+
+function NewItemScreen({ assetTag, cartTarget }) {
+  const { form, action, submitForm } = useItemForm({ assetTag }, cartTarget);
+  return (
+    <Screen title="New item">
+      <ScrollBody>
+        <ItemFields form={form} />
+      </ScrollBody>
+      <ActionBar action={action}>
+        <Button label="Save" onPress={submitForm} />
+      </ActionBar>
     </Screen>
   );
 }
@@ -106,8 +80,6 @@ export function ItemEditScreen({ route: { params = {} } }) {
   return params.itemId ? (
     <StoredItemScreen itemId={params.itemId} />
   ) : (
-    <Screen title="New item">
-      <ItemEditor assetTag={params.assetTag} cartType={params.cartType} />
-    </Screen>
+    <NewItemScreen {...params} />
   );
 }

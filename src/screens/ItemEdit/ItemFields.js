@@ -1,4 +1,5 @@
 import { useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/buttons';
 import { Card } from '../../components/Card';
 import { FormTextField, VERBATIM_INPUT_PROPS } from '../../components/fields';
@@ -6,8 +7,8 @@ import { Column, Columns } from '../../components/layout';
 import { ScanPanel } from '../../components/ScanPanel';
 import { parseScannedCode } from '../../domain/scannedCodes';
 import { useOperations } from '../../hooks/useRuntime';
-import { sizes } from '../../theme';
 import { showToast } from '../../shell/toasts';
+import { radii } from '../../theme';
 
 export function ItemFields({ form: { control, setValue } }) {
   const { playHaptic } = useOperations();
@@ -27,32 +28,26 @@ export function ItemFields({ form: { control, setValue } }) {
   return (
     <Card>
       <FormTextField control={control} name="name" label="Name" />
-      <Columns>
-        <Column minWidth={sizes.wideColumn}>
-          <FormTextField
-            control={control}
-            name="assetTag"
-            label="Asset tag"
-            accessory={
-              <IconButton
-                label={isScanning ? 'Close scanner' : 'Scan tag'}
-                icon={isScanning ? 'X' : 'ScanBarcode'}
-                onPress={() => setIsScanning(!isScanning)}
-              />
-            }
-            {...VERBATIM_INPUT_PROPS}
+      <FormTextField
+        control={control}
+        name="assetTag"
+        label="Asset tag"
+        accessory={
+          <IconButton
+            label={isScanning ? 'Close scanner' : 'Scan tag'}
+            icon={isScanning ? 'X' : 'ScanBarcode'}
+            onPress={() => setIsScanning(!isScanning)}
           />
-        </Column>
-        <Column minWidth={sizes.wideColumn}>
-          <FormTextField
-            control={control}
-            name="serial"
-            label="Serial number"
-            {...VERBATIM_INPUT_PROPS}
-          />
-        </Column>
-      </Columns>
-      {isScanning && <ScanPanel onRead={handleRead} />}
+        }
+        {...VERBATIM_INPUT_PROPS}
+      />
+      {isScanning && <ScanPanel onRead={handleRead} style={styles.camera} />}
+      <FormTextField
+        control={control}
+        name="serial"
+        label="Serial number"
+        {...VERBATIM_INPUT_PROPS}
+      />
       <Columns>
         <Column>
           <FormTextField control={control} name="category" label="Category" />
@@ -69,3 +64,5 @@ export function ItemFields({ form: { control, setValue } }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ camera: { borderRadius: radii.card } });

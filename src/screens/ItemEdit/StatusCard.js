@@ -1,94 +1,125 @@
-import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Button, ButtonRow } from '../../components/buttons';
+import { AppText } from '../../components/AppText';
 import { Card, LabeledValue } from '../../components/Card';
-import { ConditionWarningChip, StatusChip } from '../../components/chips';
+import { StatusChip } from '../../components/chips';
+import { Icon } from '../../components/Icon';
 import { IconText } from '../../components/IconText';
-import { Columns, Fill, Row } from '../../components/layout';
-import { ROUTES } from '../../config/routes';
+import { Columns, Row, SplitRow } from '../../components/layout';
+import { Touchable } from '../../components/Touchable';
+import { describeDefect } from '../../domain/conditions';
 import {
   describeDueDate,
   formatDateTime,
   formatWeekdayDate,
 } from '../../domain/dateLabels';
+import { describeLocation } from '../../domain/historyLabels';
 import { getDisplayStatus } from '../../domain/itemStatus';
+import { describeReservation } from '../../domain/sheetLabels';
 import { selectToday } from '../../store/deviceSlice';
+import { sizes, spacing } from '../../theme';
+import { capitalizeText } from '../../utils/text';
 import { NextReminder } from './NextReminder';
 
-function listFacts(item, today) {
-  switch (item.status) {
-    case 'checked_out':
-      return {
-        Borrower: item.borrower,
-        'Due date': formatWeekdayDate(item.dueDate, today),
-      };
-    case 'pending':
-      return { 'Reserved for': item.sheetBorrower, Sheet: item.sheetNumber };
-    case 'retired':
-      return { Status: 'No longer lent' };
-    default:
-      return {
-        Status: item.sheetId ? `On draft ${item.sheetNumber}` : 'Ready to lend',
-      };
-  }
+/** A bold value whose touch target extends over the label above it. */
+function ValueButton({ actionLabel, value, icon, onPress }) {
+  return (
+    <Touchable
+      aria-label={actionLabel}
+      accessibilityHint={value}
+      onPress={onPress}
+      style={styles.valueButton}
+    >
+      <Row>
+        <AppText variant="strong">{value}</AppText>
+        <Icon name={icon} size={sizes.smallIcon} />
+      </Row>
+    </Touchable>
+  );
 }
 
-/** Who has the item, since and until when, with its next actions. */
-export function StatusCard({ item, itemActions }) {
-  const navigation = useNavigation();
-  const today = useSelector(selectToday);
-  const { status, sheetId } = item;
-  const isCheckedOut = status === 'checked_out';
-
-  const pressHandlers = {
-    'Change due date': isCheckedOut && itemActions.changeDueDate,
-    'Check in': isCheckedOut && itemActions.startCheckin,
-    'Open sheet':
-      sheetId && (() => navigation.navigate(ROUTES.sheetDetail, { sheetId })),
-    'Check out': status === 'available' && itemActions.startCheckout,
-    Restore: status === 'retired' && itemActions.restoreItem,
-  };
-
+function LoanFields({ item, itemActions, today }) {
   return (
-    <Card>
-      <Row>
-        <Fill>
-          <Columns>
-            {Object.entries(listFacts(item, today)).map(([label, value]) => (
-              <LabeledValue key={label} label={label} value={value} />
-            ))}
-          </Columns>
-        </Fill>
+    <>
+      <Columns>
+        <LabeledValue label="Borrower">
+          <ValueButton
+            actionLabel="Change borrower"
+            icon="Pencil"
+            value={item.borrower}
+            onPress={itemActions.changeBorrower}
+          />
+        </LabeledValue>
+        <LabeledValue label="Due date">
+          <ValueButton
+            actionLabel="Change due date"
+            icon="Pencil"
+            value={formatWeekdayDate(item.dueDate, today)}
+            onPress={itemActions.changeDueDate}
+          />
+        </LabeledValue>
+      </Columns>
+      <IconText icon="Clock">
+        Out since {formatDateTime(item.checkedOutAt, today)} ·{' '}
+        {describeDueDate(item.dueDate, today)}
+      </IconText>
+    </>
+  );
+}
+
+/** The item's tag and status, who has it or reserves it, and where it was last seen. */
+export function StatusCard({ item, itemActions }) {
+  const today = useSelector(selectToday);
+  const { lastSighting, loanSequence } = item;
+  const defect = describeDefect(item);
+  return (
+    <Card style={styles.card}>
+      <SplitRow>
+        <AppText variant="title" selectable>
+          {item.assetTag}
+        </AppText>
         <StatusChip status={getDisplayStatus(item, today)} />
-      </Row>
-      {item.condition !== 'ok' && (
-        <Row>
-          <ConditionWarningChip condition={item.condition} />
-        </Row>
+      </SplitRow>
+      {defect && (
+        <AppText variant="detailStrong" color="warning">
+          {defect}
+        </AppText>
       )}
-      {isCheckedOut && (
-        <>
-          <IconText icon="Clock">
-            Out since {formatDateTime(item.checkedOutAt, today)} ·{' '}
-            {describeDueDate(item.dueDate, today)}
-          </IconText>
-          <NextReminder dueDate={item.dueDate} />
-        </>
+      {loanSequence && (
+        <LoanFields item={item} itemActions={itemActions} today={today} />
       )}
-      <ButtonRow>
-        {Object.entries(pressHandlers).map(
-          ([label, onPress]) =>
-            onPress && (
-              <Button
-                key={label}
-                label={label}
-                variant="secondary"
-                isCompact
-                onPress={onPress}
-              />
-            ),
-        )}
-      </ButtonRow>
+      {item.lostBy && (
+        <IconText icon="User">Lost while with {item.lostBy}</IconText>
+      )}
+      {item.sheetId && (
+        <Columns>
+          <LabeledValue label="Sheet">
+            <ValueButton
+              actionLabel={`Open ${item.sheetNumber}`}
+              icon="ChevronRight"
+              value={capitalizeText(describeReservation(item))}
+              onPress={itemActions.openSheet}
+            />
+          </LabeledValue>
+        </Columns>
+      )}
+      {lastSighting && (
+        <IconText icon="MapPin">
+          Last seen at {describeLocation(lastSighting)}
+          {lastSighting.sequence !== loanSequence &&
+            ` · ${formatDateTime(lastSighting.at, today)}`}
+        </IconText>
+      )}
+      {loanSequence && <NextReminder dueDate={item.dueDate} />}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs },
+  valueButton: {
+    justifyContent: 'flex-end',
+    marginTop: -spacing.xl,
+    paddingTop: spacing.xl,
+  },
+});

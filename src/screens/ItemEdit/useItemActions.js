@@ -1,142 +1,129 @@
 import { useNavigation } from '@react-navigation/native';
 import { ROUTES } from '../../config/routes';
-import { formatWeekdayDate } from '../../domain/dateLabels';
-import { formatItemLabel, requireTransition } from '../../domain/itemStatus';
+import {
+  canTransition,
+  formatItemLabel,
+  requireTransition,
+} from '../../domain/itemStatus';
+import {
+  describeReservation,
+  describeSheetRemoval,
+} from '../../domain/sheetLabels';
 import { useDialogs } from '../../hooks/useDialogs';
+import { useOpenCart } from '../../hooks/useOpenCart';
 import { useOperations } from '../../hooks/useRuntime';
-import { mapValues } from '../../utils/objects';
 import { showToast } from '../../shell/toasts';
+import { mapValues } from '../../utils/objects';
+import { useCorrections } from './useCorrections';
 
-const MORE_OPTIONS = {
-  retire: {
+// Each `value` is a status transition and a task of `useItemActions`.
+const MORE_OPTIONS = [
+  {
+    value: 'changeCondition',
+    label: 'Change condition',
+    icon: 'Wrench',
+    detail: 'It was repaired, or found damaged.',
+  },
+  {
+    value: 'markLost',
+    label: 'Mark as lost',
+    icon: 'SearchX',
+    detail: 'End the loan without a check-in.',
+  },
+  {
+    value: 'undoLoss',
+    label: 'Not lost after all',
+    icon: 'User',
+    detail: 'The borrower still has it. Resume the loan.',
+  },
+  {
     value: 'retire',
     label: 'Retire',
     icon: 'Archive',
     detail: 'Stop lending it and keep its record.',
   },
-  restore: {
-    value: 'restore',
-    label: 'Restore',
-    icon: 'ArchiveRestore',
-    detail: 'Make it available again.',
-  },
-  delete: {
+  {
     value: 'delete',
     label: 'Delete',
     icon: 'Trash2',
     color: 'danger',
     detail: 'Remove it from the inventory.',
   },
-};
+];
+
+/** Retire and Delete are listed while blocked too, since the refusal names the next step. */
+function listMoreOptions(item) {
+  return MORE_OPTIONS.filter(
+    ({ value }) =>
+      canTransition(value, item) ||
+      value === 'delete' ||
+      (value === 'retire' && !canTransition('restore', item)),
+  );
+}
 
 /** The press handlers of a stored item's screen, each run through `runTask`. */
 export function useItemActions({ item, runTask, exitScreen }) {
   const navigation = useNavigation();
   const operations = useOperations();
-  const { chooseOption, confirmAction, pickDueDate } = useDialogs();
-
-  async function openCart(cartType, routeName) {
-    await operations.addItemToCart({ cartType, itemId: item.id });
-    navigation.navigate(routeName);
-  }
-
-  function chooseDueDateScope() {
-    if (item.checkoutLoanCount === 1) {
-      return 'item';
-    }
-    return chooseOption({
-      title: 'Change the due date of',
-      options: [
-        { value: 'item', label: 'This item only' },
-        {
-          value: 'checkout',
-          label: `All ${item.checkoutLoanCount} items`,
-          detail: `Everything that ${item.borrower} still has from this check-out.`,
-        },
-      ],
-    });
-  }
-
-  async function changeDueDate() {
-    const dueDate = await pickDueDate(item.dueDate);
-    const scope = dueDate && (await chooseDueDateScope());
-    if (scope) {
-      const isWholeCheckout = scope === 'checkout';
-      await operations.changeDueDate({
-        itemId: item.id,
-        dueDate,
-        isWholeCheckout,
-      });
-      showToast(`Due date changed to ${formatWeekdayDate(dueDate)}.`);
-    }
-  }
+  const openCart = useOpenCart();
+  const corrections = useCorrections(item);
+  const { chooseOption, confirmAction } = useDialogs();
+  const { id: itemId, sheetId } = item;
+  const itemLabel = formatItemLabel(item);
 
   async function retireItem() {
     requireTransition('retire', [item]);
     const isConfirmed =
-      !item.sheetId ||
+      !sheetId ||
       (await confirmAction({
         title: 'Retire this item?',
-        message: `${formatItemLabel(item)} is on ${item.sheetNumber} for ${
-          item.sheetBorrower
-        }. Once retired, it won't go out with that sheet.`,
+        message: `${itemLabel} is ${describeReservation(
+          item,
+        )}. ${describeSheetRemoval(item)}`,
         confirmLabel: 'Retire',
       }));
     if (isConfirmed) {
-      await operations.retireItem(item.id);
+      await operations.retireItem(itemId);
       showToast(`Retired ${item.name}.`);
     }
   }
 
   async function restoreItem() {
-    await operations.restoreItem(item.id);
+    await operations.restoreItem(itemId);
     showToast(`${item.name} is available again.`);
   }
 
   async function deleteItem() {
     requireTransition('delete', [item]);
-    const draftClause = item.sheetId
-      ? ` and from draft ${item.sheetNumber}`
-      : '';
+    const draftClause = sheetId ? ` and from draft ${item.sheetNumber}` : '';
     const isConfirmed = await confirmAction({
       title: 'Delete this item?',
-      message: `${formatItemLabel(
-        item,
-      )} will be removed from the inventory${draftClause}. Its past loans stay in the history export. This can't be undone.`,
+      message: `${itemLabel} will be removed from the inventory${draftClause}. Its past loans stay in the history export. This can't be undone.`,
       confirmLabel: 'Delete',
       isDestructive: true,
     });
     if (isConfirmed) {
-      await operations.deleteItem(item.id);
+      await operations.deleteItem(itemId);
       showToast(`Deleted ${item.name}.`);
       exitScreen();
     }
   }
 
-  async function openMoreOptions() {
-    const choice = await chooseOption({
-      title: item.name,
-      options: [
-        item.status === 'retired' ? MORE_OPTIONS.restore : MORE_OPTIONS.retire,
-        MORE_OPTIONS.delete,
-      ],
-    });
-    const tasks = {
-      retire: retireItem,
-      restore: restoreItem,
-      delete: deleteItem,
-    };
-    await tasks[choice]?.();
-  }
-
-  return mapValues(
-    {
-      startCheckout: () => openCart('check_out', ROUTES.checkout),
-      startCheckin: () => openCart('check_in', ROUTES.checkin),
-      changeDueDate,
-      restoreItem,
-      openMoreOptions,
+  const tasks = {
+    ...corrections,
+    retire: retireItem,
+    restore: restoreItem,
+    delete: deleteItem,
+    checkOut: () => openCart('check_out', { itemId }),
+    checkIn: () => openCart('check_in', { itemId }),
+    openSheet: () => navigation.navigate(ROUTES.sheetDetail, { sheetId }),
+    async openMoreOptions() {
+      const choice = await chooseOption({
+        title: item.name,
+        options: listMoreOptions(item),
+      });
+      await tasks[choice]?.();
     },
-    task => () => runTask(task),
-  );
+  };
+  return mapValues(tasks, task => () => runTask(task));
 }

@@ -1,18 +1,41 @@
 import { useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/buttons';
+import { cardStyles } from '../../components/Card';
 import { TextField, VERBATIM_INPUT_PROPS } from '../../components/fields';
-import { describeUnknownCode, ScanNotice } from '../../components/ScanNotice';
 import { ScanPanel } from '../../components/ScanPanel';
+import { ScanResult } from '../../components/ScanResult';
 import { Screen, ScrollBody } from '../../components/Screen';
+import { WedgeScope } from '../../components/WedgeScope';
 import { ROUTES } from '../../config/routes';
+import { describeUnknownCode } from '../../domain/cartLabels';
 import { formatItemLabel } from '../../domain/itemStatus';
-import { useCodeInput } from '../../hooks/useCodeInput';
+import { trimCode } from '../../domain/textKeys';
 import { useOperations } from '../../hooks/useRuntime';
+import { useCodeField } from '../../hooks/useWedgeScanner';
 import { replaceScreen } from '../../shell/routing';
 import { showErrorToast, showToast } from '../../shell/toasts';
 
+function TagField({ onRead }) {
+  const [text, setText] = useState('');
+  return (
+    <TextField
+      label="Asset tag"
+      placeholder="Type a tag and press Enter"
+      returnKeyType="go"
+      value={text}
+      onChangeText={setText}
+      onEnter={code => trimCode(code) && onRead(code)}
+      {...VERBATIM_INPUT_PROPS}
+      {...useCodeField()}
+    />
+  );
+}
+
 export function LookupScreen({ navigation }) {
   const { lookUpCode } = useOperations();
-  const [unknownResult, setUnknownResult] = useState(null);
+  const [unknownRead, setUnknownRead] = useState(null);
+  const { code, suggestion } = unknownRead ?? {};
 
   const openItem = useCallback(
     params => replaceScreen(navigation, ROUTES.itemEdit, params),
@@ -20,11 +43,11 @@ export function LookupScreen({ navigation }) {
   );
 
   const handleRead = useCallback(
-    code =>
-      lookUpCode(code).then(result => {
+    rawCode =>
+      lookUpCode(rawCode).then(result => {
         const { item } = result;
         if (!item) {
-          setUnknownResult(result);
+          setUnknownRead({ ...result, ...describeUnknownCode(result.code) });
         } else if (navigation.isFocused()) {
           showToast(`Found ${formatItemLabel(item)}.`);
           openItem({ itemId: item.id });
@@ -32,31 +55,36 @@ export function LookupScreen({ navigation }) {
       }, showErrorToast),
     [lookUpCode, navigation, openItem],
   );
-  const codeInput = useCodeInput(handleRead);
-
-  const describeResult = result =>
-    describeUnknownCode(result, {
-      onCreate: assetTag => openItem({ assetTag }),
-      onAccept: itemId => openItem({ itemId }),
-    });
 
   return (
-    <Screen title="Scan item">
-      <ScrollBody>
-        <ScanPanel isLarge onRead={handleRead} />
-        <ScanNotice
-          result={unknownResult}
-          describeResult={describeResult}
-          hint="Scan or type a tag to open its item."
-        />
-        <TextField
-          label="Asset tag"
-          placeholder="Type a tag and press Enter"
-          returnKeyType="go"
-          {...VERBATIM_INPUT_PROPS}
-          {...codeInput}
-        />
-      </ScrollBody>
-    </Screen>
+    <WedgeScope onRead={handleRead}>
+      <Screen title="Scan item">
+        <ScrollBody>
+          <TagField onRead={handleRead} />
+          <View style={[cardStyles.surface, styles.camera]}>
+            <ScanPanel isLarge onRead={handleRead} />
+            <ScanResult
+              result={unknownRead}
+              hint="Scan or type a tag to open its item."
+            />
+          </View>
+          {suggestion && (
+            <Button
+              label={`Use ${formatItemLabel(suggestion)}`}
+              variant="secondary"
+              onPress={() => openItem({ itemId: suggestion.id })}
+            />
+          )}
+          {unknownRead && (
+            <Button
+              label="Create item"
+              onPress={() => openItem({ assetTag: code })}
+            />
+          )}
+        </ScrollBody>
+      </Screen>
+    </WedgeScope>
   );
 }
+
+const styles = StyleSheet.create({ camera: { overflow: 'hidden' } });

@@ -1,14 +1,8 @@
+import { original } from '@reduxjs/toolkit';
 import * as cartAdditions from '../../api/carts/cartAdditions';
 import { checkInItems, checkOutItems } from '../../api/carts/cartCommits';
 import * as carts from '../../api/carts/carts';
-import {
-  applyCartAddition,
-  applyCartRemoval,
-  applyReturnRowUpdate,
-  clearFailedScan,
-  REMAINING_LOANS_TAG,
-  rereadAfterLocation,
-} from '../cartEffects';
+import { getBorrowerHints } from '../../api/loans/borrowers';
 import {
   invalidateRecords,
   requestNotificationPermission,
@@ -16,32 +10,51 @@ import {
 } from '../effects';
 import { defineQuery, queries } from '../queries';
 
+const CART_TAG = 'Cart';
+const CART_SUMMARY_TAG = 'CartSummary';
+
+function invalidateCarts({ dispatch }) {
+  dispatch(queries.util.invalidateTags([CART_TAG, CART_SUMMARY_TAG]));
+}
+
+/** Patches the cached cart, so that a scan rereads and re-renders no other row. */
+function applyCartChange({ dispatch, result }) {
+  if (!result) {
+    return;
+  }
+  const { cartType, itemIds, rows, rejectedScans } = result.change;
+  const changedIds = new Set(itemIds);
+  dispatch(
+    queries.util.updateQueryData('cart', cartType, draft => {
+      const cart = original(draft);
+      return {
+        ...cart,
+        rejectedScans,
+        rows: cart.rows
+          .filter(row => !changedIds.has(row.id))
+          .concat(rows)
+          .sort((left, right) => left.cartSequence - right.cartSequence),
+      };
+    }),
+  );
+  dispatch(queries.util.invalidateTags([CART_SUMMARY_TAG]));
+}
+
 export const CART_OPERATIONS = {
-  scanIntoCart: [
-    cartAdditions.scanIntoCart,
-    applyCartAddition,
-    clearFailedScan,
-  ],
-  addItemToCart: [cartAdditions.addItemToCart, applyCartAddition],
-  checkInAndAdd: [
-    cartAdditions.checkInAndAdd,
-    applyCartAddition,
-    invalidateRecords,
-    updateReminders,
-  ],
-  takeOffSheetAndAdd: [
-    cartAdditions.takeOffSheetAndAdd,
-    applyCartAddition,
-    invalidateRecords,
-  ],
-  addRemainingLoans: [
-    cartAdditions.addRemainingLoans,
-    invalidateRecords,
-    rereadAfterLocation,
-  ],
-  removeCartItems: [carts.removeCartItems, applyCartRemoval],
-  updateReturnRow: [carts.updateReturnRow, applyReturnRowUpdate],
+  getCart: [carts.getCart],
+  getRejectedScans: [carts.getRejectedScans],
+  scanIntoCart: [cartAdditions.scanIntoCart, applyCartChange],
+  enterTypedCode: [cartAdditions.enterTypedCode, applyCartChange],
+  addItemToCart: [cartAdditions.addItemToCart, applyCartChange],
+  acceptRejectedScans: [cartAdditions.acceptRejectedScans, applyCartChange],
+  addRemainingLoans: [cartAdditions.addRemainingLoans, applyCartChange],
+  copySheetToCart: [cartAdditions.copySheetToCart, invalidateCarts],
+  removeCartItems: [carts.removeCartItems, applyCartChange],
+  dismissRejectedScans: [carts.dismissRejectedScans, applyCartChange],
+  updateReturnRow: [carts.updateReturnRow, applyCartChange],
   saveCartDetails: [carts.saveCartDetails],
+  saveInputMode: [carts.saveInputMode],
+  discardCart: [carts.discardCart, invalidateCarts],
   checkOutItems: [
     checkOutItems,
     invalidateRecords,
@@ -52,19 +65,19 @@ export const CART_OPERATIONS = {
 };
 
 export const {
-  useCartRowsQuery,
-  useCartDetailsQuery,
-  useRecentBorrowersQuery,
+  useCartQuery,
+  useCartCountsQuery,
+  useBorrowerHintsQuery,
   useRemainingLoansQuery,
 } = queries
-  .enhanceEndpoints({ addTagTypes: [REMAINING_LOANS_TAG] })
+  .enhanceEndpoints({ addTagTypes: [CART_TAG, CART_SUMMARY_TAG] })
   .injectEndpoints({
     endpoints: build => ({
-      cartRows: defineQuery(build, carts.getCartRows),
-      cartDetails: defineQuery(build, carts.getCartDetails),
-      recentBorrowers: defineQuery(build, carts.getRecentBorrowers),
+      cart: defineQuery(build, carts.getCart, [CART_TAG]),
+      cartCounts: defineQuery(build, carts.getCartCounts, [CART_SUMMARY_TAG]),
       remainingLoans: defineQuery(build, carts.getRemainingLoans, [
-        REMAINING_LOANS_TAG,
+        CART_SUMMARY_TAG,
       ]),
+      borrowerHints: defineQuery(build, getBorrowerHints),
     }),
   });

@@ -1,7 +1,6 @@
 import { scanIntoCart } from '../../../src/api/carts/cartAdditions';
 import {
-  getCartDetails,
-  getCartRows,
+  getCart,
   saveCartDetails,
   updateReturnRow,
 } from '../../../src/api/carts/carts';
@@ -13,6 +12,7 @@ import {
 import { changeDueDate } from '../../../src/api/loans/corrections';
 import { getSheet } from '../../../src/api/sheets/sheetLists';
 import {
+  addReturnRow,
   checkInTags,
   checkOutTags,
   createSeededContext,
@@ -26,7 +26,12 @@ import {
   seedItems,
   seedSheet,
 } from '../../support/operations';
-import { expectRefusal, getCartTags, getHistory } from '../support/queries';
+import {
+  expectRefusal,
+  getCartRows,
+  getCartTags,
+  getHistory,
+} from '../support/queries';
 
 const TAGS = ['A', 'B', 'C', 'D'];
 let context;
@@ -42,13 +47,8 @@ function getTransactionTypes() {
   ).map(row => row.type);
 }
 
-async function checkInWithCondition(assetTag, condition, note) {
-  await scanTags(context, 'check_in', [assetTag]);
-  await updateReturnRow(context, {
-    itemId: getItemId(context, assetTag),
-    condition,
-    note,
-  });
+async function checkInWithCondition(...returnRow) {
+  await addReturnRow(context, ...returnRow);
   return checkInItems(context);
 }
 
@@ -83,7 +83,7 @@ describe('check-out', () => {
       },
     ]);
     expect(await getCartTags(context)).toEqual([]);
-    expect(await getCartDetails(context, 'check_out')).toMatchObject({
+    expect((await getCart(context, 'check_out')).details).toMatchObject({
       borrower: '',
       dueDate: null,
     });

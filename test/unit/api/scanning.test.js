@@ -25,6 +25,17 @@ test.each([
   ['0050000463916', ['050000463916', '0050000463916'], '0050000463916'],
   ['http://example.com/ht/TDA00005', ['TDA00005'], 'TDA00005'],
   ['https://example.com/it/hardware/bytag/A%2F1?x=1', ['A/1'], 'A/1'],
+  ['https://assets.example.org/ht/IT/2024/007', ['IT/2024/007'], 'IT/2024/007'],
+  ['https://example.org/ht/50%', ['50%'], '50%'],
+  [']C180040614141777', ['(8004)0614141777'], '(8004)0614141777'],
+  ['(8004)0614141777', ['80040614141777'], '80040614141777'],
+  [']d210LOT7\u001d21A9', ['(10)LOT7(21)A9'], '(10)LOT7(21)A9'],
+  ['STAR-1', ['*STAR-1*'], '*STAR-1*'],
+  ['*STAR-1*', ['STAR-1'], 'STAR-1'],
+  ['STAR-1', ['*STAR-1*', 'STAR-1'], 'STAR-1'],
+  ['1234', ['(12)34', '(123)4'], undefined],
+  ['KIT12', ['KIT(12)'], undefined],
+  ['Line 1\r\nLine 2', ['Line 1\nLine 2'], 'Line 1\nLine 2'],
   ['http://example.com/hardware/28', ['28'], undefined],
   ['http://example.com/?next=/ht/28', ['28'], undefined],
   ['http://example.com/ht/%E0%A4%A', ['28'], undefined],
@@ -48,11 +59,31 @@ test.each([
   ['12345', '012345'],
   ['0012345', '012345'],
   ['sn-1', 'A'],
+  ['77', 'D'],
+  ['https://box.example.org/a/000-066', '000-066'],
+  ['https://example.org/find?assetTag=LAP-0142', 'LAP-0142'],
+  ['https://example.org/find?x=1&serial=DMPQ1234ABCD#top', 'RAD1002'],
+  ['~RAD1002', 'RAD1002'],
+  ['RAD1002K', 'RAD1002'],
+  ['ARAD1002B', 'RAD1002'],
+  ['SDMPQ1234ABCD', 'RAD1002'],
+  ['~~RAD1002', undefined],
+  ['X12345', undefined],
+  ['https://example.org/000-066?tag=LAP-0142', undefined],
   ['SHARED', undefined],
 ])(
   'the unknown code %s suggests %s and adds nothing',
   async (code, expectedTag) => {
-    const serials = { A: 'SN-1', B: 'SHARED', C: 'SHARED', '012345': '' };
+    const serials = {
+      A: 'SN-1',
+      B: 'SHARED',
+      C: 'SHARED',
+      D: '0077',
+      '012345': '',
+      '000-066': '',
+      'LAP-0142': '',
+      RAD1002: 'DMPQ1234ABCD',
+    };
     const context = await createSeededContext(
       Object.entries(serials).map(([assetTag, serial]) => ({
         name: 'Drill',
@@ -143,4 +174,19 @@ test('a scan that cannot be stored plays the error haptic', async () => {
     'disk is full',
   );
   expect(context.services.haptics.events).toEqual(['error']);
+});
+
+test('an unknown code is looked up through indexes alone', async () => {
+  const context = await createSeededContext(['A']);
+  const { databaseFile } = context.services;
+  const plans = [];
+  databaseFile.beforeExecute = (sql, parameters) => {
+    plans.push(...databaseFile.query(`EXPLAIN QUERY PLAN ${sql}`, parameters));
+  };
+  await lookUpCode(context, 'https://example.org/a/b?c=d');
+  const details = plans.map(plan => plan.detail);
+  expect(details).toContainEqual(
+    expect.stringContaining('items_by_bare_tag_key'),
+  );
+  expect(details.filter(detail => detail.startsWith('SCAN'))).toEqual([]);
 });

@@ -1,10 +1,16 @@
-import { saveCartDetails, updateReturnRow } from '../../../src/api/carts/carts';
+import { saveCartDetails } from '../../../src/api/carts/carts';
 import { loadDraftIntoCart } from '../../../src/api/sheets/draftSheets';
 import { deleteItem, retireItem } from '../../../src/api/items/items';
 import { checkInItems } from '../../../src/api/carts/cartCommits';
+import {
+  changeDueDate,
+  markItemLost,
+} from '../../../src/api/loans/corrections';
 import { reconcileReminders } from '../../../src/api/loans/reminders';
 import { exportRequests } from '../../../src/api/sheets/sheetExports';
 import {
+  acceptTags,
+  addReturnRow,
   checkOutTags,
   createSeededContext,
   DEFAULT_DETAILS,
@@ -41,15 +47,6 @@ export function getSheetId(context, state) {
   )[0].id;
 }
 
-async function addReturnRow(context, assetTag, condition, note) {
-  await scanTags(context, 'check_in', [assetTag]);
-  await updateReturnRow(context, {
-    itemId: getItemId(context, assetTag),
-    condition,
-    note,
-  });
-}
-
 /** A context with rows in every table, and every item status and sheet state. */
 export async function createPopulatedContext(options) {
   const context = await createSeededContext(
@@ -70,6 +67,16 @@ export async function createPopulatedContext(options) {
   await retireItem(context, getItemId(context, 'RETIRED'));
   await checkOutTags(context, ['LENT-1', 'LENT-2']);
 
+  await seedItems(context, ['HANDED-OVER', 'LOST']);
+  await checkOutTags(context, ['HANDED-OVER', 'LOST'], { borrower: 'Zoë' });
+  await markItemLost(context, getItemId(context, 'LOST'));
+  await acceptTags(context, ['HANDED-OVER']);
+  await checkOutTags(context, [], { borrower: 'Lab 2' });
+  await changeDueDate(context, {
+    itemId: getItemId(context, 'HANDED-OVER'),
+    dueDate: '2027-01-21',
+  });
+
   for (const state of SHEET_STATES) {
     const tags = [1, 2].map(number => `${state.toUpperCase()}-${number}`);
     await seedItems(context, tags);
@@ -78,7 +85,12 @@ export async function createPopulatedContext(options) {
   await exportRequests(context);
 
   await loadDraftIntoCart(context, getSheetId(context, 'draft'));
-  await scanTags(context, 'check_out', ['CART']);
+  await scanTags(context, 'check_out', [
+    'CART',
+    'LENT-2',
+    'PENDING-2',
+    'UNKNOWN',
+  ]);
   await saveCartDetails(context, {
     cartType: 'check_out',
     details: DEFAULT_DETAILS,

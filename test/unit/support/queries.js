@@ -1,4 +1,4 @@
-import { getCartRows } from '../../../src/api/carts/carts';
+import { getCart } from '../../../src/api/carts/carts';
 import { listItems } from '../../../src/api/items/itemLists';
 import { listItemHistory } from '../../../src/api/items/items';
 import { AppError } from '../../../src/domain/AppError';
@@ -25,11 +25,15 @@ export async function listTags(context, filter, search) {
   return getTags(await readAllPages(context, listItems, { filter, search }));
 }
 
+export async function getCartRows(context, cartType) {
+  return (await getCart(context, cartType)).rows;
+}
+
 export async function getCartTags(context, cartType = 'check_out') {
   return getTags(await getCartRows(context, cartType));
 }
 
-/** The item's transactions, newest first. */
+/** The item's transactions and corrections, newest first. */
 export function getHistory(context, assetTag) {
   return readAllPages(context, listItemHistory, {
     itemId: getItemId(context, assetTag),

@@ -1,0 +1,79 @@
+import {
+  countCartRows,
+  deleteCartRows,
+  insertCartRows,
+  selectCartRowsByItem,
+} from '../../db/carts';
+import {
+  deleteRejectedScans,
+  insertRejectedScans,
+  selectRejectedScans,
+} from '../../db/rejectedScans';
+import { getScanOutcome } from '../../domain/carts';
+import { toComparisonKey } from '../../domain/textKeys';
+import { getIds } from '../../utils/arrays';
+
+/** What the store needs to update a cached cart after an edit of `itemIds`. */
+export async function readCartChange(execute, cartType, itemIds) {
+  return {
+    cartType,
+    itemIds,
+    rows: await selectCartRowsByItem(execute, cartType, itemIds),
+    rejectedScans: await selectRejectedScans(execute, cartType),
+  };
+}
+
+function getScanKey({ item, code }) {
+  return item ? `item:${item.id}` : `code:${toComparisonKey(code)}`;
+}
+
+/**
+ * Puts each of `scans`, `{ item, code, suggestion, position }`, either in the
+ * cart or among its rejected scans, once. Returns the last scan with its
+ * `outcome`, and the cart's `change`.
+ */
+export async function storeScans(execute, { cartType, scans, timestamp }) {
+  const itemIds = scans.flatMap(({ item }) => item?.id ?? []);
+  const cartRows = await selectCartRowsByItem(execute, cartType, itemIds);
+  const cartRowsById = new Map(cartRows.map(row => [row.id, row]));
+  const { rowCount, rejectedCount } = await countCartRows(execute, cartType);
+  const addedItems = [];
+  const rejectedScans = [];
+  const evictedIds = [];
+  let result = {};
+  for (const { item, code = item.assetTag, suggestion, position } of scans) {
+    const cartRow = cartRowsById.get(item?.id);
+    const outcome = getScanOutcome({
+      cartType,
+      item,
+      cartRow,
+      rowCount: rowCount + addedItems.length,
+    });
+    if (outcome === 'added') {
+      addedItems.push({ ...item, ...position });
+    } else if (outcome !== 'duplicate') {
+      rejectedScans.push({ item, code, suggestion, position });
+      // The item has changed status while it waited in the cart.
+      if (cartRow) {
+        evictedIds.push(item.id);
+      }
+    }
+    result = { outcome, item, code, suggestion };
+  }
+  if (rejectedCount > 0) {
+    const scanKeys = new Set(scans.map(getScanKey));
+    const storedScans = await selectRejectedScans(execute, cartType);
+    await deleteRejectedScans(
+      execute,
+      getIds(storedScans.filter(scan => scanKeys.has(getScanKey(scan)))),
+    );
+  }
+  await deleteCartRows(execute, cartType, evictedIds);
+  await insertCartRows(execute, cartType, addedItems, timestamp);
+  await insertRejectedScans(execute, cartType, rejectedScans, timestamp);
+  return {
+    ...result,
+    addedCount: addedItems.length,
+    change: await readCartChange(execute, cartType, itemIds),
+  };
+}

@@ -1,0 +1,68 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { sizes, spacing } from '../theme';
+import { joinDetails } from '../utils/text';
+import { AppText } from './AppText';
+import { IconButton } from './buttons';
+import { Row } from './layout';
+
+/**
+ * The content of a CardSegment: `title` over `details` and colored `highlights`
+ * (`{ text, tone }`), then the controls in `children`. Falsy entries are skipped.
+ */
+export function ListRow({
+  title,
+  titleStyle,
+  details,
+  highlights = [],
+  removeLabel,
+  onRemove,
+  children,
+}) {
+  const { fontScale } = useWindowDimensions();
+  const detailText = joinDetails(details);
+  return (
+    <Row style={styles.row}>
+      <Row canWrap style={styles.content}>
+        <View style={[styles.text, { flexBasis: sizes.column * fontScale }]}>
+          <AppText variant="strong" style={titleStyle}>
+            {title}
+          </AppText>
+          <AppText variant="detail" color="secondary">
+            {detailText}
+            {highlights
+              .filter(highlight => highlight?.text)
+              .map(({ text, tone }, index) => [
+                (detailText || index > 0) && ' · ',
+                <AppText key={text} variant="detailStrong" color={tone}>
+                  {text}
+                </AppText>,
+              ])}
+          </AppText>
+        </View>
+        {children}
+      </Row>
+      {onRemove && (
+        <IconButton
+          label={removeLabel}
+          icon="X"
+          color="secondary"
+          onPress={onRemove}
+          style={styles.remove}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexGrow: 1,
+    flexShrink: 1,
+    columnGap: 0,
+    minHeight: sizes.listRow - sizes.border,
+    marginVertical: -spacing.xs,
+  },
+  content: { flex: 1 },
+  text: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
+  remove: { marginRight: -spacing.md },
+});

@@ -1,0 +1,113 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { useCodeField } from '../../hooks/useWedgeScanner';
+import { selectPermissions } from '../../store/deviceSlice';
+import { colors, radii, sizes, spacing } from '../../theme';
+import { AppText } from '../AppText';
+import { TextButton } from '../buttons';
+import { toneBackgrounds } from '../chips';
+import { Fill, layoutStyles, Row, Stack } from '../layout';
+import { PermissionNotice } from '../PermissionNotice';
+import { ScanResult } from '../ScanResult';
+import { SearchField } from '../SearchField';
+import { Touchable } from '../Touchable';
+import { useCartEditor } from './CartContext';
+import { Checklist } from './Checklist';
+
+function CartToggle({ cart, isOn, onPress }) {
+  const label = cart.cartType === 'check_in' ? 'In list' : 'In cart';
+  return (
+    <Touchable
+      aria-expanded={isOn}
+      onPress={onPress}
+      style={[styles.toggle, isOn && styles.toggleOn]}
+    >
+      <AppText variant="detailStrong" color={isOn ? 'onPrimary' : 'primary'}>
+        {label} · {cart.rows.length}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** Manual mode: the code field over the checklist, or over `cartList`. */
+export function ManualPicker({ cart, result, cartList, isCartInitiallyShown }) {
+  const { editCart } = useCartEditor();
+  const codeField = useCodeField();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isCameraDenied = useSelector(selectPermissions).camera === 'denied';
+  const [search, setSearch] = useState('');
+  const [isCartShown, setIsCartShown] = useState(isCartInitiallyShown);
+  const rejectedCount = cart.rejectedScans.length;
+
+  function changeSearch(text) {
+    setSearch(text);
+    if (text) {
+      setIsCartShown(false);
+    }
+  }
+
+  async function enterCode(code) {
+    if (await editCart('enterTypedCode', { code })) {
+      setSearch(currentSearch => (currentSearch === code ? '' : currentSearch));
+    }
+  }
+
+  return (
+    <>
+      <Stack style={[layoutStyles.content, styles.controls]}>
+        {isCameraDenied && !isKeyboardVisible && (
+          <PermissionNotice name="camera" />
+        )}
+        <Row>
+          <Fill>
+            <SearchField
+              placeholder="Search or scan"
+              value={search}
+              onChangeText={changeSearch}
+              onEnter={enterCode}
+              {...codeField}
+            />
+          </Fill>
+          <CartToggle
+            cart={cart}
+            isOn={isCartShown}
+            onPress={() => setIsCartShown(!isCartShown)}
+          />
+        </Row>
+      </Stack>
+      {isCartShown ? cartList : <Checklist cart={cart} search={search} />}
+      {/* Below the list, so that a result moves no row. */}
+      {(result || (rejectedCount > 0 && !isCartShown)) && (
+        <Row
+          style={[styles.result, toneBackgrounds[result?.tone ?? 'warning']]}
+        >
+          <Fill>{result && <ScanResult result={result} />}</Fill>
+          {rejectedCount > 0 && !isCartShown && (
+            <TextButton
+              label={`Not added · ${rejectedCount}`}
+              isUnderlined
+              onPress={() => setIsCartShown(true)}
+            />
+          )}
+        </Row>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingBottom: spacing.sm },
+  toggle: {
+    alignSelf: 'stretch',
+    maxWidth: '40%',
+    paddingHorizontal: spacing.md,
+    backgroundColor: colors.card,
+    borderColor: colors.fieldBorder,
+    borderWidth: sizes.border,
+    borderRadius: radii.field,
+  },
+  toggleOn: { backgroundColor: colors.primary, borderColor: colors.primary },
+  result: { columnGap: 0, paddingRight: spacing.md },
+});

@@ -1,0 +1,164 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
+import { ROUTES } from '../../config/routes';
+import { describeStatus, getRejectedScanName } from '../../domain/cartLabels';
+import { getAcceptedPrerequisite, getPrerequisite } from '../../domain/carts';
+import { describeDueDate } from '../../domain/dateLabels';
+import { formatItemLabel } from '../../domain/itemStatus';
+import {
+  describeSheetRemoval,
+  isLastSheetItem,
+} from '../../domain/sheetLabels';
+import { useDialogs } from '../../hooks/useDialogs';
+import { useOperations } from '../../hooks/useRuntime';
+import { showErrorToast } from '../../shell/toasts';
+import { selectToday } from '../../store/deviceSlice';
+import { getIds } from '../../utils/arrays';
+import { capitalizeText } from '../../utils/text';
+import { TextButton } from '../buttons';
+import { SegmentHeading } from '../CardSegment';
+import { ListRow } from '../ListRow';
+import { useCartEditor } from './CartContext';
+
+function RejectedHeading({ scans }) {
+  const { editCart } = useCartEditor();
+  return (
+    <SegmentHeading title={`Not added · ${scans.length}`} tone="warning">
+      <TextButton
+        label="Dismiss all"
+        onPress={() =>
+          editCart('dismissRejectedScans', { scanIds: getIds(scans) })
+        }
+      />
+    </SegmentHeading>
+  );
+}
+
+function HandoverButton({ scans }) {
+  const { editCart } = useCartEditor();
+  return (
+    <TextButton
+      label={`Check in and add all ${scans.length}`}
+      isUnderlined
+      onPress={() =>
+        editCart('acceptRejectedScans', { scanIds: getIds(scans) })
+      }
+    />
+  );
+}
+
+/** What can be done about `scan`, as press handlers by label; some are falsy. */
+function useScanActions({ id: scanId, code, item, suggestion }) {
+  const navigation = useNavigation();
+  const { getCart } = useOperations();
+  const { confirmAction } = useDialogs();
+  const { cartType, editCart } = useCartEditor();
+  const isReturn = cartType === 'check_in';
+  const acceptScan = () =>
+    editCart('acceptRejectedScans', { scanIds: [scanId] });
+
+  async function takeOffSheet() {
+    const { rows } = await getCart(cartType);
+    const removedItems = rows.filter(
+      row => getAcceptedPrerequisite(cartType, row) === 'sheetRemoval',
+    );
+    const isConfirmed =
+      !isLastSheetItem(item, removedItems) ||
+      (await confirmAction({
+        title: `Take it off ${item.sheetNumber}?`,
+        message: describeSheetRemoval(item, removedItems),
+        confirmLabel: 'Take off and add',
+      }));
+    if (isConfirmed) {
+      await acceptScan();
+    }
+  }
+
+  if (!item) {
+    return {
+      [suggestion && `Use ${formatItemLabel(suggestion)}`]:
+        suggestion && acceptScan,
+      'Create item':
+        !isReturn &&
+        (() =>
+          navigation.push(ROUTES.itemEdit, {
+            assetTag: code,
+            cartTarget: { cartType, scanId },
+          })),
+    };
+  }
+  const prerequisite = getPrerequisite(cartType, item);
+  return {
+    Add: prerequisite === 'none' && acceptScan,
+    'Check in and add': prerequisite === 'handover' && acceptScan,
+    'Open sheet':
+      item.status === 'pending' &&
+      !isReturn &&
+      (() => navigation.push(ROUTES.sheetDetail, { sheetId: item.sheetId })),
+    'Take off the sheet and add':
+      prerequisite === 'sheetRemoval' &&
+      (() => takeOffSheet().catch(showErrorToast)),
+    'Open item':
+      item.status === 'retired' &&
+      (() => navigation.push(ROUTES.itemEdit, { itemId: item.id })),
+  };
+}
+
+function listReasons(cartType, item, today) {
+  if (!item) {
+    return ['Unknown code'];
+  }
+  return getPrerequisite(cartType, item) === 'none'
+    ? [item.assetTag, 'Not in the list yet']
+    : [
+        item.assetTag,
+        capitalizeText(describeStatus(item)),
+        item.dueDate && describeDueDate(item.dueDate, today),
+      ];
+}
+
+function RejectedScanRow({ scan }) {
+  const { cartType, editCart } = useCartEditor();
+  const today = useSelector(selectToday);
+  const actions = useScanActions(scan);
+  const name = getRejectedScanName(scan);
+  return (
+    <ListRow
+      title={name}
+      details={listReasons(cartType, scan.item, today)}
+      removeLabel={`Dismiss ${name}`}
+      onRemove={() => editCart('dismissRejectedScans', { scanIds: [scan.id] })}
+    >
+      {Object.entries(actions).map(
+        ([label, onPress]) =>
+          onPress && <TextButton key={label} label={label} onPress={onPress} />,
+      )}
+    </ListRow>
+  );
+}
+
+/** The segments of "Not added", for a SegmentList. */
+export function listRejectedSegments({ cartType, rejectedScans }) {
+  const handovers = rejectedScans.filter(
+    ({ item }) => item && getPrerequisite(cartType, item) === 'handover',
+  );
+  return [
+    rejectedScans.length > 0 && {
+      key: 'rejected',
+      Component: RejectedHeading,
+      scans: rejectedScans,
+    },
+    handovers.length > 1 && {
+      key: 'handovers',
+      Component: HandoverButton,
+      scans: handovers,
+    },
+    ...rejectedScans.map(scan => ({
+      key: scan.id,
+      Component: RejectedScanRow,
+      scan,
+    })),
+  ]
+    .filter(Boolean)
+    .map(segment => ({ ...segment, tone: 'warning' }));
+}

@@ -1,0 +1,58 @@
+import { memo } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { sizes } from '../../theme';
+import { CardSegment } from '../CardSegment';
+import { layoutStyles } from '../layout';
+
+const INITIAL_SEGMENT_COUNT = 8;
+
+const Segment = memo(function Segment({
+  Component,
+  tone,
+  isFirst,
+  isLast,
+  ...props
+}) {
+  return (
+    <CardSegment tone={tone} isFirst={isFirst} isLast={isLast}>
+      <Component {...props} />
+    </CardSegment>
+  );
+});
+
+function renderSegment({ item: { key, ...props } }) {
+  return <Segment key={key} {...props} />;
+}
+
+/**
+ * A virtualized list of `cards`. A card is an array of segments, `{ key,
+ * Component, tone, ...props }`; each re-renders only when a prop changes.
+ */
+export function SegmentList({ cards, ...listProps }) {
+  const segments = cards.flatMap(card =>
+    card.map((segment, index) => ({
+      ...segment,
+      isFirst: index === 0,
+      isLast: index === card.length - 1,
+    })),
+  );
+  return (
+    <FlatList
+      data={segments}
+      renderItem={renderSegment}
+      initialNumToRender={INITIAL_SEGMENT_COUNT}
+      strictMode
+      windowSize={3}
+      keyboardShouldPersistTaps="handled"
+      // Clipping would detach a focused note field on Android.
+      removeClippedSubviews={false}
+      style={styles.list}
+      contentContainerStyle={layoutStyles.content}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexBasis: sizes.minListHeight, flexShrink: 0 },
+});

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useStore } from 'react-redux';
+import { ROUTES } from '../config/routes';
+import { describeWaitingCart } from '../domain/cartLabels';
+import { isCartWaiting } from '../domain/carts';
+import { selectToday } from '../store/deviceSlice';
+import { useDialogs } from './useDialogs';
+import { useOperations } from './useRuntime';
+
+const CART_SCREENS = {
+  check_out: { routeName: ROUTES.checkout, title: 'Unfinished check-out' },
+  check_in: { routeName: ROUTES.checkin, title: 'Unfinished check-in' },
+};
+
+/**
+ * Returns `openCart(cartType, { itemId, sheetId })`, the only way into Check-out
+ * and Check-in. It asks before it joins a waiting cart, then adds the item or
+ * copies the sheet, if one is given.
+ */
+export function useOpenCart() {
+  const navigation = useNavigation();
+  const operations = useOperations();
+  const store = useStore();
+  const { confirmAction } = useDialogs();
+
+  return async function openCart(cartType, { itemId, sheetId } = {}) {
+    const { routeName, title } = CART_SCREENS[cartType];
+    const cart = await operations.getCart(cartType);
+    if (isCartWaiting(cart)) {
+      const shouldContinue = await confirmAction({
+        title,
+        message: describeWaitingCart(cart, selectToday(store.getState())),
+        confirmLabel: 'Continue',
+        cancelLabel: 'Start new',
+      });
+      if (shouldContinue === null) {
+        return;
+      }
+      if (!shouldContinue) {
+        await operations.discardCart({ cartType });
+      }
+    } else if (Object.values(cart.details).some(Boolean)) {
+      await operations.discardCart({ cartType });
+    }
+    if (itemId) {
+      await operations.addItemToCart({ cartType, itemId });
+    }
+    if (sheetId) {
+      await operations.copySheetToCart({ cartType, sheetId });
+    }
+    navigation.navigate(routeName, undefined, { pop: true });
+  };
+}

@@ -1,0 +1,96 @@
+import { useIsFocused } from '@react-navigation/native';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
+import { Keyboard } from 'react-native';
+import { createBurstDetector } from '../utils/burstDetector';
+
+/** The scope of the enclosing WedgeScope, or null. */
+export const WedgeContext = createContext(null);
+
+/**
+ * Returns the props of a TextInput. In a WedgeScope, a scanner's burst goes to
+ * the scope instead of `onChangeText`, and `onEnter(text)` follows typing by hand.
+ */
+export function useWedgeInput({ onEnter = Keyboard.dismiss, ...inputProps }) {
+  const scope = useContext(WedgeContext);
+  const [pendingText, setPendingText] = useState(null);
+  const field = useRef(null);
+  const [detector] = useState(() =>
+    createBurstDetector(() => field.current, setPendingText),
+  );
+
+  useLayoutEffect(() => {
+    field.current = {
+      value: inputProps.value,
+      onChangeText: inputProps.onChangeText,
+      onEnter,
+      onBurst: scope?.handleBurst,
+    };
+  });
+  useEffect(() => () => scope?.releaseFocus(detector), [scope, detector]);
+
+  if (!scope) {
+    return inputProps;
+  }
+  return {
+    ...inputProps,
+    value: pendingText ?? inputProps.value,
+    // A correction at Enter would rewrite the burst.
+    autoCorrect: false,
+    submitBehavior: inputProps.multiline ? 'newline' : 'submit',
+    onChangeText: detector.handleChange,
+    onSubmitEditing: detector.handleEnter,
+    onFocus() {
+      scope.recordFocus(detector);
+      inputProps.onFocus();
+    },
+    onBlur() {
+      detector.endRun();
+      scope.releaseFocus(detector);
+      inputProps.onBlur();
+    },
+  };
+}
+
+/**
+ * The props of a WedgeScope's code field. It holds the focus whenever no other
+ * field does, and raises the on-screen keyboard only when it is tapped.
+ */
+export function useCodeField() {
+  const scope = useContext(WedgeContext);
+  const isScreenFocused = useIsFocused();
+  const ref = useRef(null);
+  const [focusRequest, setFocusRequest] = useState({ hasKeyboard: false });
+
+  useEffect(
+    () =>
+      scope.registerCodeField(() => setFocusRequest({ hasKeyboard: false })),
+    [scope],
+  );
+
+  useLayoutEffect(() => {
+    // Android raises its keyboard only for a field that gains the focus.
+    if (!isScreenFocused || focusRequest.hasKeyboard) {
+      ref.current.blur();
+    }
+    if (isScreenFocused) {
+      ref.current.focus();
+    }
+  }, [isScreenFocused, focusRequest]);
+
+  return {
+    ref,
+    showSoftInputOnFocus: focusRequest.hasKeyboard,
+    onPress() {
+      if (!focusRequest.hasKeyboard) {
+        setFocusRequest({ hasKeyboard: true });
+      }
+    },
+  };
+}

@@ -1,0 +1,103 @@
+import { CONDITION_LABELS } from '../../domain/conditions';
+import { formatWeekdayDate } from '../../domain/dateLabels';
+import { formatItemLabel } from '../../domain/itemStatus';
+import { toBorrowerKey } from '../../domain/textKeys';
+import { useDialogs } from '../../hooks/useDialogs';
+import { useOperations } from '../../hooks/useRuntime';
+import { showToast } from '../../shell/toasts';
+import { BorrowerDialog, ConditionDialog } from './CorrectionDialogs';
+
+/** The async tasks that correct `item` or its loan, each with its dialogs. */
+export function useCorrections(item) {
+  const operations = useOperations();
+  const { chooseOption, confirmAction, openDialog, pickDueDate } = useDialogs();
+  const itemId = item.id;
+
+  /** Resolves to `{ isWholeCheckout }`, or to null if the custodian cancels. */
+  async function chooseScope(title) {
+    const scope =
+      item.checkoutLoanCount === 1
+        ? 'item'
+        : await chooseOption({
+            title,
+            options: [
+              { value: 'item', label: 'This item only' },
+              {
+                value: 'checkout',
+                label: `All ${item.checkoutLoanCount} items`,
+                detail: `Everything that ${item.borrower} still has from this check-out.`,
+              },
+            ],
+          });
+    return scope && { isWholeCheckout: scope === 'checkout' };
+  }
+
+  async function changeDueDate() {
+    const dueDate = await pickDueDate(item.dueDate);
+    const scope = dueDate && (await chooseScope('Change the due date of'));
+    if (scope) {
+      const changeCount = await operations.changeDueDate({
+        itemId,
+        dueDate,
+        ...scope,
+      });
+      if (changeCount > 0) {
+        showToast(`Due date changed to ${formatWeekdayDate(dueDate)}.`);
+      }
+    }
+  }
+
+  async function changeBorrower() {
+    const values = await openDialog(BorrowerDialog, {
+      borrower: item.borrower,
+    });
+    if (!values || values.borrower === item.borrower) {
+      return;
+    }
+    // A new spelling applies to all of the borrower's records.
+    const scope =
+      toBorrowerKey(values.borrower) === item.borrowerKey
+        ? { isWholeCheckout: true }
+        : await chooseScope('Change the borrower of');
+    if (scope) {
+      const borrower = await operations.changeBorrower({
+        itemId,
+        ...values,
+        ...scope,
+      });
+      showToast(`Borrower changed to ${borrower}.`);
+    }
+  }
+
+  async function changeCondition() {
+    const values = await openDialog(ConditionDialog, {
+      condition: item.condition,
+    });
+    if (values && (values.note || values.condition !== item.condition)) {
+      await operations.changeCondition({ itemId, ...values });
+      showToast(`Condition set to ${CONDITION_LABELS[values.condition]}.`);
+    }
+  }
+
+  async function markLost() {
+    const isConfirmed = await confirmAction({
+      title: 'Mark as lost?',
+      message: `This ends the loan of ${formatItemLabel(item)} to ${
+        item.borrower
+      } without a check-in. Restore it if it turns up.`,
+      confirmLabel: 'Mark as lost',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await operations.markItemLost(itemId);
+      showToast(`Marked ${item.name} as lost.`);
+    }
+  }
+
+  async function undoLoss() {
+    await operations.undoLoss(itemId);
+    showToast(`${item.name} is with ${item.lostBy} again.`);
+  }
+
+  return { changeDueDate, changeBorrower, changeCondition, markLost, undoLoss };
+}

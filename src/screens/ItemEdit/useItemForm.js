@@ -1,0 +1,54 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+import { itemSchema } from '../../domain/schemas';
+import { useAction } from '../../hooks/useAction';
+import { useOperations } from '../../hooks/useRuntime';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { showErrorToast, showToast } from '../../shell/toasts';
+
+/**
+ * The form of a stored `item`, or of a new one, which has no id. `cartTarget` is
+ * the cart and the rejected scan that a new item is created for.
+ */
+export function useItemForm(item, cartTarget) {
+  const operations = useOperations();
+  const action = useAction();
+  const form = useForm({
+    values: itemSchema.cast(item, { stripUnknown: true }),
+    resetOptions: { keepDirtyValues: true },
+    resolver: yupResolver(itemSchema),
+  });
+  const hasChanges = Object.keys(form.formState.dirtyFields).length > 0;
+  const exitScreen = useUnsavedChangesGuard(hasChanges);
+
+  async function saveItem(values) {
+    try {
+      const itemId = await operations.saveItem({ itemId: item.id, values });
+      if (cartTarget) {
+        await operations
+          .addItemToCart({ ...cartTarget, itemId })
+          .catch(showErrorToast);
+      } else {
+        showToast(`Saved ${values.name}.`);
+      }
+      exitScreen();
+    } catch (error) {
+      if (!error.details?.field) {
+        throw error;
+      }
+      form.setError(
+        error.details.field,
+        { message: error.userMessage },
+        { shouldFocus: true },
+      );
+    }
+  }
+
+  return {
+    form,
+    action,
+    hasChanges,
+    exitScreen,
+    submitForm: () => action.runTask(form.handleSubmit(saveItem)),
+  };
+}
