@@ -9,7 +9,7 @@ const {
   parseInventoryFile,
   validateInventoryRows,
 } = require('../src/formats/inventory');
-const { toHeaderKey } = require('../src/formats/inventory/columns');
+const { decodeFileContent } = require('../src/utils/utf8');
 
 const USAGE =
   'Usage: npm run -s import:preview -- FILE [--name HEADER] [--asset-tag HEADER]';
@@ -18,21 +18,24 @@ const FIELD_BY_OPTION = { name: 'name', 'asset-tag': 'assetTag' };
 /** Returns what `filePicker.pickFile` gives for the file at `filePath`. */
 function readFile(filePath) {
   const { size } = fs.statSync(filePath);
-  const text =
-    size > MAX_IMPORT_BYTES ? null : fs.readFileSync(filePath, 'utf8');
-  return { name: path.basename(filePath), size, text };
+  const content =
+    size > MAX_IMPORT_BYTES
+      ? { header: '', text: null }
+      : decodeFileContent(fs.readFileSync(filePath, 'latin1'));
+  return { name: path.basename(filePath), size, ...content };
 }
 
-function findColumnIndex(headers, header) {
-  const index = headers.includes(header)
-    ? headers.indexOf(header)
-    : headers.map(toHeaderKey).indexOf(toHeaderKey(header));
-  if (index === -1) {
+function findColumnIndex(columns, option, header) {
+  const column =
+    columns.find(({ label }) => label === header) ??
+    columns.find(({ label }) => label.toLowerCase() === header?.toLowerCase());
+  if (!column) {
+    const labels = columns.map(({ label }) => label).join(', ');
     throw new Error(
-      `Unknown column: header=${header} headers=${JSON.stringify(headers)}`,
+      `No ${option} column. Pass --${option} with one of: ${labels}`,
     );
   }
-  return index;
+  return column.index;
 }
 
 async function previewImport() {
@@ -49,11 +52,11 @@ async function previewImport() {
 
   const columnMapping = { ...table.columnMapping };
   for (const [option, field] of Object.entries(FIELD_BY_OPTION)) {
-    if (option in values) {
-      columnMapping[field] = findColumnIndex(table.headers, values[option]);
-    } else if (columnMapping[field] === null) {
-      console.error(
-        `Pass --${option} with one of: ${table.headers.join(', ')}`,
+    if (option in values || columnMapping[field] === null) {
+      columnMapping[field] = findColumnIndex(
+        table.columns,
+        option,
+        values[option],
       );
     }
   }

@@ -11,7 +11,9 @@ export function selectItemsForExport(execute, afterSequence, rowCount) {
   return execute(
     `SELECT items.sequence AS sequence, ${FIELD_COLUMNS},
         items.status AS status, checkouts.borrower AS borrower,
-        checkouts.at AS checkedOutAt, loans.due_date AS dueDate
+        checkouts.at AS checkedOutAt, loans.due_date AS dueDate,
+        items.condition AS condition, checkouts.location_text AS loanLocation,
+        checkouts.note AS loanPurpose
       FROM ${ITEM_VIEW_TABLES} WHERE items.sequence > ?
       ORDER BY items.sequence LIMIT ${rowCount}`,
     [afterSequence],

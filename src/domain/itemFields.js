@@ -15,3 +15,12 @@ export function listUnmappedFields(columnMapping) {
     field => !Number.isInteger(columnMapping[field]),
   );
 }
+
+/**
+ * Returns `columnMapping` with the column `index` feeding `field`. A serial can
+ * also be the tag, but notes that repeat another field lose their column.
+ */
+export function assignColumn(columnMapping, field, index) {
+  const notes = columnMapping.notes === index ? null : columnMapping.notes;
+  return { ...columnMapping, notes, [field]: index };
+}

@@ -17,39 +17,54 @@ import { getTimestamp } from '../support/time';
 // Five full INSERT statements of items, with little JavaScript between awaits.
 const CHUNK_ITEM_COUNT = 330;
 
+// A matching tag can differ only in spelling, and the stored one is kept.
+const UPDATABLE_FIELDS = ITEM_FIELDS.filter(field => field !== 'assetTag');
+
 /** Returns `{ fileName, table }`, or null if the custodian cancels. */
 export async function pickInventoryFile({ services }) {
   const file = await services.filePicker
     .pickFile({ maxBytes: MAX_IMPORT_BYTES })
     .catch(error => {
       throw new AppError(
-        `File read failed: ${error.message}`,
+        `File read failed: maxBytes=${MAX_IMPORT_BYTES}`,
         "That file couldn't be opened. Check that it is saved on this phone and isn't empty, then choose it again.",
+        { cause: error },
       );
     });
   return file && { fileName: file.name, table: await parseInventoryFile(file) };
 }
 
-/** Splits `items` into those with a new tag and those merged over a stored item. */
+/** Returns `storedItem` with the filled fields of `item`, or null if none differs. */
+function mergeItem(storedItem, item) {
+  let mergedItem = null;
+  for (const field of UPDATABLE_FIELDS) {
+    if (item[field] && item[field] !== storedItem[field]) {
+      mergedItem ??= { ...storedItem };
+      mergedItem[field] = item[field];
+    }
+  }
+  return mergedItem;
+}
+
+/** Splits `items` by whether the tag is stored. `changedItems` are for "update". */
 async function matchStoredItems(execute, items) {
   const findStoredItem = await createFieldLookup(
     execute,
     items.map(item => item.assetTag),
   );
   const newItems = [];
+  const existingItems = [];
   const mergedItems = [];
   for (const item of items) {
     const storedItem = findStoredItem(item.assetTag);
     if (storedItem) {
-      ITEM_FIELDS.forEach(field => {
-        storedItem[field] = item[field] || storedItem[field];
-      });
-      mergedItems.push(storedItem);
+      existingItems.push(item);
+      mergedItems.push(mergeItem(storedItem, item));
     } else {
       newItems.push(item);
     }
   }
-  return { newItems, mergedItems };
+  return { newItems, existingItems, changedItems: mergedItems.filter(Boolean) };
 }
 
 function countWithStatus(items, status) {
@@ -60,16 +75,21 @@ function countWithStatus(items, status) {
 async function processItems(execute, items, onChunk) {
   const counts = {
     newCount: 0,
-    existingCount: 0,
     retiredCount: 0,
     loanCount: 0,
+    existingCount: 0,
+    changedCount: 0,
+    existingLoanCount: 0,
   };
   for (const chunk of splitIntoChunks(items, CHUNK_ITEM_COUNT)) {
     const match = await matchStoredItems(execute, chunk);
-    counts.newCount += match.newItems.length;
-    counts.existingCount += match.mergedItems.length;
-    counts.retiredCount += countWithStatus(match.newItems, 'retired');
-    counts.loanCount += countWithStatus(match.newItems, 'checked_out');
+    const { newItems, existingItems, changedItems } = match;
+    counts.newCount += newItems.length;
+    counts.retiredCount += countWithStatus(newItems, 'retired');
+    counts.loanCount += countWithStatus(newItems, 'checked_out');
+    counts.existingCount += existingItems.length;
+    counts.changedCount += changedItems.length;
+    counts.existingLoanCount += countWithStatus(existingItems, 'checked_out');
     const fraction = (counts.newCount + counts.existingCount) / items.length;
     await onChunk?.(match, fraction);
   }
@@ -93,40 +113,39 @@ export async function previewImport(
 
 /** `checkoutIds` groups the loans that one borrower took at one time. */
 async function restoreLoans(execute, items, checkoutIds) {
-  const checkouts = items
-    .filter(item => item.loan)
-    .map(item => {
-      const { borrower, checkedOutAt, dueDate } = item.loan;
-      const checkoutKey = `${checkedOutAt} ${borrower}`;
-      if (!checkoutIds.has(checkoutKey)) {
-        checkoutIds.set(checkoutKey, createId());
-      }
-      return {
-        id: createId(),
-        item,
-        checkoutId: checkoutIds.get(checkoutKey),
-        borrower,
-        dueDate,
-        at: checkedOutAt,
-      };
-    });
-  const borrowers = [...new Set(checkouts.map(({ borrower }) => borrower))];
+  const findStoredName = await insertBorrowers(execute, [
+    ...new Set(items.map(({ loan }) => loan.borrower)),
+  ]);
+  const checkouts = items.map(item => {
+    const { checkedOutAt, dueDate, locationText, purpose } = item.loan;
+    const borrower = findStoredName(item.loan.borrower);
+    const checkoutKey = `${checkedOutAt} ${borrower}`;
+    if (!checkoutIds.has(checkoutKey)) {
+      checkoutIds.set(checkoutKey, createId());
+    }
+    return {
+      id: createId(),
+      item,
+      checkoutId: checkoutIds.get(checkoutKey),
+      borrower,
+      dueDate,
+      at: checkedOutAt,
+      locationText,
+      condition: item.condition,
+      note: purpose,
+    };
+  });
   await insertLoans(execute, checkouts);
-  await insertBorrowers(execute, borrowers);
   await insertSearchWords(
     execute,
-    checkouts.map(({ item, borrower }) => ({
+    checkouts.map(({ item, borrower, locationText }) => ({
       itemId: item.id,
-      values: [borrower],
+      values: [borrower, locationText],
     })),
   );
 }
 
-/**
- * Writes the `items` of a preview in one database transaction. `duplicatePolicy`
- * is `skip` or `update`, for tags that already exist.
- */
-export function importItems(context, { items, duplicatePolicy, onProgress }) {
+function writeItems(context, { items, duplicatePolicy, onProgress }) {
   const timestamp = getTimestamp(context);
   const checkoutIds = new Map();
   return context.database.runTransaction(execute =>
@@ -135,14 +154,34 @@ export function importItems(context, { items, duplicatePolicy, onProgress }) {
         ...item,
         id: createId(),
       }));
+      const lentItems = newItems.filter(item => item.loan);
       await insertItems(execute, newItems, timestamp);
-      await restoreLoans(execute, newItems, checkoutIds);
+      await restoreLoans(execute, lentItems, checkoutIds);
       if (duplicatePolicy === 'update') {
-        await updateItemFields(execute, match.mergedItems, timestamp);
+        await updateItemFields(execute, match.changedItems, timestamp);
       }
       onProgress?.(fraction);
     }),
   );
+}
+
+/**
+ * Writes the `items` of a preview in one database transaction. `duplicatePolicy`
+ * is `skip` or `update`, for tags that already exist. With `source`, which
+ * describes the file, the counts stay in `context.state.importSummary` until
+ * they are dismissed, because an import can outlast its screen.
+ */
+export function importItems(context, { source, ...options }) {
+  return context.dataMutex.runExclusive(async () => {
+    const counts = await writeItems(context, options);
+    if (source) {
+      const { duplicatePolicy } = options;
+      context.updateState({
+        importSummary: { ...source, ...counts, duplicatePolicy },
+      });
+    }
+    return counts;
+  });
 }
 
 export function dismissImportSummary(context) {

@@ -4,7 +4,7 @@ import { FIELD_LABELS } from './columns';
 import { ROUNDED_NUMBER_PATTERN, unescapeCell } from './formulaEscape';
 
 const IDENTIFIER_FIELDS = ['assetTag', 'serial'];
-const MAX_QUOTED_LENGTH = 40;
+const MAX_EXCERPT_LENGTH = 40;
 
 export function isFilledCell(cell) {
   return typeof cell === 'string' ? cell.trim() !== '' : cell !== null;
@@ -22,12 +22,22 @@ export function toFilledRows(records, firstRowNumber) {
     .filter(({ cells }) => cells.some(isFilledCell));
 }
 
-/** A row error that reads: label, quoted `text` unless blank, `problem`. */
+/** A short single-line form of a cell, to show to the custodian. */
+export function formatExcerpt(cell) {
+  const text = typeof cell === 'string' ? cell.trim() : JSON.stringify(cell);
+  return truncateText(text, MAX_EXCERPT_LENGTH).replace(/\s+/g, ' ');
+}
+
+/**
+ * A row error that reads: label, quoted `text` unless blank, `problem`.
+ * `details.groupMessage` omits the text, so rows with one cause share it.
+ */
 export function createCellError(field, text, problem) {
-  const quotedText = text && ` "${truncateText(text, MAX_QUOTED_LENGTH)}"`;
+  const label = FIELD_LABELS[field];
   return new AppError(
-    `Invalid cell: field=${field} value=${quotedText.trim()}`,
-    `${FIELD_LABELS[field]}${quotedText} ${problem}`,
+    `Invalid cell: field=${field}`,
+    `${label}${text && ` "${formatExcerpt(text)}"`} ${problem}`,
+    { groupMessage: `${label} ${problem}` },
   );
 }
 
@@ -54,13 +64,13 @@ function convertJsonValue(field, value) {
   return String(value);
 }
 
-function readCell({ format, isBackup }, field, cell) {
+function readCell({ format, stateMapping }, field, cell) {
   if (typeof cell !== 'string') {
     return convertJsonValue(field, cell);
   }
   const text = cell.trim();
-  // A JSON backup has no escapes and has not passed through a spreadsheet.
-  if (format === 'json' && isBackup) {
+  // A JSON export has no escapes and has not passed through a spreadsheet.
+  if (format === 'json' && stateMapping) {
     return text;
   }
   if (IDENTIFIER_FIELDS.includes(field) && ROUNDED_NUMBER_PATTERN.test(text)) {
@@ -73,10 +83,10 @@ function readCell({ format, isBackup }, field, cell) {
   return format === 'csv' ? unescapeCell(text) : text;
 }
 
-/** Returns the text of each of `fields`; an absent column or cell gives ''. */
-export function readFields(table, cells, fields, mapping) {
+/** Returns the text of each field of `mapping`; an absent cell gives ''. */
+export function readFields(table, cells, mapping) {
   const values = {};
-  for (const field of fields) {
+  for (const field of Object.keys(mapping)) {
     values[field] = readCell(table, field, cells[mapping[field]] ?? '');
   }
   return values;

@@ -1,8 +1,16 @@
-import { ITEM_FIELD_LABELS } from '../../domain/itemFields';
+import { ITEM_FIELD_LABELS, REQUIRED_FIELDS } from '../../domain/itemFields';
 import { ITEM_FIELDS } from '../../domain/schemas';
 
-/** The columns that an export adds after ITEM_FIELDS. */
-export const BACKUP_FIELDS = ['status', 'borrower', 'checkedOutAt', 'dueAt'];
+/** Every release exports these; a file that has them all is an inventory export. */
+const REQUIRED_STATE_FIELDS = ['status', 'borrower', 'checkedOutAt', 'dueAt'];
+
+/** The columns that an inventory export adds after ITEM_FIELDS. */
+export const STATE_FIELDS = [
+  ...REQUIRED_STATE_FIELDS,
+  'condition',
+  'loanLocation',
+  'loanPurpose',
+];
 
 export const FIELD_LABELS = {
   ...ITEM_FIELD_LABELS,
@@ -10,6 +18,7 @@ export const FIELD_LABELS = {
   borrower: 'Borrower',
   checkedOutAt: 'Check-out date',
   dueAt: 'Due date',
+  condition: 'Condition',
 };
 
 // Header keys in descending priority. "Item Name" outranks "Name", which is a
@@ -22,10 +31,9 @@ const HEADER_ALIASES = {
     'devicename',
     'productname',
     'name',
+    'title',
     'item',
     'equipment',
-    'itemdescription',
-    'description',
   ],
   assetTag: [
     'assettag',
@@ -58,10 +66,6 @@ const HEADER_ALIASES = {
     'remarks',
     'description',
   ],
-  status: ['status'],
-  borrower: ['borrower'],
-  checkedOutAt: ['checkedoutat'],
-  dueAt: ['dueat'],
 };
 
 /**
@@ -76,28 +80,34 @@ export function toHeaderKey(header) {
     .replace(/[^\p{L}\p{M}\p{N}]/gu, '');
 }
 
-/** Maps each field to a column index or null. A column feeds one field. */
-function mapColumns(fields, headerCells) {
+/**
+ * Maps each of `fields` to a column index or null. An optional field takes none
+ * of `nestedIndexes`, the columns whose values would invalidate their rows.
+ */
+function mapColumns(fields, headerCells, nestedIndexes) {
   const headerKeys = headerCells.map(toHeaderKey);
   const mapping = {};
   for (const field of fields) {
-    const usedIndexes = Object.values(mapping);
+    const isUsable = index =>
+      REQUIRED_FIELDS.includes(field) || !nestedIndexes?.has(index);
     mapping[field] =
-      HEADER_ALIASES[field]
+      (HEADER_ALIASES[field] ?? [toHeaderKey(field)])
         .map(alias => headerKeys.indexOf(alias))
-        .find(index => index !== -1 && !usedIndexes.includes(index)) ?? null;
+        .find(index => index !== -1 && isUsable(index)) ?? null;
   }
   return mapping;
 }
 
-export function mapItemColumns(headerCells) {
-  return mapColumns(ITEM_FIELDS, headerCells);
+export function mapItemColumns(headerCells, nestedIndexes) {
+  return mapColumns(ITEM_FIELDS, headerCells, nestedIndexes);
 }
 
-/** Returns null unless every one of BACKUP_FIELDS has a column. */
-export function mapBackupColumns(headerCells) {
-  const mapping = mapColumns(BACKUP_FIELDS, headerCells);
-  return Object.values(mapping).includes(null) ? null : mapping;
+/** Returns null unless the file is an inventory export. */
+export function mapStateColumns(headerCells, nestedIndexes) {
+  const mapping = mapColumns(STATE_FIELDS, headerCells, nestedIndexes);
+  return REQUIRED_STATE_FIELDS.every(field => mapping[field] !== null)
+    ? mapping
+    : null;
 }
 
 /** Returns a distinct, non-blank, single-line label for each column. */

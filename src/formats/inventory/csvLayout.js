@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { AppError } from '../../domain/AppError';
-import { REQUIRED_FIELDS } from '../../domain/itemFields';
+import { listUnmappedFields } from '../../domain/itemFields';
 import { getFilledWidth, isFilledCell, toFilledRows } from './cells';
 import { mapItemColumns } from './columns';
 import {
@@ -17,23 +17,32 @@ const SAMPLE_LINE_COUNT = 500;
 const MAX_ALIAS_CELL_LENGTH = 40;
 const MIN_COLUMN_COUNT = 2;
 
-function findMatchedFields(cells) {
-  const mapping = mapItemColumns(
-    cells.filter(
-      cell => isFilledCell(cell) && cell.trim().length <= MAX_ALIAS_CELL_LENGTH,
-    ),
+function countFilledCells({ cells }) {
+  return cells.filter(isFilledCell).length;
+}
+
+function hasRequiredHeaders({ cells }) {
+  const shortCells = cells.filter(
+    cell => isFilledCell(cell) && cell.trim().length <= MAX_ALIAS_CELL_LENGTH,
   );
-  return Object.keys(mapping).filter(field => mapping[field] !== null);
+  return listUnmappedFields(mapItemColumns(shortCells)).length === 0;
 }
 
 /**
- * A point for each matched field and another for each required one. One match
- * scores nothing, because a value such as "Equipment" can equal an alias.
+ * The first row that names both required columns. Values can equal aliases
+ * ("Equipment", "Barcode"), so it must not continue a table that is above it.
+ * Pairs such as "Site,North" are details, not a table.
  */
-function scoreHeader(cells) {
-  const fields = findMatchedFields(cells);
-  const required = fields.filter(field => REQUIRED_FIELDS.includes(field));
-  return fields.length < MIN_COLUMN_COUNT ? 0 : fields.length + required.length;
+function findNamedRow(rows) {
+  const index = rows.findIndex(hasRequiredHeaders);
+  if (index === -1) {
+    return undefined;
+  }
+  const cellCount = countFilledCells(rows[index]);
+  const tableRows = rows
+    .slice(0, index)
+    .filter(row => cellCount > 2 && countFilledCells(row) === cellCount);
+  return tableRows.length < 2 ? rows[index] : undefined;
 }
 
 function getMedian(numbers) {
@@ -43,11 +52,11 @@ function getMedian(numbers) {
 /** The first row that spans the table, which a title does not. */
 function findFirstWideRow(rows) {
   const tableWidth = getMedian(rows.map(({ cells }) => getFilledWidth(cells)));
-  return rows.find(({ cells }) => {
-    const filledCount = cells.filter(isFilledCell).length;
+  return rows.find(row => {
+    const cellCount = countFilledCells(row);
     return (
-      filledCount >= MIN_COLUMN_COUNT &&
-      (getFilledWidth(cells) >= tableWidth || filledCount > 0.7 * tableWidth)
+      cellCount >= MIN_COLUMN_COUNT &&
+      (getFilledWidth(row.cells) >= tableWidth || cellCount > 0.7 * tableWidth)
     );
   });
 }
@@ -65,11 +74,8 @@ function evaluateDelimiter(text, delimiter) {
   const rows = toFilledRows(data, 1).slice(0, SAMPLE_ROW_COUNT);
   assertHasRows(rows);
 
-  const scores = rows.map(({ cells }) => scoreHeader(cells));
-  const score = Math.max(...scores);
-  const headerRow = score
-    ? rows[scores.indexOf(score)]
-    : findFirstWideRow(rows);
+  const namedRow = findNamedRow(rows);
+  const headerRow = namedRow ?? findFirstWideRow(rows);
   if (!headerRow) {
     return null;
   }
@@ -77,7 +83,8 @@ function evaluateDelimiter(text, delimiter) {
   const alignedRowCount = sampleRows.filter(
     ({ cells }) => cells.length === headerRow.cells.length,
   ).length;
-  return { delimiter, headerRow, sampleRows, score, alignedRowCount };
+  const isNamed = Boolean(namedRow);
+  return { delimiter, headerRow, sampleRows, isNamed, alignedRowCount };
 }
 
 /** "LAP-0142" and "CAM-0007" both give "A-0000". */
@@ -88,15 +95,12 @@ function toCharacterClasses(text) {
     .replace(/\d/g, '0');
 }
 
-/** True if `cells` has no alias, and a code shaped like the one below it. */
+/** True if `cells` has a code shaped like the one below it. */
 function isDataRow(cells, nextCells = []) {
-  return (
-    findMatchedFields(cells).length === 0 &&
-    cells.some(
-      (cell, index) =>
-        /\d/.test(cell) &&
-        toCharacterClasses(cell) === toCharacterClasses(nextCells[index] ?? ''),
-    )
+  return cells.some(
+    (cell, index) =>
+      /\d/.test(cell) &&
+      toCharacterClasses(cell) === toCharacterClasses(nextCells[index] ?? ''),
   );
 }
 
@@ -109,21 +113,23 @@ export function detectCsvLayout(text) {
     evaluateDelimiter(text, delimiter),
   )
     .filter(Boolean)
-    .sort((a, b) => b.score - a.score || b.alignedRowCount - a.alignedRowCount);
+    .sort(
+      (a, b) => b.isNamed - a.isNamed || b.alignedRowCount - a.alignedRowCount,
+    );
   if (!layout) {
     // An unclosed quote in or above the header also leaves a single column.
-    assertValidQuotes(parseSample(text, ',', SAMPLE_ROW_COUNT), 1);
+    assertValidQuotes(parseSample(text, ',', SAMPLE_ROW_COUNT).errors, 1);
     throw new AppError(
       `No delimiter found: candidates=${JSON.stringify(DELIMITERS)}`,
       `This file has only one column, and the name and the asset tag each need their own. ${SAVE_AS_CSV_INSTRUCTION}`,
     );
   }
-  const { headerRow, sampleRows } = layout;
-  if (isDataRow(headerRow.cells, sampleRows[0]?.cells)) {
+  const { delimiter, headerRow, sampleRows, isNamed } = layout;
+  if (!isNamed && isDataRow(headerRow.cells, sampleRows[0]?.cells)) {
     throw new AppError(
       `No header row: firstDataRowNumber=${headerRow.rowNumber}`,
       `This file has no header row. Add a row above row ${headerRow.rowNumber} that names the columns, such as Name and Asset Tag.`,
     );
   }
-  return layout;
+  return { delimiter, headerRowNumber: headerRow.rowNumber };
 }

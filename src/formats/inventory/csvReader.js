@@ -1,46 +1,50 @@
 import Papa from 'papaparse';
 import { yieldToEventLoop } from '../../utils/async';
-import { getFilledWidth, toFilledRows } from './cells';
+import { toFilledRows } from './cells';
 import { detectCsvLayout } from './csvLayout';
 import { assertRowLimit, assertValidQuotes } from './fileChecks';
 
-const CHUNK_LENGTH = 32 * 1024;
+const CHUNK_LENGTH = 128 * 1024;
 
 // Excel reads a first line of "sep=;" as an option and does not number it.
 const SEPARATOR_LINE_PATTERN = /^sep=.\n/i;
 
-/** Calls `onRows` with each chunk's non-blank rows; a throw stops parsing. */
-function parseInChunks(text, delimiter, onRows) {
-  let nextRowNumber = 1;
-  return new Promise((resolve, reject) => {
-    Papa.parse(text, {
+/**
+ * Calls `onRows` with each chunk's non-blank rows. A chunk that ends inside
+ * quotes is doubled, so an unclosed quote takes linear time; papaparse's own
+ * chunks have a fixed size, which makes it quadratic.
+ */
+async function parseInChunks(text, delimiter, onRows) {
+  let startIndex = 0;
+  let rowNumber = 1;
+  let chunkLength = CHUNK_LENGTH;
+  while (startIndex < text.length) {
+    const endIndex =
+      text.indexOf('\n', startIndex + chunkLength) + 1 || text.length;
+    const { data, errors } = Papa.parse(text.slice(startIndex, endIndex), {
       delimiter,
       newline: '\n',
-      chunkSize: CHUNK_LENGTH,
-      chunk: async (results, parser) => {
-        parser.pause();
-        try {
-          assertValidQuotes(results, nextRowNumber);
-          onRows(toFilledRows(results.data, nextRowNumber));
-          nextRowNumber += results.data.length;
-          await yieldToEventLoop();
-          parser.resume();
-        } catch (error) {
-          reject(error);
-        }
-      },
-      complete: resolve,
     });
-  });
+    if (errors[0]?.code === 'MissingQuotes' && endIndex < text.length) {
+      chunkLength *= 2;
+    } else {
+      assertValidQuotes(errors, rowNumber);
+      onRows(toFilledRows(data, rowNumber));
+      startIndex = endIndex;
+      // The chunk's final line break adds an empty record.
+      rowNumber += data.length - 1;
+      chunkLength = CHUNK_LENGTH;
+    }
+    await yieldToEventLoop();
+  }
 }
 
 /** papaparse recognizes an opening quote only directly after a delimiter. */
-function removeSpacesBeforeQuotes(text, { delimiter, headerRow, sampleRows }) {
-  const hasPaddedQuote = [headerRow, ...sampleRows].some(({ cells }) =>
-    cells.some(cell => /^ +"/.test(cell)),
-  );
-  const pattern = new RegExp(`(^|[${delimiter}]) *((?:"[^"]*")+)`, 'gm');
-  return hasPaddedQuote ? text.replace(pattern, '$1$2') : text;
+function removeSpacesBeforeQuotes(text, delimiter) {
+  const quotedCell = new RegExp(`(^|[${delimiter}]) *((?:"[^"]*")+)`, 'gm');
+  return new RegExp(`[${delimiter}] +"`).test(text)
+    ? text.replace(quotedCell, '$1$2')
+    : text;
 }
 
 function isRepeatedHeader(cells, headerCells) {
@@ -49,27 +53,7 @@ function isRepeatedHeader(cells, headerCells) {
   );
 }
 
-function hasLeadingSpace(cells) {
-  return cells.some(cell => /^ +\S/.test(cell));
-}
-
-/**
- * True if an unquoted delimiter may have split a value: Cable 1,5m,CAB-1.
- * Cells that every row has beyond the header, up to `commonCellCount`, may be a
- * trailing delimiter instead, so those take a second sign.
- */
-function hasSplitValue(cells, headerCells, commonCellCount) {
-  const signs = [
-    cells.length > headerCells.length,
-    getFilledWidth(cells) > getFilledWidth(headerCells),
-    hasLeadingSpace(cells) && !hasLeadingSpace(headerCells),
-  ];
-  return (
-    cells.length > Math.max(headerCells.length, commonCellCount) ||
-    signs.filter(Boolean).length >= 2
-  );
-}
-
+/** `titleCount` counts the rows above the header and those that repeat it. */
 export async function readCsv(fileText) {
   // papaparse accepts one line ending a file, and guesses it slowly on Hermes.
   const text = fileText
@@ -77,38 +61,27 @@ export async function readCsv(fileText) {
     .replaceAll('\r', '\n')
     .replace(SEPARATOR_LINE_PATTERN, '')
     .trimEnd();
-  const layout = detectCsvLayout(text);
-  const commonCellCount = Math.min(
-    ...layout.sampleRows.map(({ cells }) => cells.length),
-  );
+  const { delimiter, headerRowNumber } = detectCsvLayout(text);
   const rows = [];
   let headerCells;
-  let columnCount;
+  let titleCount = 0;
+
+  function addRow({ rowNumber, cells }) {
+    if (rowNumber === headerRowNumber) {
+      headerCells = cells;
+    } else if (!headerCells || isRepeatedHeader(cells, headerCells)) {
+      titleCount += 1;
+    } else {
+      // An unquoted delimiter has split a value: Cable 1,5m,CAB-1.
+      const isMisaligned = cells.length > headerCells.length;
+      assertRowLimit(rows.push({ rowNumber, cells, isMisaligned }));
+    }
+  }
 
   await parseInChunks(
-    removeSpacesBeforeQuotes(text, layout),
-    layout.delimiter,
-    chunkRows => {
-      for (const { rowNumber, cells } of chunkRows) {
-        if (rowNumber <= layout.headerRow.rowNumber) {
-          headerCells = cells;
-          columnCount = getFilledWidth(cells);
-        } else if (!isRepeatedHeader(cells, headerCells)) {
-          const isMisaligned = hasSplitValue(
-            cells,
-            headerCells,
-            commonCellCount,
-          );
-          rows.push({ rowNumber, cells, isMisaligned });
-          columnCount = Math.max(columnCount, getFilledWidth(cells));
-        }
-      }
-      assertRowLimit(rows.length);
-    },
+    removeSpacesBeforeQuotes(text, delimiter),
+    delimiter,
+    chunkRows => chunkRows.forEach(addRow),
   );
-  return {
-    format: 'csv',
-    headerCells: headerCells.slice(0, columnCount),
-    rows,
-  };
+  return { format: 'csv', headerCells, rows, titleCount };
 }

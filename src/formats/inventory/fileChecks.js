@@ -1,3 +1,4 @@
+import { BACKUP_EXTENSION } from '../../config/backup';
 import {
   MAX_IMPORT_BYTES,
   MAX_IMPORT_MEGABYTES,
@@ -6,40 +7,69 @@ import {
 import { AppError } from '../../domain/AppError';
 import { formatNumber } from '../../utils/text';
 
+const SQLITE_SIGNATURE = 'SQLite format 3\0';
 const ZIP_SIGNATURE = 'PK\x03\x04';
 const SPLIT_INSTRUCTION = 'Split it into smaller files and import each one.';
+const INVENTORY_FILE_INSTRUCTION =
+  'To bring in items, choose the file whose name starts with lendtag-inventory. To move everything to this phone, use Restore a backup.';
 
 export const SAVE_AS_CSV_INSTRUCTION =
   'Open it in your spreadsheet app and save it as CSV UTF-8.';
 
-export function assertReadableFile({ name, size, text }) {
-  if (text === null || size > MAX_IMPORT_BYTES) {
-    throw new AppError(
-      `File too large: name=${name} size=${size} maxBytes=${MAX_IMPORT_BYTES}`,
-      `This file is larger than ${MAX_IMPORT_MEGABYTES} MB. ${SPLIT_INSTRUCTION}`,
-    );
+const APP_FILE_MESSAGES = {
+  backup:
+    'This looks like a backup, not an equipment list. Tap Restore a backup and choose it there.',
+  history: `This is LendTag's history export, which lists check-outs and check-ins. ${INVENTORY_FILE_INSTRUCTION}`,
+  request: `This is a check-out request, for an approver to read; its sheet is on the Requests tab of the phone that made it. ${INVENTORY_FILE_INSTRUCTION}`,
+};
+
+/** Refuses one of the app's other files: `backup`, `history` or `request`. */
+export function createAppFileError(fileType) {
+  return new AppError(
+    `File is not an inventory: fileType=${fileType}`,
+    APP_FILE_MESSAGES[fileType],
+  );
+}
+
+/** The picker does not read a file over the limit, so only its name is known. */
+function createSizeError({ name, size }) {
+  const fileType = /^lendtag-(backup|history)/.exec(name)?.[1];
+  if (fileType || name.endsWith(`.${BACKUP_EXTENSION}`)) {
+    return createAppFileError(fileType ?? 'backup');
   }
-  if (text.startsWith(ZIP_SIGNATURE)) {
+  return new AppError(
+    `File too large: size=${size} maxBytes=${MAX_IMPORT_BYTES}`,
+    `This file is larger than ${MAX_IMPORT_MEGABYTES} MB. ${SPLIT_INSTRUCTION} If it is a backup, use Restore a backup.`,
+  );
+}
+
+export function assertReadableFile({ name, size, header, text }) {
+  if (size > MAX_IMPORT_BYTES) {
+    throw createSizeError({ name, size });
+  }
+  if (header === SQLITE_SIGNATURE) {
+    throw createAppFileError('backup');
+  }
+  if (header.startsWith(ZIP_SIGNATURE)) {
     throw new AppError(
-      `File is a ZIP container: name=${name}`,
+      `File is a ZIP container: size=${size}`,
       `This file is a workbook (such as .xlsx) or an archive, not CSV or JSON. ${SAVE_AS_CSV_INSTRUCTION}`,
     );
   }
-  if (text.includes('\uFFFD') || text.includes('\0')) {
+  if (text === null || text.includes('\0')) {
     const instruction = /\.json$/i.test(name)
       ? 'Open it in a text editor and save it as UTF-8.'
       : SAVE_AS_CSV_INSTRUCTION;
+    const problem = text ? 'has NUL characters' : "isn't UTF-8 text";
     throw new AppError(
-      `Text contains U+FFFD or NUL: name=${name}`,
-      `This file isn't UTF-8 text, so some characters can't be read. ${instruction}`,
+      `File is invalid UTF-8 or contains NUL: size=${size}`,
+      `This file ${problem}, so it can't be read. ${instruction}`,
     );
   }
 }
 
-/** Checks a papaparse result whose first row is `firstRowNumber`. */
-export function assertValidQuotes({ data, errors }, firstRowNumber) {
-  // An error past `data` is in a partial row, which the next chunk parses again.
-  const error = errors.find(({ row }) => row < data.length);
+/** Checks the `errors` of a papaparse result that starts at `firstRowNumber`. */
+export function assertValidQuotes([error], firstRowNumber) {
   if (error) {
     const rowNumber = firstRowNumber + error.row;
     throw new AppError(

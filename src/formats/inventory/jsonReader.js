@@ -1,7 +1,7 @@
 import { AppError } from '../../domain/AppError';
 import { toFilledRows } from './cells';
 import { toHeaderKey } from './columns';
-import { assertRowLimit } from './fileChecks';
+import { assertRowLimit, createAppFileError } from './fileChecks';
 
 // A CSV file can also start with a bracket: "[Name],[Asset Tag]".
 const JSON_START_PATTERN = /^\s*(?:\{|\[\s*(?:[{["\]/]|null|\d+\s*,|$))/;
@@ -9,6 +9,12 @@ const JSON_START_PATTERN = /^\s*(?:\{|\[\s*(?:[{["\]/]|null|\d+\s*,|$))/;
 // Finds JSON below a comment or a heading. CSV would have doubled the quotes.
 const OBJECT_LINE_PATTERN = /^[ \t[]*\{\s*"\w[^"\n]*"\s*:/m;
 const SAMPLE_LENGTH = 1024;
+
+const FILE_TYPE_BY_RECORD_TYPE = new Map([
+  ['check_out', 'history'],
+  ['check_in', 'history'],
+  ['checkout_request', 'request'],
+]);
 
 const LIST_INSTRUCTION =
   'It needs one list, like [{"name": "Laptop", "assetTag": "LAP-0142"}].';
@@ -27,16 +33,26 @@ function isRecord(value) {
 function parseJson(text) {
   try {
     return JSON.parse(text);
-  } catch (error) {
+  } catch {
+    // The SyntaxError quotes the file, so it is not kept as the cause.
     throw new AppError(
-      `Invalid JSON: ${error.message}`,
+      `Invalid JSON: length=${text.length}`,
       "This file isn't valid JSON. Remove any comments or text around the list, and look for a missing or extra comma, quote or bracket.",
     );
   }
 }
 
+function assertNotAppFile(document) {
+  const record = Array.isArray(document) ? document[0] : document;
+  const fileType = FILE_TYPE_BY_RECORD_TYPE.get(record?.type);
+  if (fileType) {
+    throw createAppFileError(fileType);
+  }
+}
+
 /** Accepts an array, or an object that wraps one: {"items": [...]}. */
 function findRecords(document) {
+  assertNotAppFile(document);
   const lists = Array.isArray(document)
     ? [document]
     : Object.values(document).filter(
@@ -64,6 +80,7 @@ function findRecords(document) {
 
 export function readJson(text) {
   const headerCells = [];
+  const nestedIndexes = new Set();
   const indexByProperty = new Map();
   const indexByHeaderKey = new Map();
 
@@ -84,9 +101,14 @@ export function readJson(text) {
   const cellArrays = findRecords(parseJson(text)).map(record => {
     const cells = [];
     for (const property of Object.keys(record ?? {})) {
-      cells[getColumnIndex(property, record)] = record[property];
+      const index = getColumnIndex(property, record);
+      cells[index] = record[property];
+      if (typeof cells[index] === 'object' && cells[index] !== null) {
+        nestedIndexes.add(index);
+      }
     }
     return cells;
   });
-  return { format: 'json', headerCells, rows: toFilledRows(cellArrays, 1) };
+  const rows = toFilledRows(cellArrays, 1);
+  return { format: 'json', headerCells, nestedIndexes, rows, titleCount: 0 };
 }

@@ -1,29 +1,13 @@
 import { AppError } from '../../domain/AppError';
-import { listUnmappedFields } from '../../domain/itemFields';
-import { ITEM_FIELDS, itemSchema, parseValues } from '../../domain/schemas';
+import { itemSchema, parseValues } from '../../domain/schemas';
 import { toComparisonKey } from '../../domain/textKeys';
 import { splitIntoChunks } from '../../utils/arrays';
 import { yieldToEventLoop } from '../../utils/async';
-import { parseBackupState } from './backupState';
-import { createCellError, readFields } from './cells';
-import { BACKUP_FIELDS, FIELD_LABELS } from './columns';
+import { createCellError, formatExcerpt, readFields } from './cells';
+import { isLoanRow, parseItemState } from './itemState';
 
 const CHUNK_ROW_COUNT = 50;
 const TOTAL_LABEL_PATTERN = /^(?:grand |sub)?total(?: items)?:?$/i;
-
-function assertRequiredColumns({ headers }, columnMapping) {
-  const missingFields = listUnmappedFields(columnMapping);
-  if (missingFields.length > 0) {
-    const labels = missingFields
-      .map(field => `the ${FIELD_LABELS[field].toLowerCase()}`)
-      .join(' and for ');
-    throw new AppError(
-      `Required fields have no column: fields=${missingFields}`,
-      `Choose a column for ${labels}.`,
-      { field: missingFields[0] },
-    );
-  }
-}
 
 function isTotalRow({ name, assetTag }) {
   return TOTAL_LABEL_PATTERN.test(name) && /^\d+$/.test(assetTag);
@@ -36,19 +20,17 @@ function parseRow(table, { rowNumber, cells, isMisaligned }, columnMapping) {
       'This row has more cells than the header. Put quotes around any text that holds a comma or a semicolon, or add the missing header.',
     );
   }
-  const values = readFields(table, cells, ITEM_FIELDS, columnMapping);
+  const values = readFields(table, cells, columnMapping);
   const item = parseValues(itemSchema, values);
-  if (!table.isBackup && isTotalRow(item)) {
+  if (!table.stateMapping && isTotalRow(item)) {
     throw createCellError(
       'name',
       item.name,
       'marks a total, not an item. If it is an item, give it a fuller name.',
     );
   }
-  const state = table.isBackup
-    ? parseBackupState(
-        readFields(table, cells, BACKUP_FIELDS, table.backupMapping),
-      )
+  const state = table.stateMapping
+    ? parseItemState(readFields(table, cells, table.stateMapping))
     : { status: 'available' };
   // `values` fixes the key order, which yup reverses.
   return { ...values, ...item, ...state };
@@ -56,14 +38,14 @@ function parseRow(table, { rowNumber, cells, isMisaligned }, columnMapping) {
 
 /**
  * Resolves to `{ items, errors }`, with one entry in either for each row of
- * `table`. The result is partial if `signal` was aborted.
+ * `table`. Errors with one cause have the same `groupMessage`. The result is
+ * partial if `signal` was aborted.
  */
 export async function validateInventoryRows(
   table,
   columnMapping,
   { onProgress, signal } = {},
 ) {
-  assertRequiredColumns(table, columnMapping);
   const items = [];
   const errors = [];
   const rowNumberByTagKey = new Map();
@@ -72,10 +54,14 @@ export async function validateInventoryRows(
     const assetTagKey = toComparisonKey(assetTag);
     const firstRowNumber = rowNumberByTagKey.get(assetTagKey);
     if (firstRowNumber) {
-      throw createCellError(
-        'assetTag',
-        assetTag,
-        `is already used in row ${firstRowNumber}. Give each item its own tag.`,
+      const excerpt = formatExcerpt(assetTag);
+      throw new AppError(
+        `Repeated tag: rowNumber=${rowNumber} firstRowNumber=${firstRowNumber}`,
+        `Asset tag "${excerpt}" is already used in row ${firstRowNumber}. Give each item its own tag.`,
+        {
+          groupMessage:
+            'Asset tag is already used in an earlier row. Give each item its own tag.',
+        },
       );
     }
     rowNumberByTagKey.set(assetTagKey, rowNumber);
@@ -90,7 +76,12 @@ export async function validateInventoryRows(
       if (!(error instanceof AppError)) {
         throw error;
       }
-      errors.push({ rowNumber: row.rowNumber, message: error.userMessage });
+      errors.push({
+        rowNumber: row.rowNumber,
+        message: error.userMessage,
+        groupMessage: error.details.groupMessage ?? error.userMessage,
+        hasLoan: isLoanRow(table, row.cells),
+      });
     }
   }
 

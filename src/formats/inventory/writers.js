@@ -1,11 +1,11 @@
 import { formatRFC3339 } from 'date-fns/formatRFC3339';
 import Papa from 'papaparse';
-import { getDueAt } from '../../domain/dueDates';
+import { formatDueAt } from '../../domain/dueDates';
 import { ITEM_FIELDS } from '../../domain/schemas';
-import { BACKUP_FIELDS } from './columns';
+import { STATE_FIELDS } from './columns';
 import { ESCAPE_PATTERN } from './formulaEscape';
 
-const EXPORT_FIELDS = [...ITEM_FIELDS, ...BACKUP_FIELDS];
+const EXPORT_FIELDS = [...ITEM_FIELDS, ...STATE_FIELDS];
 
 // Quoting every cell also protects semicolons and tabs, at which some
 // spreadsheets split a row.
@@ -28,7 +28,7 @@ function toExportRecord(item) {
     record.checkedOutAt = formatRFC3339(item.checkedOutAt, {
       fractionDigits: 3,
     });
-    record.dueAt = formatRFC3339(getDueAt(item.dueDate));
+    record.dueAt = formatDueAt(item.dueDate);
   }
   return record;
 }

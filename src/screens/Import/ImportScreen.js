@@ -1,21 +1,15 @@
 import { ActionBar } from '../../components/ActionBar';
-import { AppText } from '../../components/AppText';
+import { RestoreBackupCard } from '../../components/backup/RestoreBackupCard';
 import { Button, ButtonRow } from '../../components/buttons';
 import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/Screen';
+import { Screen, ScrollBody } from '../../components/Screen';
 import {
   MAX_IMPORT_MEGABYTES,
   MAX_IMPORT_ROW_COUNT,
 } from '../../config/limits';
-import { openInventory } from '../../shell/routing';
 import { formatNumber } from '../../utils/text';
-import { ColumnChooser } from './ColumnChooser';
-import {
-  DuplicatePolicyCard,
-  PreviewNotices,
-  ReportBody,
-  SummaryCard,
-} from './ImportReport';
+import { ImportPreview } from './ImportPreview';
+import { ImportSummary } from './ImportSummary';
 import { ProgressBar } from './ProgressBar';
 import { useImportFlow } from './useImportFlow';
 
@@ -23,60 +17,33 @@ const LIMITS = `${formatNumber(
   MAX_IMPORT_ROW_COUNT,
 )} rows and ${MAX_IMPORT_MEGABYTES} MB`;
 
+/** Each step mounts its own ScrollBody, so it starts at the top. */
 function ImportStep({ flow }) {
-  const { file, preview, summary, duplicatePolicy } = flow;
-  if (summary) {
-    return (
-      <SummaryCard
-        summary={summary}
-        errorCount={preview.errors.length}
-        duplicatePolicy={duplicatePolicy}
-      />
-    );
+  if (flow.file) {
+    return <ImportPreview flow={flow} />;
   }
-  if (!file) {
-    return (
+  if (flow.summary) {
+    return <ImportSummary summary={flow.summary} />;
+  }
+  return (
+    <ScrollBody>
       <EmptyState
         icon="FileDown"
         title="Bring in your equipment list"
         message={`Choose a CSV (UTF-8) or JSON file of up to ${LIMITS}, with a name and an asset tag for each item. You see a preview before anything is saved.`}
       />
-    );
-  }
-  return (
-    <>
-      <AppText variant="title" numberOfLines={2}>
-        {file.fileName}
-      </AppText>
-      {preview && (
-        <PreviewNotices preview={preview} isBackup={file.table.isBackup} />
-      )}
-      {preview?.existingCount > 0 && (
-        <DuplicatePolicyCard
-          existingCount={preview.existingCount}
-          value={duplicatePolicy}
-          onChange={flow.changeDuplicatePolicy}
-        />
-      )}
-      <ColumnChooser
-        headers={file.table.headers}
-        columnMapping={flow.columnMapping}
-        onChange={flow.changeColumns}
-      />
-    </>
+      <RestoreBackupCard />
+    </ScrollBody>
   );
 }
 
 export function ImportScreen({ navigation }) {
-  const flow = useImportFlow();
+  const flow = useImportFlow(navigation);
   const { action, file, preview, summary } = flow;
-  const itemCount = preview?.items.length ?? 0;
 
   return (
     <Screen title="Import">
-      <ReportBody errors={preview?.errors}>
-        <ImportStep flow={flow} />
-      </ReportBody>
+      <ImportStep key={file?.id} flow={flow} />
       <ActionBar action={action}>
         {flow.progressLabel ? (
           <ProgressBar
@@ -88,19 +55,18 @@ export function ImportScreen({ navigation }) {
           <ButtonRow>
             <Button
               label="Choose file"
-              variant={file ? 'secondary' : 'primary'}
+              variant={file || summary ? 'secondary' : 'primary'}
+              isBusy={action.isRunning}
               onPress={flow.chooseFile}
             />
-            {file && !summary && (
+            {file && (
               <Button
                 label="Confirm import"
-                disabled={itemCount === 0}
+                disabled={!preview?.items.length}
                 onPress={flow.confirmImport}
               />
             )}
-            {summary && (
-              <Button label="Done" onPress={() => openInventory(navigation)} />
-            )}
+            {summary && <Button label="Done" onPress={flow.closeSummary} />}
           </ButtonRow>
         )}
       </ActionBar>

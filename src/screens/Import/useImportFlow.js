@@ -1,19 +1,26 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { useSelector } from 'react-redux';
 import { listUnmappedFields } from '../../domain/itemFields';
 import { useAction } from '../../hooks/useAction';
 import { useOperations } from '../../hooks/useRuntime';
-import { showErrorToast } from '../../shell/toasts';
+import { openInventory } from '../../shell/routing';
+import { showErrorToast, showToast } from '../../shell/toasts';
+import { selectImportSummary } from '../../store/deviceSlice';
+import { createId } from '../../utils/ids';
+
+function isComplete(columnMapping) {
+  return listUnmappedFields(columnMapping).length === 0;
+}
 
 /** The steps of an import: a `file`, its `preview`, then the `summary`. */
-export function useImportFlow() {
+export function useImportFlow(navigation) {
   const operations = useOperations();
   const action = useAction();
+  const summary = useSelector(selectImportSummary);
   const progressRef = useRef(null);
   const [state, setState] = useState({});
   const [duplicatePolicy, setDuplicatePolicy] = useState('skip');
-  const { file, columnMapping, preview, isImporting } = state;
-  const isChecking =
-    Boolean(file) && !preview && listUnmappedFields(columnMapping).length === 0;
+  const { file, columnMapping, preview, isChecking, isImporting } = state;
 
   const reportProgress = useCallback(
     fraction => progressRef.current?.setFraction(fraction),
@@ -44,38 +51,65 @@ export function useImportFlow() {
     return () => controller.abort();
   }, [isChecking, operations, file, columnMapping, reportProgress]);
 
+  /** `previousPreview` stays until it is replaced, so the columns do not move. */
+  function checkRows(nextFile, mapping, previousPreview) {
+    setState({
+      file: nextFile,
+      columnMapping: mapping,
+      ...(isComplete(mapping) && {
+        isChecking: true,
+        preview: previousPreview,
+      }),
+    });
+  }
+
   async function chooseFile() {
     try {
       const pickedFile = await operations.pickInventoryFile();
       if (pickedFile) {
-        setState({
-          file: pickedFile,
-          columnMapping: pickedFile.table.columnMapping,
-        });
+        const { columnMapping: mapping } = pickedFile.table;
+        checkRows({ ...pickedFile, id: createId() }, mapping);
+        operations.dismissImportSummary();
       }
     } catch (error) {
       // The refusal must not appear to be about the previous file.
       setState({});
+      operations.dismissImportSummary();
       throw error;
     }
   }
 
   async function confirmImport() {
-    let summary;
     setState({ ...state, isImporting: true });
     try {
-      summary = await operations.importItems({
+      await operations.importItems({
         items: preview.items,
         duplicatePolicy,
         onProgress: reportProgress,
+        source: {
+          fileName: file.fileName,
+          titleCount: file.table.titleCount,
+          errors: preview.errors,
+        },
       });
-    } finally {
-      setState({ ...state, summary });
+    } catch (error) {
+      setState(state);
+      throw error;
     }
+    setState({});
+    if (!navigation.isFocused()) {
+      showToast('Import finished. Open Import to see the summary.');
+    }
+  }
+
+  function closeSummary() {
+    openInventory(navigation);
+    operations.dismissImportSummary();
   }
 
   return {
     ...state,
+    summary: file ? null : summary,
     action,
     duplicatePolicy,
     progressRef,
@@ -83,8 +117,8 @@ export function useImportFlow() {
       (isChecking && 'Checking rows') || (isImporting && 'Importing'),
     chooseFile: () => action.runTask(chooseFile),
     confirmImport: () => action.runTask(confirmImport),
-    changeColumns: mapping =>
-      !isImporting && setState({ file, columnMapping: mapping }),
+    closeSummary,
+    changeColumns: mapping => !isImporting && checkRows(file, mapping, preview),
     changeDuplicatePolicy: policy => !isImporting && setDuplicatePolicy(policy),
   };
 }

@@ -9,9 +9,13 @@ import {
   createTags,
   createTestContext,
   getItemId,
+  getStatuses,
+  listTransactions,
+  queryRows,
   seedItems,
 } from '../../support/operations';
 import { importText, previewText } from '../support/files';
+import { readVersion1Export } from '../support/inventoryFiles';
 import { dumpDatabase, expectRefusal, listTags } from '../support/queries';
 
 let context;
@@ -132,4 +136,70 @@ test('a file over a limit is refused, naming the limit', async () => {
     () => importText(context, 'x'.repeat(5 * 1024 * 1024 + 1)),
     /5 MB/,
   );
+});
+
+test.each(['inventory.csv', 'inventory.json'])(
+  'the %s of version 1 restores its items, statuses and loan',
+  async fileName => {
+    const tags = ['LAP-0142', '00007', 'CAM-0003', 'AV-0001'];
+    const { errors } = await importText(context, readVersion1Export(fileName));
+
+    expect(errors).toEqual([]);
+    expect(getStatuses(context, tags)).toEqual([
+      'checked_out',
+      'available',
+      'available',
+      'retired',
+    ]);
+    expect(
+      await getItem(context, getItemId(context, 'LAP-0142')),
+    ).toMatchObject({
+      name: 'Laptop 14in',
+      serial: '8939010102358478435',
+      notes: 'Charger, "spare"\nKeep dry',
+      condition: 'ok',
+      borrower: 'Field team B',
+      checkedOutAt: '2027-01-07T09:00:00.000Z',
+      dueDate: '2027-01-14',
+    });
+    expect(await getItem(context, getItemId(context, '00007'))).toMatchObject({
+      name: 'Monitor 24"',
+      homeLocation: 'Büro 2',
+      notes: '-20 C rated',
+    });
+  },
+);
+
+test('imported spellings of a borrower take the stored one, or else the first', async () => {
+  await seedItems(context, ['T-0']);
+  await checkOutTags(context, ['T-0'], { borrower: 'Workshop' });
+  const lines = ['WORKSHOP', 'Lab 2', 'LAB  2'].map(
+    (borrower, index) =>
+      `Saw,S-${index},checked_out,${borrower},2027-01-02,2027-02-01`,
+  );
+
+  await importText(
+    context,
+    ['name,assetTag,status,borrower,checkedOutAt,dueAt', ...lines].join('\n'),
+  );
+
+  expect(listTransactions(context).map(({ borrower }) => borrower)).toEqual([
+    'Workshop',
+    'Workshop',
+    'Lab 2',
+    'Lab 2',
+  ]);
+  expect(
+    queryRows(context, 'SELECT name FROM borrowers ORDER BY name'),
+  ).toEqual([{ name: 'Lab 2' }, { name: 'Workshop' }]);
+});
+
+test('an import waits for the data operation that is running', async () => {
+  const releaseMutex = await context.dataMutex.acquire();
+  const pendingImport = seedItems(context, ['T-1']);
+  expect(await listTags(context, 'all')).toEqual([]);
+
+  releaseMutex();
+  await pendingImport;
+  expect(await listTags(context, 'all')).toEqual(['T-1']);
 });

@@ -2,11 +2,8 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { itemSchema, parseValues } from '../../../src/domain/schemas';
 import { toComparisonKey, trimCode } from '../../../src/domain/textKeys';
-import {
-  createInventoryWriter,
-  parseInventoryFile,
-  validateInventoryRows,
-} from '../../../src/formats/inventory';
+import { createInventoryWriter } from '../../../src/formats/inventory';
+import { validateContent } from '../support/inventoryFiles';
 
 const TIME_ZONES = [
   'UTC',
@@ -24,32 +21,31 @@ const ITEM = {
   serial: '8939010102358478435',
   notes: '-20 C freezer',
   status: 'available',
+  condition: 'damaged',
 };
 const LOAN = {
   borrower: 'Field team B',
   checkedOutAt: '2027-01-02T08:30:15.250Z',
   dueDate: '2027-07-01',
+  locationText: 'North site',
+  purpose: 'Survey',
 };
 const CHECKED_OUT_ITEM = { ...ITEM, status: 'checked_out', loan: LOAN };
 
 function exportItems(format, items) {
   const { header, formatRow, separator, footer } =
     createInventoryWriter(format);
-  const noLoan = { borrower: null, checkedOutAt: null, dueDate: null };
-  const rows = items.map(({ loan = noLoan, ...item }) => ({
+  const rows = items.map(({ loan, ...item }) => ({
     ...item,
     ...loan,
+    loanLocation: loan?.locationText,
+    loanPurpose: loan?.purpose,
   }));
   return header + rows.map(formatRow).join(separator) + footer;
 }
 
 async function importItems(text) {
-  const size = Buffer.byteLength(text);
-  const table = await parseInventoryFile({ name: 'backup', size, text });
-  const { items, errors } = await validateInventoryRows(
-    table,
-    table.columnMapping,
-  );
+  const { items, errors } = await validateContent(text);
   expect(errors).toEqual([]);
   return items;
 }
@@ -76,7 +72,10 @@ const itemArbitrary = fc
     serial: textArbitrary,
     notes: textArbitrary,
     status: fc.constantFrom('available', 'retired', 'checked_out'),
+    condition: fc.constantFrom('ok', 'damaged', 'missing_part'),
     loan: fc.record({
+      locationText: textArbitrary,
+      purpose: textArbitrary,
       borrower: textArbitrary.filter(Boolean),
       checkedOutAt: instantArbitrary,
       dueDate: instantArbitrary.map(instant => instant.slice(0, 10)),
@@ -146,7 +145,7 @@ describe.each(['csv', 'json'])('%s round trip', format => {
 describe('CSV export', () => {
   test('has a BOM and the header even with no items', () => {
     expect(exportItems('csv', []).trimEnd()).toBe(
-      '\uFEFFname,assetTag,category,homeLocation,serial,notes,status,borrower,checkedOutAt,dueAt',
+      '\uFEFFname,assetTag,category,homeLocation,serial,notes,status,borrower,checkedOutAt,dueAt,condition,loanLocation,loanPurpose',
     );
   });
 
@@ -176,6 +175,8 @@ describe('JSON export', () => {
         borrower: 'Field team B',
         checkedOutAt: '2027-01-02T05:00:15.250-03:30',
         dueAt: '2027-07-01T23:59:59-02:30',
+        loanLocation: 'North site',
+        loanPurpose: 'Survey',
       },
     ]);
   });
