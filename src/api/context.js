@@ -22,7 +22,6 @@ export async function createContext(deviceServices, onFatalError) {
     services,
     database: await connectDatabase(services, onFatalError),
     dataMutex: new Mutex(),
-    pdfMutex: new Mutex(),
     permissionMutex: new Mutex(),
     reminderMutex: new Mutex(),
     settingsMutex: new Mutex(),
