@@ -14,7 +14,8 @@ export { getDatabaseErrorType } from '../db/database';
 /**
  * Opens the database and returns the context that every operation takes as its
  * first parameter. `context.state` is what operations know about the device;
- * `context.onStateChange` receives each new value.
+ * `context.onStateChange` receives each new value. `context.onRecordsChange`
+ * reports a write that no operation awaited.
  */
 export async function createContext(deviceServices, onFatalError) {
   const services = guardServices(deviceServices);
@@ -36,6 +37,7 @@ export async function createContext(deviceServices, onFatalError) {
       importSummary: null,
     },
     onStateChange: null,
+    onRecordsChange: null,
     updateState(changes) {
       context.state = { ...context.state, ...changes };
       context.onStateChange?.(context.state);

@@ -7,7 +7,7 @@ import { PREFERENCE_OPERATIONS } from './subjects/preferences';
 import { SHEET_OPERATIONS } from './subjects/sheets';
 
 /** Each operation that a screen may call, as `[operation, ...effects]`. */
-const OPERATIONS = {
+export const OPERATIONS = {
   ...CART_OPERATIONS,
   ...DATA_OPERATIONS,
   ...ITEM_LIST_OPERATIONS,

@@ -78,6 +78,7 @@ export async function startRuntime(services, onFatalError) {
   const store = createStore(context);
   const { dispatch } = store;
   context.onStateChange = state => dispatch(updateDeviceState(state));
+  context.onRecordsChange = () => invalidateRecords({ dispatch });
 
   const unsubscribe = subscribeToRefresh(context, () => {
     dispatch(updateDeviceState({ today: getToday(context) }));
