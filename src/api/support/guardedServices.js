@@ -7,6 +7,7 @@ import {
   SIGNATURE_TIMEOUT_MS,
   SQL_TIMEOUT_MS,
 } from '../../config/timing';
+import { DATABASE_FILE_NAME } from '../../db/databaseFiles';
 import { guardLogger, recordErrorInput, toError } from '../../utils/errorLog';
 import { applyTimeout, TimeoutError } from '../../utils/timeouts';
 
@@ -79,14 +80,13 @@ function guardConnection(services, connection, isLiveDatabase) {
 
   async function execute(sql, parameters) {
     if (hasUnansweredStatement) {
-      throw Object.assign(new Error('Connection has an unanswered statement'), {
+      throw Object.assign(new Error('An earlier statement timed out'), {
         isOutcomeUnknown: true,
       });
     }
-    const timeoutMs =
-      isLiveDatabase && sql !== 'VACUUM'
-        ? SQL_TIMEOUT_MS
-        : DATABASE_COPY_TIMEOUT_MS;
+    const timeoutMs = isLiveDatabase
+      ? SQL_TIMEOUT_MS
+      : DATABASE_COPY_TIMEOUT_MS;
     try {
       return await callDevice(
         services,
@@ -117,7 +117,7 @@ async function openGuardedDatabase(services, openDatabase, fileName) {
     { name: 'openDatabase', timeoutMs: SQL_TIMEOUT_MS },
     () => openDatabase(fileName),
   );
-  return guardConnection(services, connection, !fileName);
+  return guardConnection(services, connection, fileName === DATABASE_FILE_NAME);
 }
 
 function guardService(services, serviceName, service) {
