@@ -103,7 +103,7 @@ function listCheckoutRemarks(sheet, checkout, today) {
     toBorrowerKey(checkout.borrower) !== toBorrowerKey(sheet.borrower) && {
       text: `Borrower changed to ${checkout.borrower}`,
     },
-  ];
+  ].filter(Boolean);
 }
 
 function listItemRemarks({ name, assetTag, item }) {
@@ -117,10 +117,11 @@ function listItemRemarks({ name, assetTag, item }) {
     item.assetTag !== assetTag && {
       text: `Retagged since: now ${item.assetTag}`,
     },
-  ];
+  ].filter(Boolean);
 }
 
-function listStateRemarks(sheet, { item, isAssigned, checkout }, today) {
+/** The remarks on a row whose reservation or loan differs from its sheet's. */
+export function listStateRemarks(sheet, { item, isAssigned, checkout }, today) {
   switch (sheet.state) {
     case 'draft':
       return canTransition('reserve', item)
@@ -137,10 +138,7 @@ function listStateRemarks(sheet, { item, isAssigned, checkout }, today) {
 
 /** The remarks on how a row's item and loan differ from what the sheet says. */
 export function listRowRemarks(sheet, row, today) {
-  return [
-    ...listStateRemarks(sheet, row, today),
-    ...listItemRemarks(row),
-  ].filter(Boolean);
+  return [...listStateRemarks(sheet, row, today), ...listItemRemarks(row)];
 }
 
 /** For the approver: the sentence that names a pending sheet's damaged items. */

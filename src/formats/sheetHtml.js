@@ -1,7 +1,11 @@
 import escapeHtml from 'escape-html';
 import { formatTime, formatWeekdayDate } from '../domain/dateLabels';
 import { toCalendarDate } from '../domain/dueDates';
-import { describeItemCount, getProgressRemark } from '../domain/sheetLabels';
+import {
+  describeItemCount,
+  getProgressRemark,
+  listStateRemarks,
+} from '../domain/sheetLabels';
 import { getDisplayState } from '../domain/sheetState';
 import { colors } from '../theme';
 
@@ -28,6 +32,7 @@ const STYLE_SHEET = `
   .cells { display: table; width: 100%; table-layout: fixed; }
   .cells > div { display: table-cell; padding: 4pt 6pt; vertical-align: top; }
   .label { width: 20%; color: ${colors.secondaryText}; }
+  .remark { font-size: 9pt; font-style: italic; }
   .tag { width: 28%; }
   .heading { margin-top: 12pt; font-weight: bold; page-break-after: avoid;
     border-bottom: 1pt solid ${colors.primary}; }
@@ -57,12 +62,22 @@ function formatDetailBlock([label, value]) {
   return formatBlock('detail', `${cells}<div>${formatText(value)}</div>`);
 }
 
-function formatItemBlock(className, label, { name, assetTag }) {
+function formatLineBlock(className, [label, item, tag]) {
   return formatBlock(
     className,
-    `<div class="label">${label}</div><div>${formatText(name)}</div>
-    <div class="tag">${formatText(assetTag)}</div>`,
+    `<div class="label">${label}</div><div>${item}</div><div class="tag">${tag}</div>`,
   );
+}
+
+function formatItemBlock(sheet, row, index) {
+  const remarks = listStateRemarks(sheet, row).map(
+    ({ text }) => `<div class="remark">${formatText(text)}</div>`,
+  );
+  return formatLineBlock('item', [
+    `${sheet.number} / ${index + 1}`,
+    formatText(row.name) + remarks.join(''),
+    formatText(row.assetTag),
+  ]);
 }
 
 function formatSignatureCell(label, png, number) {
@@ -106,6 +121,8 @@ function listDetails(sheet) {
   const { number, dueDate, loanDueDate } = sheet;
   const hasNewDueDate = loanDueDate && loanDueDate !== dueDate;
   const purposeParts = splitLongText(sheet.purpose ?? '');
+  const purposeLabel =
+    purposeParts.length > 1 ? `${number} purpose` : 'Purpose';
   return [
     ['Borrower', sheet.borrower],
     ['Due date', formatWeekdayDate(dueDate)],
@@ -114,7 +131,7 @@ function listDetails(sheet) {
     ['Approved by', sheet.approverName],
     ['Signed', formatTimestamp(sheet.signedAt)],
     ['State', describeOutcome(sheet)],
-    ...purposeParts.map(part => [`Purpose of ${number}`, part]),
+    ...purposeParts.map(part => [purposeLabel, part]),
   ].filter(([, value]) => value);
 }
 
@@ -125,8 +142,8 @@ export function formatSheetTitle({ number }) {
 /** The HTML of a signed sheet's PDF. */
 export function formatSheetHtml(sheet) {
   const { number, items } = sheet;
-  const itemBlocks = items.map((item, index) =>
-    formatItemBlock('item', `${number} / ${index + 1}`, item),
+  const itemBlocks = items.map((row, index) =>
+    formatItemBlock(sheet, row, index),
   );
   const signatureCells = [
     ['Approver signature', sheet.signaturePng],
@@ -142,7 +159,7 @@ export function formatSheetHtml(sheet) {
 <body>
 <h1>${formatSheetTitle(sheet)}</h1>
 ${listDetails(sheet).map(formatDetailBlock).join('')}
-${formatItemBlock('heading', 'Line', { name: 'Item', assetTag: 'Asset tag' })}
+${formatLineBlock('heading', ['Line', 'Item', 'Asset tag'])}
 ${itemBlocks.join('\n')}
 ${formatBlock('signatures', signatureCells.join(''))}
 </body>

@@ -17,15 +17,11 @@ import { getIds } from '../../utils/arrays';
 import { attemptTask } from '../../utils/async';
 import { commitCart } from '../support/cartCommit';
 import { insertDraft, submitDraft } from '../steps/drafts';
+import { attachRows } from '../steps/sheetRows';
 import { requireSheet } from '../steps/sheetTransitions';
 import { runFileWrite, shareFiles } from '../support/fileSharing';
 import { parseCheckoutDetails } from '../support/loanDetails';
 import { getTimestamp } from '../support/time';
-
-async function attachItems(execute, sheets) {
-  const sheetItems = await selectSheetItems(execute, getIds(sheets));
-  return sheets.map(sheet => ({ ...sheet, items: sheetItems.get(sheet.id) }));
-}
 
 function writeFiles({ services }, files) {
   return runFileWrite(async () => {
@@ -64,7 +60,8 @@ async function requirePendingSheets(execute, sheetIds) {
       'There are no pending sheets to export.',
     );
   }
-  return attachItems(execute, sheets);
+  const sheetItems = await selectSheetItems(execute, getIds(sheets));
+  return sheets.map(sheet => ({ ...sheet, items: sheetItems.get(sheet.id) }));
 }
 
 /**
@@ -131,8 +128,8 @@ export async function createRequest(context, values) {
 
 export function shareSheetPdf(context, sheetId) {
   return context.dataMutex.runExclusive(async () => {
-    const [sheet] = await context.database.runQuery(async execute =>
-      attachItems(execute, [await requireSheet(execute, sheetId, 'print')]),
+    const sheet = await context.database.runQuery(async execute =>
+      attachRows(execute, await requireSheet(execute, sheetId, 'print')),
     );
     // The mutex also keeps conversions from overlapping, which the library forbids.
     const path = await runFileWrite(() =>

@@ -1,10 +1,5 @@
 import { PAGE_SIZE } from '../../config/limits';
 import {
-  selectListedItems,
-  selectSheetCheckouts,
-  selectSheetItems,
-} from '../../db/sheetItems';
-import {
   countSheets,
   selectPendingSheets,
   selectSheet,
@@ -13,37 +8,16 @@ import {
 import { getSheetGroup, SHEET_GROUP_LABELS } from '../../domain/sheetLabels';
 import { isExportCurrent } from '../../domain/sheetState';
 import { getIds } from '../../utils/arrays';
+import { attachRows } from '../steps/sheetRows';
 import { createPage } from '../support/pages';
 
 const SHEET_GROUPS = Object.keys(SHEET_GROUP_LABELS);
 
-function indexById(records) {
-  return new Map(records.map(record => [record.id, record]));
-}
-
-/**
- * The sheet with its rows as `items`. A row has the sheet's copy of the name
- * and tag, or the current ones on a draft; the current view of its `item`, or
- * null once that is deleted; and its `checkout`, or null.
- */
+/** The sheet with its rows (see `attachRows`), or null. */
 export function getSheet({ database }, sheetId) {
   return database.runQuery(async execute => {
     const sheet = await selectSheet(execute, sheetId);
-    if (!sheet) {
-      return null;
-    }
-    const rows = (await selectSheetItems(execute, [sheetId])).get(sheetId);
-    const items = indexById(await selectListedItems(execute, sheetId));
-    const checkouts = indexById(await selectSheetCheckouts(execute, sheetId));
-
-    function completeRow(row) {
-      const item = items.get(row.id) ?? null;
-      const checkout = checkouts.get(row.id) ?? null;
-      const { name, assetTag } = sheet.state === 'draft' ? item : row;
-      return { ...row, name, assetTag, item, checkout };
-    }
-
-    return { ...sheet, items: rows.map(completeRow) };
+    return sheet && attachRows(execute, sheet);
   });
 }
 

@@ -1,6 +1,6 @@
-import { approveSheet } from '../../../src/api/sheets/approvals';
+import { approveSheet, fulfillSheet } from '../../../src/api/sheets/approvals';
 import { exportHistory } from '../../../src/api/data/dataExports';
-import { deleteItem, saveItem } from '../../../src/api/items/items';
+import { deleteItem, retireItem, saveItem } from '../../../src/api/items/items';
 import { shareSheetPdf } from '../../../src/api/sheets/sheetExports';
 import { getSheet } from '../../../src/api/sheets/sheetLists';
 import { formatItemLabel } from '../../../src/domain/itemStatus';
@@ -64,6 +64,19 @@ test('the PDF states a release, and its share names the sheet', async () => {
     /Released .*2027 10:00.*Nothing was checked out/,
   );
   expect(context.services.share.subjects).toEqual(['Approval sheet SH-0001']);
+});
+
+test('the PDF marks a row that did not go out, and gives both due dates', async () => {
+  const context = await createSeededContext(['A', 'B']);
+  const sheetId = await seedSheet(context, 'approved', ['A', 'B']);
+  await retireItem(context, getItemId(context, 'B'));
+  await fulfillSheet(context, { sheetId, dueDate: '2027-01-25' });
+  await shareSheetPdf(context, sheetId);
+
+  const [{ text }] = takeSharedFiles(context);
+  expect(text).toMatch(/Due date.*14.*Now due.*25.*1 of 2 checked out/);
+  expect(text).toMatch(/Item B.*Not checked out/);
+  expect(text).not.toMatch(/Item A.*Not checked out/);
 });
 
 test('renaming and deleting an item changes neither its sheet, its PDF nor the history', async () => {

@@ -1,0 +1,29 @@
+import {
+  selectListedItems,
+  selectSheetCheckouts,
+  selectSheetItems,
+} from '../../db/sheetItems';
+
+function indexById(records) {
+  return new Map(records.map(record => [record.id, record]));
+}
+
+/**
+ * The sheet with its rows as `items`. A row has the sheet's copy of the name
+ * and tag, or the current ones on a draft; the current view of its `item`, or
+ * null once that is deleted; and its `checkout`, or null.
+ */
+export async function attachRows(execute, sheet) {
+  const rows = (await selectSheetItems(execute, [sheet.id])).get(sheet.id);
+  const items = indexById(await selectListedItems(execute, sheet.id));
+  const checkouts = indexById(await selectSheetCheckouts(execute, sheet.id));
+
+  function completeRow(row) {
+    const item = items.get(row.id) ?? null;
+    const checkout = checkouts.get(row.id) ?? null;
+    const { name, assetTag } = sheet.state === 'draft' ? item : row;
+    return { ...row, name, assetTag, item, checkout };
+  }
+
+  return { ...sheet, items: rows.map(completeRow) };
+}
