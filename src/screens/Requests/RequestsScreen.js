@@ -131,6 +131,6 @@ export function RequestsScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  groupHeader: { minHeight: sizes.listRow },
+  groupHeader: { minHeight: sizes.listRow, alignContent: 'center' },
   shortcuts: { flexShrink: 1, columnGap: spacing.lg },
 });
