@@ -19,7 +19,10 @@ export const signOffSchema = object({
     "Enter the approver's name.",
   ),
   signaturePng: pngSchema.required('A signature is required to approve.'),
-  borrowerSignaturePng: pngSchema,
+  borrowerSignaturePng: pngSchema.min(
+    1,
+    "That mark isn't a signature. Sign in full, or clear it.",
+  ),
 });
 
 export const rejectionSchema = object({

@@ -29,6 +29,12 @@ import {
 
 const [TAG_A, TAG_B] = TAGS;
 
+function drawStroke(label, points) {
+  return runInApp(() =>
+    fireEvent(screen.getByLabelText(label), 'stroke', points),
+  );
+}
+
 test('a row shows the submitted name and tag, what they are now, and opens its item', async () => {
   await openSheet('pending', {
     seedRecords: context =>
@@ -82,9 +88,7 @@ test.each([
   await enterText('Approver name', 'Site supervisor');
 
   await pressControl('Tap to sign');
-  await runInApp(() =>
-    fireEvent(screen.getByLabelText('Signature'), 'stroke', points),
-  );
+  await drawStroke('Signature', points);
   await pressControl('Approve');
 
   expectText(/^A signature is required/);
@@ -103,6 +107,22 @@ test("the borrower's signature is stored with the approval", async () => {
   expectText('Approved · 1');
   expect(listSheetRows(context)).toMatchObject([
     { borrower_signature_png: FAKE_SIGNATURE_PNG },
+  ]);
+});
+
+test("a dot on the borrower's pad is neither stored nor dropped unasked", async () => {
+  const context = await openSheet('pending');
+  await enterText('Approver name', 'Site supervisor');
+  await drawSignature();
+
+  await pressButtons('Let the borrower sign too', /^Tap to sign/);
+  await drawStroke("Borrower's signature (optional)", [{ x: 80, y: 60 }]);
+  await pressControl('Approve');
+  expectText(/isn't a signature/);
+  await pressButtons("Clear borrower's signature", 'Approve');
+
+  expect(listSheetRows(context)).toMatchObject([
+    { state: 'approved', borrower_signature_png: null },
   ]);
 });
 

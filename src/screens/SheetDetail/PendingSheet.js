@@ -74,7 +74,7 @@ export function PendingSheet({ sheet }) {
 
   function approveSheet() {
     return signOffRef.current.submitForm(saveApproval, () => {
-      showToast("To approve, enter the approver's name and sign.", 'warning');
+      showToast('Not approved yet. Check the marked fields.', 'warning');
       listRef.current.scrollToPanel();
     });
   }

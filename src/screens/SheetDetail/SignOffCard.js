@@ -45,8 +45,11 @@ export function SignOffCard({ ref, sheet, onDrawingChange }) {
   }));
 
   function getSignatureProps(fieldName) {
-    const setIsSigned = isSigned =>
+    function setIsSigned(isSigned) {
       setSignedFields(fields => ({ ...fields, [fieldName]: isSigned }));
+      form.clearErrors(fieldName);
+    }
+
     return {
       errorMessage: errors[fieldName]?.message,
       onClear: () => setIsSigned(false),
@@ -54,7 +57,6 @@ export function SignOffCard({ ref, sheet, onDrawingChange }) {
       onStrokeEnd() {
         onDrawingChange(false);
         setIsSigned(true);
-        form.clearErrors(fieldName);
       },
     };
   }

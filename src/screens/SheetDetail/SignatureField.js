@@ -9,7 +9,7 @@ import { useOperations, useServices } from '../../hooks/useRuntime';
 import { showToast } from '../../shell/toasts';
 import { colors, opacities, radii, sizes, spacing } from '../../theme';
 
-/** `ref.readPng()` gives the signature, or null if the pad holds none. */
+/** `ref.readPng()` gives the signature, null for no ink, or '' for stray marks. */
 export function SignatureField({
   ref,
   label,
@@ -27,7 +27,7 @@ export function SignatureField({
   useImperativeHandle(ref, () => ({
     async readPng() {
       const drawing = await readSignature(padRef.current);
-      return drawing && isSignature(drawing.strokes) ? drawing.png : null;
+      return drawing && (isSignature(drawing.strokes) ? drawing.png : '');
     },
   }));
 
