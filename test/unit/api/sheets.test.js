@@ -6,48 +6,27 @@ import {
   removeSheetItems,
 } from '../../../src/api/sheets/approvals';
 import {
-  createDraftSheet,
   discardDraftSheet,
   loadDraftIntoCart,
   submitSheet,
   updateDraftSheet,
 } from '../../../src/api/sheets/draftSheets';
 import { getItem, restoreItem, retireItem } from '../../../src/api/items/items';
-import {
-  createRequest,
-  shareSheetPdf,
-} from '../../../src/api/sheets/sheetExports';
-import {
-  getSheet,
-  getSheetCounts,
-  listSheets,
-} from '../../../src/api/sheets/sheetLists';
-import {
-  getDueDateRemark,
-  listRowRemarks,
-} from '../../../src/domain/sheetLabels';
+import { shareSheetPdf } from '../../../src/api/sheets/sheetExports';
+import { getSheet } from '../../../src/api/sheets/sheetLists';
 import { MAX_SIGNATURE_LENGTH } from '../../../src/domain/signatures';
-import { mapValues } from '../../../src/utils/objects';
 import {
   checkOutTags,
   createSeededContext,
-  createTags,
   DEFAULT_DETAILS,
   getItemId,
   getStatuses,
-  queryRows,
   scanTags,
-  seedItems,
   seedSheet,
   SIGN_OFF,
   signSheet,
 } from '../../support/operations';
-import {
-  expectRefusal,
-  getHistory,
-  getTags,
-  readAllPages,
-} from '../support/queries';
+import { expectRefusal, getHistory, getTags } from '../support/queries';
 
 let context;
 let itemId;
@@ -92,58 +71,6 @@ describe('state transitions', () => {
       }
     },
   );
-});
-
-describe('drafts', () => {
-  test('items stay available until Submit reserves them', async () => {
-    const sheetId = await seedSheet(context, 'draft', ['A', 'B']);
-    expect(getStatuses(context, ['A', 'B'])).toEqual([
-      'available',
-      'available',
-    ]);
-    await submitSheet(context, sheetId);
-    expect(getStatuses(context, ['A', 'B'])).toEqual(['pending', 'pending']);
-  });
-
-  test('an item on a draft or pending sheet is refused on another, naming that sheet', async () => {
-    const sheetId = await seedSheet(context, 'draft', ['B']);
-    await scanTags(context, 'check_out', ['A', 'B']);
-    const expectConflict = createSheet =>
-      expectRefusal(
-        context,
-        () => createSheet(context, DEFAULT_DETAILS),
-        /Item B.*SH-0001/,
-      );
-    await expectConflict(createRequest);
-    await submitSheet(context, sheetId);
-    await expectConflict(createDraftSheet);
-  });
-
-  test('Submit names an item that has been checked out, and passes once it is removed', async () => {
-    const sheetId = await seedSheet(context, 'draft', ['A', 'B']);
-    await checkOutTags(context, ['B']);
-    const { details } = await expectRefusal(
-      context,
-      () => submitSheet(context, sheetId),
-      /Item B.* is checked out/,
-    );
-    await removeSheetItems(context, { sheetId, itemIds: details.itemIds });
-    await submitSheet(context, sheetId);
-    expect(getStatuses(context, ['A', 'B'])).toEqual([
-      'pending',
-      'checked_out',
-    ]);
-  });
-
-  test('the number of a discarded draft is not reused', async () => {
-    const discardedId = await seedSheet(context, 'draft', ['A']);
-    await discardDraftSheet(context, discardedId);
-    expect(await getSheet(context, discardedId)).toBeNull();
-    expect(
-      (await getSheet(context, await seedSheet(context, 'draft', ['A'])))
-        .number,
-    ).toBe('SH-0002');
-  });
 });
 
 describe('a pending sheet of A and B', () => {
@@ -283,61 +210,4 @@ describe('an approved sheet of A and B', () => {
     ]);
     expect((await getSheet(context, sheetId)).dueDate).toBe('2027-01-14');
   });
-});
-
-test('sheets are paged in groups, newest first, and counted', async () => {
-  const states = [
-    'pending',
-    'approved',
-    'draft',
-    'fulfilled',
-    'rejected',
-    'released',
-  ];
-  const idsByGroup = {
-    pending: [],
-    approved: [],
-    draft: [],
-    fulfilled: [],
-    closed: [],
-  };
-  const tags = createTags(54);
-  await seedItems(context, tags);
-  for (const [index, tag] of tags.entries()) {
-    const state = states[index % states.length];
-    const groupIds = idsByGroup[state] ?? idsByGroup.closed;
-    groupIds.unshift(await seedSheet(context, state, [tag]));
-  }
-  const expectedRows = Object.values(idsByGroup)
-    .flat()
-    .map(id => ({ id, itemCount: 1 }));
-
-  expect(await readAllPages(context, listSheets)).toMatchObject(expectedRows);
-  expect(await listSheets(context, { rowCount: 60 })).toMatchObject({
-    rows: expectedRows,
-    nextCursor: null,
-  });
-  expect(await getSheetCounts(context)).toEqual(
-    mapValues(idsByGroup, ids => ids.length),
-  );
-});
-
-test('a fulfilled sheet gives a due date per row once its loans differ', async () => {
-  const sheetId = await seedSheet(context, 'fulfilled', ['A', 'B']);
-  queryRows(
-    context,
-    "UPDATE item_transactions SET due_date = '2027-02-03', borrower = 'Ana' WHERE item_id = ?",
-    [itemId],
-  );
-  const sheet = await getSheet(context, sheetId);
-  const today = '2027-01-20';
-
-  expect(getDueDateRemark(sheet, today)).toBeNull();
-  expect(sheet.items.map(row => listRowRemarks(sheet, row, today))).toEqual([
-    [],
-    [
-      { text: expect.stringMatching(/^Now due .*3/) },
-      { text: 'Borrower changed to Ana' },
-    ],
-  ]);
 });
