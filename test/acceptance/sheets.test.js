@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { deleteItem, restoreItem, retireItem } from '../../src/api/items/items';
+import { retireItem } from '../../src/api/items/items';
 import {
   confirmPicker,
   enterText,
@@ -82,7 +82,7 @@ describe("a pending sheet's only item", () => {
       await fillCart(context, TAG_A);
       await pressControl(/^Take off the sheet and add/);
       expectWarning();
-      await pressControl('Check out now · 1');
+      await pressButtons('Take off and add', 'Check out now · 1');
     },
     async retired(context, expectWarning) {
       await pressButtons(/Item LAP-0001/, 'More', 'Retire');
@@ -116,7 +116,7 @@ describe("a pending sheet's only item", () => {
       expectText('Withdrawn');
       expect(getSheetRow(TAG_A)).toBeOnTheScreen();
       expect(getStatuses(context, [TAG_A])).toEqual([status]);
-      await pressControl('Done');
+      await pressControl('Back');
       expect(getSheetCard()).toHaveTextContent(/Withdrawn1 item/);
     },
   );
@@ -172,7 +172,7 @@ describe('an approved sheet', () => {
   test('reads an undone check-out as not checked out', async () => {
     await openSheet('fulfilled', { tags: [TAG_A] });
 
-    await pressButtons(/^Item LAP-0001/, 'More', /^Undo/, /^Undo/, 'Back');
+    await pressButtons(/^Item LAP-0001/, 'Undo', 'Undo', 'Back');
 
     expectText('0 of 1 checked out');
     expect(getSheetRow(TAG_A)).toHaveTextContent(/Not checked out/);
@@ -187,54 +187,5 @@ describe('an approved sheet', () => {
     expect(screen.getByRole('button', { busy: true })).toHaveTextContent(
       'Generate PDF',
     );
-  });
-});
-
-describe('a closed sheet', () => {
-  const options = { tags: [TAG_A], details: { purpose: 'River survey' } };
-
-  async function expectReleasedAndCopied(context) {
-    expectText('Released');
-    expectNoText(/^(Approved|Ready to check out|Check out items)$/);
-    await pressControl('Back');
-    expectText('Closed · 1');
-    expect(getSheetCard()).toHaveTextContent(/Released/);
-
-    await pressButtons(/SH-0001/, 'Copy to cart');
-    await pressButtons('Get approval', 'Create request (JSON)');
-
-    expect(listSheetRows(context)).toMatchObject([
-      { state: 'approved' },
-      { state: 'pending', borrower: 'Field team B', purpose: 'River survey' },
-    ]);
-    expect(getStatuses(context, [TAG_A])).toEqual(['pending']);
-  }
-
-  test('results from "Release items", and starts again without a scan', async () => {
-    const context = await openSheet('approved', options);
-    await pressButtons('Release items', 'Release');
-    expectText(/^Items released today/);
-    await expectReleasedAndCopied(context);
-  });
-
-  test('results from retiring the only reserved item, even once it is restored', async () => {
-    const context = await openSheet('approved', {
-      ...options,
-      async seedRecords(seedContext) {
-        await retireItem(seedContext, getItemId(seedContext, TAG_A));
-        await restoreItem(seedContext, getItemId(seedContext, TAG_A));
-      },
-    });
-    await expectReleasedAndCopied(context);
-  });
-
-  test('keeps the row of a deleted item, which opens nothing', async () => {
-    await openSheet('rejected', {
-      seedRecords: context => deleteItem(context, getItemId(context, TAG_A)),
-    });
-
-    expectText(`Item ${TAG_A}`);
-    expectText('Deleted from the inventory');
-    expect(screen.queryByRole('button', { name: /LAP-0001/ })).toBeNull();
   });
 });

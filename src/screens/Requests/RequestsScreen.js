@@ -8,7 +8,9 @@ import { layoutStyles, Row, SplitRow } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { ROUTES } from '../../config/routes';
 import { getSheetGroup, SHEET_GROUP_LABELS } from '../../domain/sheetLabels';
+import { useOpenCart } from '../../hooks/useOpenCart';
 import { usePagedRows } from '../../hooks/usePagedRows';
+import { showErrorToast } from '../../shell/toasts';
 import {
   usePendingSheetIdsQuery,
   useSheetCountsQuery,
@@ -46,6 +48,7 @@ export function RequestsScreen({ navigation }) {
   const query = useSheetsInfiniteQuery();
   const { rows, pagingProps } = usePagedRows(query);
   const { data: counts } = useSheetCountsQuery();
+  const openCart = useOpenCart();
   const [selectedIds, setSelectedIds] = useState(null);
 
   // Sheets change on other screens, so a selection ends with the visit.
@@ -102,7 +105,7 @@ export function RequestsScreen({ navigation }) {
       <Button
         label="Go to Check-out"
         variant="secondary"
-        onPress={() => navigation.navigate(ROUTES.checkout)}
+        onPress={() => openCart('check_out').catch(showErrorToast)}
       />
     </EmptyState>
   );

@@ -1,14 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { ActionBar } from '../../components/ActionBar';
-import { Button, ButtonRow } from '../../components/buttons';
 import { Card, LabeledValue } from '../../components/Card';
 import { Columns } from '../../components/layout';
 import { formatDateTime } from '../../domain/dateLabels';
 import { useAction } from '../../hooks/useAction';
-import { closeScreen } from '../../shell/routing';
 import { selectToday } from '../../store/deviceSlice';
 import { capitalizeText } from '../../utils/text';
+import { CopyToCartButton } from './CopyToCartButton';
 import { LabeledParagraph, SheetBody } from './SheetBody';
 
 function RejectionCard({ sheet }) {
@@ -32,7 +30,6 @@ function RejectionCard({ sheet }) {
 
 /** A rejected or withdrawn sheet. */
 export function RejectedSheet({ sheet }) {
-  const navigation = useNavigation();
   const action = useAction();
   return (
     <>
@@ -41,9 +38,7 @@ export function RejectedSheet({ sheet }) {
         panel={sheet.rejectedAt && <RejectionCard sheet={sheet} />}
       />
       <ActionBar action={action}>
-        <ButtonRow>
-          <Button label="Done" onPress={() => closeScreen(navigation)} />
-        </ButtonRow>
+        <CopyToCartButton sheet={sheet} action={action} />
       </ActionBar>
     </>
   );

@@ -15,6 +15,7 @@ import { showToast } from '../../shell/toasts';
 import { selectDefaultDueDate, selectToday } from '../../store/deviceSlice';
 import { sizes } from '../../theme';
 import { capitalizeText } from '../../utils/text';
+import { CopyToCartButton } from './CopyToCartButton';
 import { SheetBody } from './SheetBody';
 import { TaskButton } from './TaskButton';
 
@@ -55,7 +56,7 @@ function ApprovalCard({ sheet, today }) {
   );
 }
 
-/** An approved or fulfilled sheet, which is read-only. */
+/** An approved, released or fulfilled sheet, which is read-only. */
 export function SignedSheet({ sheet }) {
   const operations = useOperations();
   const { confirmAction, pickDueDate } = useDialogs();
@@ -63,6 +64,7 @@ export function SignedSheet({ sheet }) {
   const today = useSelector(selectToday);
   const defaultDueDate = useSelector(selectDefaultDueDate);
   const canFulfill = canApplySheetAction('fulfill', sheet);
+  const isFulfilled = sheet.state === 'fulfilled';
 
   async function chooseDueDate() {
     if (!isOverdue(sheet.dueDate, today)) {
@@ -125,12 +127,22 @@ export function SignedSheet({ sheet }) {
               task={releaseItems}
             />
           )}
+          {isFulfilled && (
+            <CopyToCartButton
+              sheet={sheet}
+              variant="secondary"
+              action={action}
+            />
+          )}
           <TaskButton
             label="Generate PDF"
-            variant={canFulfill ? 'secondary' : 'primary'}
+            variant={isFulfilled ? 'primary' : 'secondary'}
             action={action}
             task={() => operations.shareSheetPdf(sheet.id)}
           />
+          {!canFulfill && !isFulfilled && (
+            <CopyToCartButton sheet={sheet} action={action} />
+          )}
         </ButtonRow>
       </ActionBar>
     </>

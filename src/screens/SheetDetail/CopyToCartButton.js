@@ -1,0 +1,14 @@
+import { useOpenCart } from '../../hooks/useOpenCart';
+import { TaskButton } from './TaskButton';
+
+/** Opens Check-out with the borrower, purpose and items of a finished sheet. */
+export function CopyToCartButton({ sheet, ...props }) {
+  const openCart = useOpenCart();
+  return (
+    <TaskButton
+      label="Copy to cart"
+      task={() => openCart('check_out', { sheetId: sheet.id })}
+      {...props}
+    />
+  );
+}
