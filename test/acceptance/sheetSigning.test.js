@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 import { saveItem } from '../../src/api/items/items';
 import { FAKE_SIGNATURE_PNG } from '../fakes/services';
 import {
@@ -124,6 +125,26 @@ test("a dot on the borrower's pad is neither stored nor dropped unasked", async 
   expect(listSheetRows(context)).toMatchObject([
     { state: 'approved', borrower_signature_png: null },
   ]);
+});
+
+test('a pad that restarts during a stroke says so, frees the scroll and takes a signature', async () => {
+  const context = await openSheet('pending');
+  const emitPadEvent = (...event) =>
+    runInApp(() => fireEvent(screen.getByLabelText('Signature'), ...event));
+  const isScrollEnabled = () =>
+    screen.UNSAFE_getAllByType(FlatList).at(-1).props.scrollEnabled;
+  await enterText('Approver name', 'Site supervisor');
+  await pressControl('Tap to sign');
+
+  await emitPadEvent('strokeStart');
+  expect(isScrollEnabled()).toBe(false);
+  await emitPadEvent('error', new Error('WebView render process ended'));
+  expectText('The signature pad restarted. Sign again.');
+  expect(isScrollEnabled()).toBe(true);
+  await drawSignature();
+  await pressControl('Approve');
+
+  expect(listSheetRows(context)).toMatchObject([{ state: 'approved' }]);
 });
 
 test('the name and the signature outlast the removal of a row', async () => {

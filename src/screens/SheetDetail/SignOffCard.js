@@ -52,7 +52,11 @@ export function SignOffCard({ ref, sheet, onDrawingChange }) {
 
     return {
       errorMessage: errors[fieldName]?.message,
-      onClear: () => setIsSigned(false),
+      // A pad that restarts during a stroke never reports that stroke's end.
+      onClear() {
+        onDrawingChange(false);
+        setIsSigned(false);
+      },
       onStrokeStart: () => onDrawingChange(true),
       onStrokeEnd() {
         onDrawingChange(false);
