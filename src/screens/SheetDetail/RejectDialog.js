@@ -21,7 +21,7 @@ export function RejectDialog({ number, form, onReject, onClose }) {
   });
 
   return (
-    <DialogFrame title={`Reject ${number}?`} onDismiss={closeDialog}>
+    <DialogFrame title={`Reject ${number}?`} hasInput onDismiss={closeDialog}>
       <Stack style={styles.body}>
         <AppText>
           Its items become available again. This can't be undone.
