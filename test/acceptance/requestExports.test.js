@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { removeSheetItems } from '../../src/api/sheets/approvals';
 import { exportRequests } from '../../src/api/sheets/sheetExports';
+import { FILE_TIMEOUT_MS } from '../../src/config/timing';
 import {
   expectNoText,
   expectText,
@@ -10,6 +11,7 @@ import {
   runInApp,
   startApp,
 } from '../support/app';
+import { createPendingPromise } from '../support/failures';
 import { getItemId, getStatuses, seedSheet } from '../support/operations';
 import {
   getSheetCard,
@@ -59,6 +61,21 @@ test('"Create request (JSON)" keeps the cart until its file is written', async (
 
   expect(share.sharedFiles).toMatchObject([{ fileName: 'SH-0001.json' }]);
   expect(getStatuses(context, [TAG_A])).toEqual(['pending']);
+});
+
+test('a request whose write never answers gives an error, and its cart can still be lent', async () => {
+  const context = await startApp({ items: TAGS });
+  const { clock, files } = context.services;
+  await fillCart(context, TAG_A);
+
+  files.writeFile = createPendingPromise;
+  await createRequest();
+  await runInApp(() => clock.advanceTime(FILE_TIMEOUT_MS));
+  expectText(/The file couldn't be written/);
+  await pressControl('Check out now · 1');
+
+  expect(listSheetRows(context)).toEqual([]);
+  expect(getStatuses(context, [TAG_A])).toEqual(['checked_out']);
 });
 
 test.each([

@@ -24,7 +24,12 @@ test('a sheet of 60 items is submitted, exported, signed and printed', async ({
   await app.fillCart(BORROWER, ...ITEMS.map(item => item.assetTag));
   await app.pressControl(/^Due date/);
   await page.getByLabel('Date', { exact: true }).fill('2099-09-12');
-  await app.pressButtons('Done', 'Create approval sheet', 'Submit');
+  await app.pressButtons(
+    'Done',
+    'Get approval',
+    'Create approval sheet',
+    'Submit',
+  );
   await app.expectText('Not exported yet');
   await app.pressControl('Back');
   await expect(app.getControl('Available, 0', 'tab')).toBeVisible();

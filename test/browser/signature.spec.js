@@ -9,7 +9,7 @@ const { test, expect } = require('./support/fixtures');
 async function openPendingSheet(app) {
   await app.startWithInventory('name,assetTag\nTripod,TRI-1\nLamp,LAM-1');
   await app.fillCart('Field team B', 'TRI-1', 'LAM-1');
-  await app.pressButtons('Create approval sheet', 'Submit');
+  await app.pressButtons('Get approval', 'Create approval sheet', 'Submit');
   await app.enterText('Approver name', 'Site supervisor');
 }
 

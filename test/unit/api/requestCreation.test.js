@@ -21,6 +21,7 @@ let context;
 
 beforeEach(async () => {
   context = await createSeededContext([...'ABC']);
+  await seedSheet(context, 'rejected', ['C']);
   await discardDraftSheet(context, await seedSheet(context, 'draft', ['C']));
   await scanTags(context, 'check_out', ['B', 'A']);
 });
@@ -32,7 +33,7 @@ test('the cart is submitted and shared as the file that a later export gives', a
   });
 
   expect(result).toEqual({
-    number: 'SH-0002',
+    number: 'SH-0003',
     isExported: true,
     isCancelled: false,
   });
@@ -71,7 +72,7 @@ test.each([
     const { files } = context.services;
     files.writeFile = async () => {
       await changeRecords();
-      return '/cache/SH-0002.json';
+      return '/cache/SH-0003.json';
     };
 
     await expect(createRequest(context, DEFAULT_DETAILS)).rejects.toMatchObject(
@@ -81,7 +82,9 @@ test.each([
     );
 
     expect(takeSharedFiles(context)).toEqual([]);
-    expect(queryRows(context, 'SELECT id FROM approval_sheets')).toEqual([]);
+    expect(queryRows(context, 'SELECT state FROM approval_sheets')).toEqual([
+      { state: 'rejected' },
+    ]);
     expect((await getCartTags(context)).slice(0, 2)).toEqual(['B', 'A']);
   },
 );
