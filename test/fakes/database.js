@@ -3,6 +3,9 @@ import { DATABASE_FILE_NAME } from '../../src/db/databaseFiles';
 
 const MAX_VARIABLE_COUNT = 999;
 
+// sql.js exports a file by reopening its connection, which resets these.
+const CONNECTION_PRAGMA = /^PRAGMA (foreign_keys|secure_delete) =/;
+
 let enginePromise;
 
 function loadCurrentEngine() {
@@ -32,18 +35,22 @@ function selectRows(connection, sql, parameters) {
 }
 
 /** An `entry` is `{ bytes }` until its first open adds a `connection`. */
-function readBytes({ bytes, connection }) {
+function readBytes({ bytes, connection, pragmas }) {
   if (!connection) {
     return bytes;
   }
-  // sql.js exports by reopening the connection, which resets its pragmas.
-  const pragmas = ['foreign_keys', 'secure_delete'].map(name => {
-    const [row] = selectRows(connection, `PRAGMA ${name}`, []);
-    return `PRAGMA ${name} = ${row[name]}`;
-  });
   const exportedBytes = new Uint8Array(connection.export());
   pragmas.forEach(pragma => selectRows(connection, pragma, []));
   return exportedBytes;
+}
+
+/** sql.js cannot export a damaged file, which still has its initial bytes. */
+function readDamagedBytes(entry) {
+  try {
+    return readBytes(entry);
+  } catch {
+    return entry.bytes;
+  }
 }
 
 /**
@@ -95,6 +102,7 @@ export function createFakeDatabaseFile({
       const engine = await loadEngine();
       const entry = entries.get(fileName) ?? {};
       entry.connection ??= new engine.Database(entry.bytes);
+      entry.pragmas ??= new Set();
       entries.set(fileName, entry);
       let isOpen = true;
       return {
@@ -107,7 +115,12 @@ export function createFakeDatabaseFile({
           }
           file.callCount += 1;
           await file.beforeExecute?.(sql, parameters);
-          return selectRows(getEntry(fileName).connection, sql, parameters);
+          const { connection, pragmas } = getEntry(fileName);
+          const rows = selectRows(connection, sql, parameters);
+          if (CONNECTION_PRAGMA.test(sql)) {
+            pragmas.add(sql);
+          }
+          return rows;
         },
         async close() {
           isOpen = false;
@@ -137,7 +150,7 @@ export function createFakeDatabaseFile({
         return path;
       },
       async archiveFile(fileName) {
-        file.archives.push(readBytes(getEntry(fileName)));
+        file.archives.push(readDamagedBytes(getEntry(fileName)));
         deleteEntry(fileName);
       },
       async deleteArchives() {

@@ -69,7 +69,9 @@ async function stageBackup(services) {
     if (cause instanceof AppError) {
       throw cause;
     }
-    const defect = getErrorDefect(cause);
+    // A SyntaxError comes from a property that is not JSON.
+    const defect =
+      cause instanceof SyntaxError ? 'damaged' : getErrorDefect(cause);
     throw defect
       ? createBackupRefusal(defect, cause)
       : new AppError(

@@ -14,8 +14,7 @@ import { colors } from '../../theme';
 const DATABASE_ERRORS = {
   unavailable: {
     title: "Your records couldn't be opened",
-    message:
-      'Nothing has been changed. LendTag can be open only once at a time.',
+    message: 'Nothing has been changed. Check that LendTag is open only once.',
   },
   unresponsive: {
     title: "The phone's storage stopped answering",

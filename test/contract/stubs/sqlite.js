@@ -74,8 +74,18 @@ export function createSqliteStub({ platform, rootDirectory }) {
     }
   }
 
+  function closeFile(name) {
+    const file = openFiles.get(name);
+    // sqlite3_close discards an open transaction.
+    executeStatement(file, { sql: 'ROLLBACK', params: [] });
+    storeFile(file);
+    fs.closeSync(file.descriptor);
+    openFiles.delete(name);
+  }
+
   return {
     directory,
+    closeFiles: () => [...openFiles.keys()].forEach(closeFile),
     query: (sql, parameters) =>
       openFiles.get(DATABASE_FILE_NAME).query(sql, parameters),
 
@@ -91,11 +101,7 @@ export function createSqliteStub({ platform, rootDirectory }) {
 
     async close({ path: name }, onSuccess) {
       await Promise.resolve();
-      const file = openFiles.get(name);
-      // sqlite3_close discards an open transaction.
-      executeStatement(file, { sql: 'ROLLBACK', params: [] });
-      storeFile(file);
-      openFiles.delete(name);
+      closeFile(name);
       onSuccess('DB closed');
     },
 

@@ -1,7 +1,11 @@
 import { deleteAllData } from '../../../src/api/data/dataDeletion';
 import { reconcileReminders } from '../../../src/api/loans/reminders';
 import { updateSettings } from '../../../src/api/preferences/settings';
-import { createTestContext } from '../../support/operations';
+import {
+  createTags,
+  createTestContext,
+  seedItems,
+} from '../../support/operations';
 import { createPopulatedContext } from '../support/populatedDatabase';
 import { dumpDatabase } from '../support/queries';
 
@@ -54,4 +58,26 @@ test('reports a step that failed, and still runs the others', async () => {
   expect({ ...readInstallation(context), cachedPaths: [] }).toEqual(
     readInstallation(await createTestContext()),
   );
+});
+
+test('returns the storage of the records', async () => {
+  const getFileSize = ({ services }) =>
+    services.databaseFile.exportBytes().length;
+  await seedItems(context, createTags(500));
+  await deleteAllData(context);
+  expect(getFileSize(context)).toBe(getFileSize(await createTestContext()));
+});
+
+test('does not open an abandoned staged file in place of the records', async () => {
+  await context.services.databaseFiles.copyFile('lendtag.db', 'staged.db');
+  await deleteAllData(context);
+  expect(dumpDatabase(context).items).toEqual([]);
+  expect(context.services.databaseFile.listFileNames()).toEqual(['lendtag.db']);
+});
+
+test('deletes nothing once its connection has closed', async () => {
+  const tablesBefore = dumpDatabase(context);
+  await context.database.close();
+  await expect(deleteAllData(context)).rejects.toThrow('replacement failed');
+  expect(dumpDatabase(context)).toEqual(tablesBefore);
 });
