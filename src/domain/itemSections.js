@@ -1,3 +1,4 @@
+import { formatNumber, joinDetails } from '../utils/text';
 import { addCalendarDays } from './dueDates';
 
 const UPCOMING_DAY_COUNT = 7;
@@ -42,4 +43,9 @@ export function getMatchSection(rank, sectionIndex) {
   return rank === 'partial' && sectionIndex > 0
     ? { key: 'other', title: 'Other matches' }
     : UNTITLED_SECTION;
+}
+
+/** "Due today · 3". */
+export function formatSectionTitle({ title, rowCount }) {
+  return joinDetails([title, formatNumber(rowCount)]);
 }

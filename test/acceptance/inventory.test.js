@@ -82,7 +82,7 @@ describe('search', () => {
     });
 
     expect(await searchTags('damaged')).toEqual(['A-1']);
-    expectText('Damaged');
+    expectText('Damaged: Cracked hood');
     expect(await searchTags('lost')).toEqual(['A-2']);
     expectText('A-2 · Last with Field team B');
     expect(await searchTags('lost field team')).toEqual(['A-2']);

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import {
+  CHECK_OUT_NOW,
   confirmPicker,
   enterText,
   expectNoText,
@@ -43,7 +44,7 @@ test('a scheduler failure keeps the loan, shows the banner and is repaired', asy
   notifications.scheduleError = new Error('Scheduler is unavailable');
 
   await fillCart(context, items[0]);
-  await pressControl('Check out now');
+  await pressControl(CHECK_OUT_NOW);
   expect(getItemRow(context, items[0]).status).toBe('checked_out');
   expectText(/Reminders could not be set/);
   notifications.scheduleError = null;

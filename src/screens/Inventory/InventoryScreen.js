@@ -139,6 +139,6 @@ export function InventoryScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingTop: spacing.sm },
+  controls: { paddingVertical: spacing.sm },
   list: { paddingBottom: sizes.floatingButton + 2 * spacing.lg },
 });

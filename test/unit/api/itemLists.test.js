@@ -152,3 +152,24 @@ describe.each([1, 3, PAGE_SIZE])('sections, in pages of %i', rowCount => {
     ]);
   });
 });
+
+test('20 interleaved overdue items of eight borrowers form eight groups', async () => {
+  const tags = createTags(20);
+  const context = await createSeededContext(tags);
+  for (const [index, assetTag] of tags.entries()) {
+    await checkOutTags(context, [assetTag], {
+      borrower: `Team ${8 - (index % 8)}`,
+      dueDate: `2027-01-${10 + index}`,
+    });
+  }
+  context.services.clock.setTime('2027-02-01T10:00');
+
+  expect(
+    await listSections(context, { filter: 'overdue', rowCount: 7 }),
+  ).toEqual(
+    [3, 3, 3, 3, 2, 2, 2, 2].map((rowCount, groupIndex) => [
+      `Team ${8 - groupIndex} · ${rowCount}`,
+      tags.filter((_, index) => index % 8 === groupIndex),
+    ]),
+  );
+});
