@@ -1,4 +1,4 @@
-import { scheduleTimeout } from './timeout';
+const TICK_INTERVAL_MS = 1000;
 
 // Timers follow neither device sleep nor a change of the system time.
 const MAX_TIMER_DELAY_MS = 30000;
@@ -6,7 +6,19 @@ const MAX_TIMER_DELAY_MS = 30000;
 export const clock = {
   getTime: () => Date.now(),
 
-  scheduleTimeout,
+  // Ticks are counted because one long timer would expire while the app is
+  // suspended, and fire on resume ahead of the native result.
+  scheduleTimeout(durationMs, callback) {
+    let elapsedMs = 0;
+    const intervalId = setInterval(() => {
+      elapsedMs += TICK_INTERVAL_MS;
+      if (elapsedMs >= durationMs) {
+        clearInterval(intervalId);
+        callback();
+      }
+    }, TICK_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  },
 
   scheduleCallback(time, callback) {
     let timeoutId;
