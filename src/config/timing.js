@@ -8,6 +8,8 @@ export const PREFERENCE_TIMEOUT_MS = 5000;
 export const SIGNATURE_TIMEOUT_MS = 5000;
 export const NOTIFICATION_TIMEOUT_MS = 10000;
 export const FILE_TIMEOUT_MS = 20000;
+// A provider may first have to download the file that was picked.
+export const PICKED_FILE_TIMEOUT_MS = 60000;
 // Longer than Android's own 30 s timeout, which resets its converter.
 export const PDF_TIMEOUT_MS = 35000;
 export const SQL_TIMEOUT_MS = 60000;

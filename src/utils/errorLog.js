@@ -6,13 +6,15 @@ const MAX_FRAME_COUNT = 8;
 const loggedErrors = new WeakSet();
 const inputsByError = new WeakMap();
 
-export function toError(value) {
+function toError(value) {
   return typeof value?.message === 'string' ? value : new Error(String(value));
 }
 
-/** Records the `input` of the call that threw `error`, whose message may quote it. */
-export function recordErrorInput(error, input) {
+/** Returns `thrownValue` as an error, from whose message the log removes `input`. */
+export function recordErrorInput(thrownValue, input) {
+  const error = toError(thrownValue);
   inputsByError.set(error, input);
+  return error;
 }
 
 /** The frames of a stack trace, without the message that precedes them. */

@@ -3,12 +3,13 @@ import {
   FILE_TIMEOUT_MS,
   NOTIFICATION_TIMEOUT_MS,
   PDF_TIMEOUT_MS,
+  PICKED_FILE_TIMEOUT_MS,
   PREFERENCE_TIMEOUT_MS,
   SIGNATURE_TIMEOUT_MS,
   SQL_TIMEOUT_MS,
 } from '../../config/timing';
 import { DATABASE_FILE_NAME } from '../../db/databaseFiles';
-import { guardLogger, recordErrorInput, toError } from '../../utils/errorLog';
+import { guardLogger, recordErrorInput } from '../../utils/errorLog';
 import { applyTimeout, TimeoutError } from '../../utils/timeouts';
 
 const NO_TIMEOUT = null;
@@ -50,134 +51,122 @@ const TIMEOUTS_MS = {
     clearCache: FILE_TIMEOUT_MS,
   },
   pdf: { createPdf: PDF_TIMEOUT_MS },
-  // The location tracker has its own deadline, and nothing awaits a position.
+  // Nothing awaits a position. The location tracker discards a late one by the
+  // wall clock, because the phone can move while the app is suspended.
   location: { getPosition: NO_TIMEOUT },
-  // These wait for the user.
   filePicker: {
-    pickFile: NO_TIMEOUT,
-    pickFileCopy: NO_TIMEOUT,
-    saveFile: NO_TIMEOUT,
+    pickFile: PICKED_FILE_TIMEOUT_MS,
+    pickFileCopy: DATABASE_COPY_TIMEOUT_MS,
+    saveFile: NO_TIMEOUT, // waits for the user
   },
-  share: { shareFiles: NO_TIMEOUT, shareText: NO_TIMEOUT },
+  share: { shareFiles: NO_TIMEOUT, shareText: NO_TIMEOUT }, // wait for the user
 };
 
-const guardsByServices = new WeakMap();
+/** These open a dialog first, so their timeout starts when they call `onPick`. */
+const PICK_CALL_NAMES = ['filePicker.pickFile', 'filePicker.pickFileCopy'];
 
-/** Awaits `startCall()`. `input` is what its error must not bring to the log. */
-function callDevice({ clock }, { name, timeoutMs, input }, startCall) {
-  const call = new Promise(resolve => resolve(startCall())).catch(failure => {
-    const error = toError(failure);
-    recordErrorInput(error, input);
-    throw error;
-  });
+async function startCall(method, input) {
+  try {
+    return await method(...input);
+  } catch (error) {
+    throw recordErrorInput(error, input);
+  }
+}
+
+/** Awaits `method(...input)` for at most `timeoutMs`. */
+function callDevice(clock, { name, timeoutMs }, method, input = []) {
+  const call = startCall(method, input);
   return timeoutMs === NO_TIMEOUT
     ? call
     : applyTimeout(clock, call, name, timeoutMs);
 }
 
-function guardConnection(services, connection, isLiveDatabase) {
-  let hasUnansweredStatement = false;
-
-  async function execute(sql, parameters) {
-    if (hasUnansweredStatement) {
-      throw Object.assign(new Error('An earlier statement timed out'), {
-        isOutcomeUnknown: true,
-      });
-    }
-    const timeoutMs = isLiveDatabase
-      ? SQL_TIMEOUT_MS
-      : DATABASE_COPY_TIMEOUT_MS;
-    try {
-      return await callDevice(
-        services,
-        { name: 'execute', timeoutMs, input: parameters },
-        () => connection.execute(sql, parameters),
-      );
-    } catch (error) {
-      // The statement may still complete, so no other may follow it.
-      if (error instanceof TimeoutError) {
-        error.isOutcomeUnknown = true;
-        hasUnansweredStatement = true;
-      }
-      throw error;
-    }
-  }
-
-  const close = () =>
-    callDevice(services, { name: 'close', timeoutMs: SQL_TIMEOUT_MS }, () =>
-      connection.close(),
-    );
-
-  return { execute, close };
+async function callPicker(clock, { name, timeoutMs }, method, [options]) {
+  let call;
+  await new Promise(onPick => {
+    call = startCall(method, [{ ...options, onPick }]);
+    call.then(onPick, onPick);
+  });
+  return applyTimeout(clock, call, name, timeoutMs);
 }
 
-async function openGuardedDatabase(services, openDatabase, fileName) {
-  const connection = await callDevice(
-    services,
-    { name: 'openDatabase', timeoutMs: SQL_TIMEOUT_MS },
-    () => openDatabase(fileName),
-  );
-  return guardConnection(services, connection, fileName === DATABASE_FILE_NAME);
-}
-
-function guardService(services, serviceName, service) {
-  if (serviceName === 'logger') {
-    return guardLogger(service);
-  }
-  if (serviceName === 'openDatabase') {
-    return fileName => openGuardedDatabase(services, service, fileName);
-  }
+function guardService(clock, serviceName, service) {
   const timeoutsMs = TIMEOUTS_MS[serviceName];
   return new Proxy(service, {
-    get(target, memberName) {
-      const member = target[memberName];
+    get(_, memberName) {
       if (!Object.hasOwn(timeoutsMs, memberName)) {
-        return member;
+        return service[memberName];
       }
       const name = `${serviceName}.${memberName}`;
-      const timeoutMs = timeoutsMs[memberName];
-      return new Proxy(member, {
+      const limit = { name, timeoutMs: timeoutsMs[memberName] };
+      const runCall = PICK_CALL_NAMES.includes(name) ? callPicker : callDevice;
+      return new Proxy(service[memberName], {
         apply: (method, receiver, input) =>
-          callDevice(services, { name, timeoutMs, input }, () =>
-            method.apply(target, input),
-          ),
+          runCall(clock, limit, method.bind(service), input),
       });
     },
   });
 }
 
+async function openGuardedDatabase({ clock, openDatabase }, fileName) {
+  const connection = await callDevice(
+    clock,
+    { name: 'openDatabase', timeoutMs: SQL_TIMEOUT_MS },
+    openDatabase,
+    [fileName],
+  );
+  // A statement on any other file checks or migrates a whole backup.
+  const timeoutMs =
+    fileName === DATABASE_FILE_NAME ? SQL_TIMEOUT_MS : DATABASE_COPY_TIMEOUT_MS;
+  const callConnection = (name, input) =>
+    callDevice(clock, { name, timeoutMs }, connection[name], input);
+  let hasTimedOut = false;
+
+  async function execute(sql, parameters) {
+    try {
+      // That statement may still complete, so no other may follow it.
+      if (hasTimedOut) {
+        throw new TimeoutError('An earlier statement timed out');
+      }
+      return await callConnection('execute', [sql, parameters]);
+    } catch (error) {
+      if (error instanceof TimeoutError) {
+        error.isOutcomeUnknown = true;
+        hasTimedOut = true;
+      }
+      // The SQL is the app's own text, so its table and column names are logged.
+      throw recordErrorInput(error, parameters);
+    }
+  }
+
+  return { execute, close: () => callConnection('close') };
+}
+
 /**
- * Returns a live view of `services` in which each device call has its timeout
- * and the logger receives only redacted errors. Guarding the same services, or
- * their view, again returns the same view.
+ * Returns `services` with a timeout on each device call, and a logger that
+ * receives only redacted errors. Guarded services are returned unchanged.
  */
 export function guardServices(services) {
-  if (!guardsByServices.has(services)) {
-    const guardedNames = new Set([
-      'logger',
-      'openDatabase',
-      ...Object.keys(TIMEOUTS_MS),
-    ]);
-    const guards = new WeakMap();
-    const view = new Proxy(services, {
-      get(target, name) {
-        const service = target[name];
-        if (guardedNames.has(name) && !guards.has(service)) {
-          guards.set(service, guardService(services, name, service));
-        }
-        return guards.get(service) ?? service;
-      },
-    });
-    guardsByServices.set(services, view).set(view, view);
+  if (services.isGuarded) {
+    return services;
   }
-  return guardsByServices.get(services);
+  const guarded = {
+    ...services,
+    isGuarded: true,
+    logger: guardLogger(services.logger),
+    openDatabase: fileName => openGuardedDatabase(services, fileName),
+  };
+  for (const name of Object.keys(TIMEOUTS_MS)) {
+    guarded[name] &&= guardService(services.clock, name, services[name]);
+  }
+  return guarded;
 }
 
 /** Reads the ref of a SignaturePad, the one device call that is not a service's. */
 export function readSignature({ services }, signaturePad) {
   return callDevice(
-    services,
+    services.clock,
     { name: 'readSignature', timeoutMs: SIGNATURE_TIMEOUT_MS },
-    () => signaturePad.readSignature(),
+    signaturePad.readSignature,
   );
 }

@@ -88,9 +88,28 @@ test('a call that is about to answer survives a jump of the clock, and leaves no
   expect(jest.getTimerCount()).toBe(0);
 });
 
-test('services are guarded once, and keep their identity', () => {
-  const services = createFakeServices();
-  const view = guardServices(services);
-  expect(guardServices(services)).toBe(view);
-  expect(guardServices(view).logger).toBe(view.logger);
+test.each([
+  ['pickFile', 60000],
+  ['pickFileCopy', 600000],
+])(
+  '%s waits for the user, and times out %d ms after the pick',
+  async (memberName, timeoutMs) => {
+    const { filePicker } = context.services;
+    const pickFile = jest.fn(createPendingPromise);
+    filePicker[memberName] = pickFile;
+    const outcome = trackRejection(filePicker[memberName]({ maxBytes: 100 }));
+    await jest.advanceTimersByTimeAsync(ONE_DAY_MS);
+
+    pickFile.mock.lastCall[0].onPick();
+    await jest.advanceTimersByTimeAsync(timeoutMs - 1);
+    expect(outcome.error).toBeNull();
+    await jest.advanceTimersByTimeAsync(1);
+
+    expect(outcome.error).toBeInstanceOf(TimeoutError);
+  },
+);
+
+test('guarded services are not guarded again', () => {
+  const services = guardServices(createFakeServices());
+  expect(guardServices(services)).toBe(services);
 });
