@@ -1,8 +1,8 @@
 import { TimeoutError } from '../utils/timeouts';
 
-// SQLite's and the file system's texts. iOS reports any failed write as ENOENT.
+// SQLite's and the file system's texts.
 const STORAGE_ERROR_PATTERN =
-  /disk is full|disk I\/O|SQLITE_(FULL|IOERR)|ENOSPC|ENOENT|no space left|(out of|enough) space/i;
+  /disk is full|disk I\/O|SQLITE_(FULL|IOERR)|ENOSPC|no space left|(out of|enough) space/i;
 
 /**
  * An expected failure. `message` is logged, so it holds only ids and counts;

@@ -6,7 +6,7 @@ const BASE64_PATTERN = /(?=[A-Za-z+/]{0,23}\d)[A-Za-z\d+/]{24,}=*/g;
 
 // Forms in which a message can hold a value that was not the call's input.
 const VALUE_PATTERNS = [
-  /(["“„«]|\B['‘])([^]*["“”»'’]|[^]*)/g, // quoted text
+  /(["“„«]|\B['‘])([^]*["“”»'’](?!\w)|[^]*)/g, // quoted text
   /\b(content|data|file|https?):\S+/g, // a URI, which can name a file
   BASE64_PATTERN,
   /\B\/[^\n:]*\/[^\n:]*/g, // a path, which can contain spaces

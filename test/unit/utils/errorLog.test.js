@@ -70,6 +70,8 @@ describe('redactMessage', () => {
       'Unexpected token ***... is not valid JSON',
     ],
     ['Unterminated string "Zainab Oko', 'Unterminated string ***'],
+    [`Unterminated string "Sean O'Brien`, 'Unterminated string ***'],
+    ["Property 'atob' doesn't exist", "Property *** doesn't exist"],
     ['The file “Zainab.csv” is locked', 'The file *** is locked'],
     ['Cannot open content://downloads/Zainab.csv', 'Cannot open ***'],
     ['/storage/Zainab Okoro/loans.csv: EACCES', '***: EACCES'],
@@ -135,6 +137,7 @@ describe('getUserMessage', () => {
   test.each([
     new TypeError('undefined is not a function'),
     new Error('FOREIGN KEY constraint failed'),
+    new Error('ENOENT: no such file or directory'),
     new TimeoutError('Device call timed out'),
   ])('claims neither a lack of storage nor a rollback for %s', error => {
     expect(getUserMessage(error)).toMatch(/Try again/);
