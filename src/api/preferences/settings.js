@@ -71,7 +71,10 @@ export function applyBackupSettings(context) {
   return context.settingsMutex.runExclusive(async () => {
     const changes = await context.database.runQuery(selectBackupSettings);
     context.hasBackupSettings = changes !== null;
-    if (changes) {
+    // A backup without settings must not put defaults over unread ones.
+    const areSettingsKnown =
+      context.state.areSettingsLoaded || Object.keys(changes ?? {}).length > 0;
+    if (changes && areSettingsKnown) {
       const settings = { ...context.state.settings, ...changes };
       setSettings(context, settings);
       await attemptTask(context.services.logger, 'storeSettings', () =>

@@ -1,5 +1,6 @@
 import { createContext } from '../../../src/api/context';
 import { updateSettings } from '../../../src/api/preferences/settings';
+import { replaceBackupSettings } from '../../../src/db/backupProperties';
 import { createTestContext } from '../../support/operations';
 import { expectRefusal } from '../support/queries';
 
@@ -61,3 +62,17 @@ test.each(['{', '[]', '{"reminderHour":99}'])(
     return expectSettings(DEFAULT_SETTINGS);
   },
 );
+
+test('a restored backup without settings leaves unreadable ones as they are stored', async () => {
+  await updateSettings(context, { reminderHour: 17 });
+  await context.database.runTransaction(execute =>
+    replaceBackupSettings(execute, {}),
+  );
+  jest
+    .spyOn(context.services.settingsStorage, 'getItem')
+    .mockRejectedValueOnce(new Error('Storage is locked'));
+
+  await createContext(context.services);
+
+  await expectSettings({ ...DEFAULT_SETTINGS, reminderHour: 17 });
+});
