@@ -17,8 +17,8 @@ export function useStartup(services) {
     let isCurrent = true;
     const reportOutcome = nextOutcome => isCurrent && setOutcome(nextOutcome);
 
+    // A fatal error after the start is logged by the operation that meets it.
     function reportError(error) {
-      services.logger.logError('startRuntime', error);
       reportOutcome({ error, errorType: getDatabaseErrorType(error) });
     }
 
@@ -32,7 +32,10 @@ export function useStartup(services) {
       return runtime;
     }
 
-    const startup = runStartup().catch(reportError);
+    const startup = runStartup().catch(error => {
+      services.logger.logError('startRuntime', error);
+      reportError(error);
+    });
     return () => {
       isCurrent = false;
       previousShutdown.current = attemptTask(

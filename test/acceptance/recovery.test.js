@@ -1,4 +1,5 @@
 import { BackHandler, Platform } from 'react-native';
+import { SQL_TIMEOUT_MS } from '../../src/config/timing';
 import {
   createDevice,
   enterText,
@@ -11,6 +12,7 @@ import {
   runInApp,
   startApp,
 } from '../support/app';
+import { createPendingPromise, listLogLines } from '../support/failures';
 import { createTags, queryRows } from '../support/operations';
 
 const items = createTags(1);
@@ -57,18 +59,21 @@ test('corruption found by a later query offers a confirmed "Start again" that ke
 });
 
 test('a commit that never answers is not reported as having changed nothing', async () => {
-  const { services } = await startApp({ items });
+  const context = await startApp({ items });
+  const { clock, databaseFile } = context.services;
   await pressControl(/Item LAP-0001/);
-  services.databaseFile.beforeExecute = sql => {
-    if (sql === 'COMMIT') {
-      throw Object.assign(new Error('Timed out'), { isOutcomeUnknown: true });
-    }
-  };
+  await enterText('Name', 'Chromebook');
+  databaseFile.beforeExecute = sql =>
+    sql === 'COMMIT' && createPendingPromise();
 
   await pressControl('Save');
+  await runInApp(() => clock.advanceTime(SQL_TIMEOUT_MS));
 
   expectText(/may or may not have been saved/);
   expectNoText(/nothing was changed/);
+  expect(
+    listLogLines(context).filter(line => line.includes('call=execute')),
+  ).toEqual([expect.stringMatching(/^saveItem: /)]);
 });
 
 test('a failed read shows Retry and no stale rows', async () => {
