@@ -93,11 +93,6 @@ export function RecordLoader({ query, children: renderRecord }) {
   );
 }
 
-/** False after a failed reread too, so stale records are never shown as current. */
-export function hasResult(query) {
-  return query.data !== undefined && !query.isError;
-}
-
 const styles = StyleSheet.create({
   container: {
     width: '100%',
