@@ -19,6 +19,7 @@ module.exports = defineConfig({
   reporter: 'list',
   use: {
     baseURL,
+    actionTimeout: 30000,
     launchOptions: getLaunchOptions(),
     viewport: { width: 390, height: 800 },
     locale: 'en-GB',

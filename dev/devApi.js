@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { createDemoData } from './demoData';
+import { applyFontScale } from './fontScale';
 import { emitScan } from './services/emittedScans';
 
 /** Builds `window.lendtagDev`, which the side panel and browser tests share. */
@@ -29,6 +30,8 @@ export function createDevApi({ services, mountApp, unmountApp }) {
     getTime: clock.getTime,
     runWithAppUnmounted,
     loadDemoData: () => runWithAppUnmounted(createDemoData),
+    setFontScale: fontScale =>
+      runWithAppUnmounted(() => applyFontScale(fontScale)),
 
     // On a phone both of these end with a return from the system settings.
     setPermission(name, status) {

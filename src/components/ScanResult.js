@@ -14,7 +14,8 @@ export function ScanResult({ result, hint }) {
   return (
     <Row role="status" style={[styles.strip, toneBackgrounds[tone]]}>
       <Icon name={result ? TONE_ICONS[tone] : 'ScanBarcode'} color={tone} />
-      <AppText variant="detailStrong" color={tone}>
+      {/* Its row in the list has the whole text. */}
+      <AppText variant="detailStrong" color={tone} numberOfLines={2}>
         {message}
       </AppText>
     </Row>
@@ -22,5 +23,9 @@ export function ScanResult({ result, hint }) {
 }
 
 const styles = StyleSheet.create({
-  strip: { minHeight: sizes.resultStrip, paddingHorizontal: spacing.md },
+  strip: {
+    minHeight: sizes.resultStrip,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xxs,
+  },
 });

@@ -23,6 +23,8 @@ export function ScrollBody({ isCentered, children }) {
   const { bottom } = useSafeAreaInsets();
   return (
     <ScrollView
+      // A keyboard can then scroll a page that has no control.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         layoutStyles.content,

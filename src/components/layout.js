@@ -34,7 +34,7 @@ export function Column({ weight = 1, minWidth = sizes.column, children }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
-  wrap: { flexWrap: 'wrap' },
+  wrap: { flexWrap: 'wrap', alignContent: 'center' },
   split: { justifyContent: 'space-between' },
   stack: { gap: spacing.sm },
   fill: { flex: 1 },

@@ -10,6 +10,13 @@ function isKeyboardVisible() {
   );
 }
 
+/** Leaves the focus to a field that holds it for a wedge scanner. */
+export function hideKeyboard() {
+  if (isKeyboardVisible()) {
+    Keyboard.dismiss();
+  }
+}
+
 function subscribeToKeyboard(listener) {
   const subscriptions = ['keyboardDidShow', 'keyboardDidHide'].map(eventName =>
     Keyboard.addListener(eventName, listener),

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import {
   createContext,
   useContext,
@@ -7,8 +7,11 @@ import {
   useRef,
   useState,
 } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { createBurstDetector } from '../utils/burstDetector';
+
+// Android runs a view command before the prop updates of the same frame.
+const PROP_UPDATE_DELAY_MS = 50;
 
 /** The scope of the enclosing WedgeScope, or null. */
 export const WedgeContext = createContext(null);
@@ -44,6 +47,7 @@ export function useWedgeInput({ onEnter = Keyboard.dismiss, ...inputProps }) {
     // A correction at Enter would rewrite the burst.
     autoCorrect: false,
     submitBehavior: inputProps.multiline ? 'newline' : 'submit',
+    onChange: event => detector.setEventTime(event.nativeEvent.timeStamp),
     onChangeText: detector.handleChange,
     onSubmitEditing: detector.handleEnter,
     onFocus() {
@@ -64,8 +68,10 @@ export function useWedgeInput({ onEnter = Keyboard.dismiss, ...inputProps }) {
  */
 export function useCodeField() {
   const scope = useContext(WedgeContext);
+  const navigation = useNavigation();
   const isScreenFocused = useIsFocused();
   const ref = useRef(null);
+  const hadKeyboard = useRef(false);
   const [focusRequest, setFocusRequest] = useState({ hasKeyboard: false });
 
   useEffect(
@@ -74,14 +80,28 @@ export function useCodeField() {
     [scope],
   );
 
+  // A field cannot take the focus until its screen is in the window.
+  useEffect(
+    () => navigation.addListener('transitionEnd', scope.ensureFocus),
+    [navigation, scope],
+  );
+
   useLayoutEffect(() => {
-    // Android raises its keyboard only for a field that gains the focus.
-    if (!isScreenFocused || focusRequest.hasKeyboard) {
+    function applyFocus() {
+      // focus() is a no-op after an earlier call, even one that failed natively.
       ref.current.blur();
+      if (isScreenFocused) {
+        ref.current.focus();
+      }
     }
-    if (isScreenFocused) {
-      ref.current.focus();
+    const hasPropChanged = hadKeyboard.current !== focusRequest.hasKeyboard;
+    hadKeyboard.current = focusRequest.hasKeyboard;
+    if (Platform.OS === 'android' && hasPropChanged) {
+      const timeoutId = setTimeout(applyFocus, PROP_UPDATE_DELAY_MS);
+      return () => clearTimeout(timeoutId);
     }
+    applyFocus();
+    return undefined;
   }, [isScreenFocused, focusRequest]);
 
   return {

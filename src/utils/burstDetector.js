@@ -4,6 +4,9 @@ const TICK_INTERVAL_MS = 15;
 const SINGLE_KEY_TICK_COUNT = 2;
 const MAX_PAUSE_TICK_COUNT = 4;
 const MIN_BURST_LENGTH = 2;
+// Typing that queued up behind a blocked thread shows no pause, but its events
+// keep the times of the UI thread.
+const MAX_KEY_INTERVAL_MS = 70;
 
 /** The character that turns `previousText` into `text`, over any selection, or null. */
 function findTypedKey(previousText, text) {
@@ -17,6 +20,10 @@ function findTypedKey(previousText, text) {
   return isSingleKey ? text[index] : null;
 }
 
+function isTypedByHand({ keys, slowKeyCount }) {
+  return keys.length < MIN_BURST_LENGTH || slowKeyCount >= keys.length / 2;
+}
+
 /**
  * Tells a keyboard-wedge scanner from typing in one text field. A burst is two
  * or more keys and then Enter, without a pause. Keys are held back until it is
@@ -28,6 +35,13 @@ export function createBurstDetector(getField, onPendingText) {
   // The keys since the last pause.
   let run = null;
   let timeoutId;
+  let eventTime;
+  let isSlowKey = false;
+
+  function setEventTime(time) {
+    isSlowKey = time - eventTime > MAX_KEY_INTERVAL_MS;
+    eventTime = time;
+  }
 
   function reportText(text) {
     if (text !== run.reportedText) {
@@ -70,11 +84,11 @@ export function createBurstDetector(getField, onPendingText) {
 
   /** Returns whether Enter belongs to a burst. */
   function consumeEnter() {
-    // Android reports a hardware Enter twice, and some scanners send two.
+    // Android reports the keypad's Enter twice, and some scanners send two.
     if (run?.keys === '' && run.hasBurst) {
       return true;
     }
-    if (!run || run.keys.length < MIN_BURST_LENGTH) {
+    if (!run || isTypedByHand(run)) {
       return false;
     }
     const code = run.keys;
@@ -99,6 +113,7 @@ export function createBurstDetector(getField, onPendingText) {
       return;
     }
     if (typedKey && typedKey !== '\n') {
+      run.slowKeyCount = run.keys ? run.slowKeyCount + Number(isSlowKey) : 0;
       run.keys += typedKey;
       showPendingText(key ? nativeText : run.text + lateKey);
     } else {
@@ -115,5 +130,5 @@ export function createBurstDetector(getField, onPendingText) {
     }
   }
 
-  return { handleChange, handleEnter, endRun };
+  return { setEventTime, handleChange, handleEnter, endRun };
 }

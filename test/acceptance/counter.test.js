@@ -79,7 +79,7 @@ test('one tap accepts five handovers, and the commit writes both halves of each'
   await fillCart(context, ...items);
   expectText(/LAP-0005 is with Team A · Due .*14/);
 
-  await pressControl('Check in and add all 5');
+  await pressControl('Check in and add all · 5');
   expect(screen.getAllByText('Handed over by Team A')).toHaveLength(5);
   await pressControl('Check out now · 5');
 

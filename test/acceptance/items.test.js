@@ -19,7 +19,7 @@ test('a corrected search says so, and an empty result leads to all items', async
   await startApp({ items });
 
   await enterText('Search', 'lattitude munchen');
-  expectText(/Showing results for “latitude munchen”/);
+  expectText(/Showing 1 result for “latitude munchen”/);
   expectNoText('Tripod');
   await pressControl('Retired, 0', 'tab');
   expectText('No matching items');

@@ -101,7 +101,7 @@ test('4. with the camera denied, a manual check-out schedules a reminder', async
     { fire_at: fireAt.toISOString() },
   ]);
   expect(context.services.notifications.listScheduled()[0]).toMatchObject({
-    body: 'Laptop 14in · LAP-0142 · Field team B',
+    body: 'Field team B: Laptop 14in (LAP-0142)',
     fireAt: fireAt.getTime(),
   });
 });
@@ -138,7 +138,7 @@ test('7. a submitted sheet reserves its items and exports both tags', async () =
   const context = await startApp({ items });
 
   await fillCart(context, ...assetTags);
-  await pressControl('Create approval sheet');
+  await pressButtons('Get approval', 'Create approval sheet');
   expect(getStatuses(context, assetTags)).toEqual(['available', 'available']);
   await pressButtons('Submit', 'Back');
   await pressControl('Requests, 1 pending', 'tab');
@@ -202,7 +202,7 @@ test('10. a damaged return is recorded and cancels the reminder', async () => {
   await enterText('Note for LAP-0142', 'Cracked lid');
   await pressControl('Check in 1 item');
 
-  expectText('Returned damaged');
+  expectText(/^Damaged/);
   expect(getStatuses(context, assetTags)).toEqual(['available', 'available']);
   expect(
     queryRows(
@@ -249,7 +249,7 @@ test('12. with location denied, only the typed location is saved', async () => {
 
   await fillCart(context, 'LAP-0142');
   expectText(/Location is off/);
-  await pressControl('Purpose and location');
+  await pressControl('Details');
   await enterText('Location', 'Store B');
   await pressControl(CHECK_OUT_NOW);
 

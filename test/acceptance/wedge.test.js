@@ -123,6 +123,28 @@ test('bursts stay apart when the phone ignores the removal of the previous one',
   expectValue('Search', '');
 });
 
+test.each([
+  ['typing stays in its field', [0, 150, 300], '101', 0],
+  ['a burst with one delayed key is a scan', [0, 400, 405], '', 1],
+])(
+  'behind a blocked thread, %s',
+  async (_, timeStamps, expectedText, expectedRowCount) => {
+    await openManual('Check out');
+    const field = screen.getByLabelText('Borrower');
+
+    await runInApp(() => {
+      timeStamps.forEach((timeStamp, index) => {
+        fireEvent(field, 'change', { nativeEvent: { timeStamp } });
+        fireEvent.changeText(field, '101'.slice(0, index + 1));
+      });
+      fireEvent(field, 'submitEditing');
+    });
+
+    expectValue('Borrower', expectedText);
+    expectText(`In cart · ${expectedRowCount}`);
+  },
+);
+
 test('a refused burst stays one tap away from the checklist', async () => {
   await openManual('Check out');
   await sendBurst('Search', 'NEW-7\nT-1\n');

@@ -58,10 +58,10 @@ test('scrolling loads every page of the inventory and of the checklist', async (
   await app.startWithInventory(createCsv(70));
 
   async function scrollToLastRow(role) {
-    await app.getControl(/LAP-1$/, role).hover();
+    await app.getControl(/LAP-1\b/, role).hover();
     await expect(async () => {
       await page.mouse.wheel(0, 1000);
-      await expect(app.getControl(/LAP-70$/, role)).toBeVisible({
+      await expect(app.getControl(/LAP-70\b/, role)).toBeVisible({
         timeout: 300,
       });
     }).toPass({ intervals: [50] });

@@ -58,11 +58,14 @@ function createSteps(app) {
       for (const name of ['camera', 'location', 'notifications']) {
         await app.callDevApi('setPermission', name, 'denied');
       }
-      await app.pressControl('Purpose and location');
+      await app.pressControl('Details');
     },
-    'overdue banner': () => app.pressControl('Check out now'),
+    'waiting cart': () => app.pressButtons('Back', 'Check out'),
+    'refused scans': () => app.pressButtons('Continue', 'Check out now · 2'),
+    'overdue banner': () => app.pressControl('Leave it out'),
     'checked-out item': () => app.pressControl(/^Abgas/),
-    'item options': () => app.pressControl('More'),
+    'borrower correction': () => app.pressControl('Change borrower'),
+    'item options': () => app.pressButtons('Cancel', 'More'),
     'refused deletion': () => app.pressControl('Delete'),
     async 'check-in'() {
       await app.callDevApi('setPermission', 'camera', 'granted');
@@ -70,18 +73,22 @@ function createSteps(app) {
       await app.scanCodes('TOOL-0031', 'AV-0019');
       await app.pressControl('Damaged', 'radio');
     },
-    async lookup() {
+    async 'condition correction'() {
       await app.pressControl('Check in 3 items');
-      await app.expectText('Ready to lend');
-      await app.pressButtons('Back', 'Scan item');
+      await app.expectText('Checked in 3 items');
+      await app.pressButtons('More', 'Change condition');
+    },
+    async lookup() {
+      await app.pressButtons('Cancel', 'Back', 'Scan item');
       await app.scanCodes('DX88213');
     },
     'new item with errors': () => app.pressButtons('Create item', 'Save'),
-    async draft() {
+    async 'approval options'() {
       await app.pressControl('Back');
       await app.fillCart(LONG_BORROWER, LONG_TAG, 'LAP-0142');
-      await app.pressControl('Create approval sheet');
+      await app.pressControl('Get approval');
     },
+    draft: () => app.pressControl('Create approval sheet'),
     'draft edit': () => app.pressControl('Edit'),
     'pending sheet': () => app.pressButtons('Back', 'Submit'),
     confirmation: () => app.pressControl('Reject'),
@@ -104,18 +111,20 @@ async function findAccessibilityFaults(page) {
     .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
 }
 
-for (const [width, height] of [
-  [320, 568],
-  [390, 800],
-  [820, 1100],
+for (const [width, height, fontScale] of [
+  [320, 568, 1],
+  [360, 640, 2],
+  [820, 1100, 1],
 ]) {
-  test(`every screen is accessible and fits at ${width} points`, async ({
+  test(`every screen is accessible and fits at ${width} points and font scale ${fontScale}`, async ({
     app,
     page,
   }, testInfo) => {
     test.slow();
     await page.setViewportSize({ width, height });
     await page.goto('/');
+    await app.expectText('No items yet');
+    await app.callDevApi('setFontScale', fontScale);
 
     for (const [stateName, openState] of Object.entries(createSteps(app))) {
       await openState();

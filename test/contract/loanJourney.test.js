@@ -38,7 +38,7 @@ test.each(PLATFORMS)(
     await phone.emitCameraRead(ASSET_TAG);
     await screen.findByText('Cart · 1 item');
     await fillField('Borrower', 'Field team B');
-    await pressButton('Check out now');
+    await pressButton('Check out now · 1');
     await waitFor(() =>
       expect(getReminderBodies()).toContainEqual(
         expect.stringContaining('Field team B'),

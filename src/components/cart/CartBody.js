@@ -7,6 +7,7 @@ import { ActionBar } from '../ActionBar';
 import { ButtonRow } from '../buttons';
 import { cardStyles } from '../Card';
 import { Fill, layoutStyles } from '../layout';
+import { PermissionNotice } from '../PermissionNotice';
 import { ScanPanel } from '../ScanPanel';
 import { ScanResult } from '../ScanResult';
 import { useCartEditor } from './CartContext';
@@ -22,24 +23,26 @@ function CameraCard({ result, isPaused }) {
     [editCart],
   );
   return (
-    <View style={layoutStyles.content}>
-      <View style={[cardStyles.surface, styles.camera]}>
-        <ScanPanel
-          onRead={handleRead}
-          isPaused={isPaused || isKeyboardVisible}
-          style={isKeyboardVisible && styles.collapsed}
-        />
-        <ScanResult
-          result={result}
-          hint={
-            isKeyboardVisible
-              ? 'Close the keyboard to scan.'
-              : 'Point the camera at each label in turn.'
-          }
-        />
-      </View>
+    <View style={[cardStyles.surface, styles.camera]}>
+      <ScanPanel
+        onRead={handleRead}
+        isPaused={isPaused || isKeyboardVisible}
+        style={isKeyboardVisible && styles.collapsed}
+      />
+      <ScanResult
+        result={result}
+        hint={
+          isKeyboardVisible
+            ? 'Close the keyboard to scan.'
+            : 'Point the camera at each label in turn.'
+        }
+      />
     </View>
   );
+}
+
+function CameraNotice() {
+  return !useIsKeyboardVisible() && <PermissionNotice name="camera" />;
 }
 
 /**
@@ -47,7 +50,7 @@ function CameraCard({ result, isPaused }) {
  * the buttons in `children`. `listProps` go to the CartList.
  */
 export function CartBody({ session, details, children, ...listProps }) {
-  const { cart, mode, result, action } = session;
+  const { cart, mode, isCameraDenied, result, action } = session;
   const { editCart } = useCartEditor();
   // Manual opens on rows that were in the cart before this visit.
   const [hasUnseenRows] = useState(mode === 'manual' && isCartWaiting(cart));
@@ -60,23 +63,23 @@ export function CartBody({ session, details, children, ...listProps }) {
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           style={styles.details}
-          contentContainerStyle={layoutStyles.content}
+          contentContainerStyle={[layoutStyles.content, styles.controls]}
         >
           {details}
+          {mode === 'scan' && (
+            <CameraCard result={result} isPaused={action.isRunning} />
+          )}
+          {isCameraDenied && <CameraNotice />}
         </ScrollView>
-        {mode === 'manual' && (
+        {mode === 'scan' ? (
+          cartList
+        ) : (
           <ManualPicker
             cart={cart}
             result={result}
             cartList={cartList}
             isCartInitiallyShown={hasUnseenRows}
           />
-        )}
-        {mode === 'scan' && (
-          <>
-            <CameraCard result={result} isPaused={action.isRunning} />
-            {cartList}
-          </>
         )}
       </Fill>
       <ActionBar
@@ -91,7 +94,8 @@ export function CartBody({ session, details, children, ...listProps }) {
 
 const styles = StyleSheet.create({
   body: { overflow: 'hidden' },
-  details: { flexGrow: 0, marginBottom: spacing.sm },
-  camera: { marginBottom: spacing.sm, overflow: 'hidden' },
+  details: { flexGrow: 0, marginVertical: spacing.sm },
+  controls: { gap: spacing.sm },
+  camera: { overflow: 'hidden' },
   collapsed: { height: 0 },
 });

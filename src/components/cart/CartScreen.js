@@ -93,6 +93,7 @@ export function CartScreen({ cartType, sheetId, title, Content }) {
                 session={{
                   cart,
                   mode,
+                  isCameraDenied,
                   result,
                   action,
                   loadedAt: query.fulfilledTimeStamp,

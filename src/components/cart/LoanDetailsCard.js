@@ -1,11 +1,11 @@
 import { memo, useState } from 'react';
 import { useController, useFormState, useWatch } from 'react-hook-form';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { formatWeekdayDate } from '../../domain/dateLabels';
 import { toBorrowerKey } from '../../domain/textKeys';
 import { useDialogs } from '../../hooks/useDialogs';
-import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { hideKeyboard } from '../../hooks/useIsKeyboardVisible';
 import { selectDefaultDueDate, selectToday } from '../../store/deviceSlice';
 import { useBorrowerHintsQuery } from '../../store/subjects/carts';
 import { sizes, spacing } from '../../theme';
@@ -20,6 +20,8 @@ import { Column, Columns, Row, Stack } from '../layout';
 import { LocationField, useLocationHint } from './LocationField';
 
 const MAX_SUMMARY_PURPOSE_LENGTH = 80;
+// The longest name that the borrower field shows whole on a narrow phone.
+const MAX_FIELD_NAME_LENGTH = 12;
 
 function DueDateField({ control }) {
   const { field, fieldState } = useController({ control, name: 'dueDate' });
@@ -47,13 +49,14 @@ function DueDateField({ control }) {
   );
 }
 
-/** The purpose and location on one line, so that they are seen while collapsed. */
+/** What a commit stores and the collapsed card would not otherwise show. */
 function useDetailsSummary(control) {
-  const [purpose, locationText] = useWatch({
+  const [borrower, purpose, locationText] = useWatch({
     control,
-    name: ['purpose', 'locationText'],
+    name: ['borrower', 'purpose', 'locationText'],
   });
   return joinDetails([
+    borrower.length > MAX_FIELD_NAME_LENGTH && borrower,
     truncateText(
       purpose.trim().replace(/\s+/g, ' '),
       MAX_SUMMARY_PURPOSE_LENGTH,
@@ -69,7 +72,6 @@ export const LoanDetailsCard = memo(function LoanDetailsCard({ control }) {
   const { errors } = useFormState({ control });
   const { names = [], overdueCount } =
     useBorrowerHintsQuery(borrower.value).data ?? {};
-  const isKeyboardVisible = useIsKeyboardVisible();
   const [isOpened, setIsOpened] = useState(false);
   const isExpanded = isOpened || Boolean(errors.purpose || errors.locationText);
   const borrowerKey = toBorrowerKey(borrower.value);
@@ -85,9 +87,7 @@ export const LoanDetailsCard = memo(function LoanDetailsCard({ control }) {
 
   function selectName(name) {
     borrower.onChange(name);
-    if (isKeyboardVisible) {
-      Keyboard.dismiss();
-    }
+    hideKeyboard();
   }
 
   return (
@@ -109,6 +109,7 @@ export const LoanDetailsCard = memo(function LoanDetailsCard({ control }) {
                   icon="X"
                   color="secondary"
                   onPress={() => borrower.onChange('')}
+                  style={styles.clear}
                 />
               )
             }
@@ -155,11 +156,11 @@ export const LoanDetailsCard = memo(function LoanDetailsCard({ control }) {
 const styles = StyleSheet.create({
   card: {
     gap: 0,
-    marginTop: spacing.sm,
     paddingTop: spacing.sm,
     paddingBottom: 0,
     paddingHorizontal: spacing.sm + spacing.xxs,
   },
+  clear: { marginLeft: -spacing.md },
   hints: { flex: 1 },
   summary: { paddingVertical: spacing.xs },
   details: { paddingBottom: spacing.md },

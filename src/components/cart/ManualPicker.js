@@ -1,15 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
-import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useCodeField } from '../../hooks/useWedgeScanner';
-import { selectPermissions } from '../../store/deviceSlice';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { TextButton } from '../buttons';
 import { toneBackgrounds } from '../chips';
-import { Fill, layoutStyles, Row, Stack } from '../layout';
-import { PermissionNotice } from '../PermissionNotice';
+import { Fill, layoutStyles, Row } from '../layout';
 import { ScanResult } from '../ScanResult';
 import { SearchField } from '../SearchField';
 import { Touchable } from '../Touchable';
@@ -35,8 +31,6 @@ function CartToggle({ cart, isOn, onPress }) {
 export function ManualPicker({ cart, result, cartList, isCartInitiallyShown }) {
   const { editCart } = useCartEditor();
   const codeField = useCodeField();
-  const isKeyboardVisible = useIsKeyboardVisible();
-  const isCameraDenied = useSelector(selectPermissions).camera === 'denied';
   const [search, setSearch] = useState('');
   const [isCartShown, setIsCartShown] = useState(isCartInitiallyShown);
   const rejectedCount = cart.rejectedScans.length;
@@ -56,27 +50,22 @@ export function ManualPicker({ cart, result, cartList, isCartInitiallyShown }) {
 
   return (
     <>
-      <Stack style={[layoutStyles.content, styles.controls]}>
-        {isCameraDenied && !isKeyboardVisible && (
-          <PermissionNotice name="camera" />
-        )}
-        <Row>
-          <Fill>
-            <SearchField
-              placeholder="Search or scan"
-              value={search}
-              onChangeText={changeSearch}
-              onEnter={enterCode}
-              {...codeField}
-            />
-          </Fill>
-          <CartToggle
-            cart={cart}
-            isOn={isCartShown}
-            onPress={() => setIsCartShown(!isCartShown)}
+      <Row style={[layoutStyles.content, styles.controls]}>
+        <Fill>
+          <SearchField
+            placeholder="Search or scan"
+            value={search}
+            onChangeText={changeSearch}
+            onEnter={enterCode}
+            {...codeField}
           />
-        </Row>
-      </Stack>
+        </Fill>
+        <CartToggle
+          cart={cart}
+          isOn={isCartShown}
+          onPress={() => setIsCartShown(!isCartShown)}
+        />
+      </Row>
       {isCartShown ? cartList : <Checklist cart={cart} search={search} />}
       {/* Below the list, so that a result moves no row. */}
       {(result || (rejectedCount > 0 && !isCartShown)) && (

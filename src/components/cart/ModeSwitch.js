@@ -1,35 +1,45 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii, spacing } from '../../theme';
 import { AppText } from '../AppText';
+import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 
-const MODE_LABELS = { scan: 'Scan', manual: 'Manual' };
+const MODES = {
+  scan: { label: 'Scan', icon: 'ScanBarcode' },
+  manual: { label: 'Manual', icon: 'SquareCheck' },
+};
 
-// The switch shares its row with the title.
-const MAX_FONT_SCALE = 1.3;
+// Larger labels would leave no room for the title, so icons replace them.
+const MAX_LABEL_FONT_SCALE = 1.3;
 
 export function ModeSwitch({ mode, onChange }) {
+  const hasIcons = useWindowDimensions().fontScale > MAX_LABEL_FONT_SCALE;
   return (
     <View role="tablist" style={styles.tabs}>
       <View style={styles.track} />
-      {Object.entries(MODE_LABELS).map(([tabMode, label]) => (
-        <Touchable
-          key={tabMode}
-          role="tab"
-          aria-selected={tabMode === mode}
-          onPress={() => onChange(tabMode)}
-        >
-          <View style={[styles.tab, tabMode === mode && styles.selected]}>
-            <AppText
-              variant="detailStrong"
-              color={tabMode === mode ? 'primary' : 'onPrimary'}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-            >
-              {label}
-            </AppText>
-          </View>
-        </Touchable>
-      ))}
+      {Object.entries(MODES).map(([tabMode, { label, icon }]) => {
+        const isSelected = tabMode === mode;
+        const color = isSelected ? 'primary' : 'onPrimary';
+        return (
+          <Touchable
+            key={tabMode}
+            role="tab"
+            aria-label={label}
+            aria-selected={isSelected}
+            onPress={() => onChange(tabMode)}
+          >
+            <View style={[styles.tab, isSelected && styles.selected]}>
+              {hasIcons ? (
+                <Icon name={icon} color={color} />
+              ) : (
+                <AppText variant="detailStrong" color={color}>
+                  {label}
+                </AppText>
+              )}
+            </View>
+          </Touchable>
+        );
+      })}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ROUTES } from '../../config/routes';
 import { describeStatus, getRejectedScanName } from '../../domain/cartLabels';
@@ -13,10 +14,12 @@ import { useDialogs } from '../../hooks/useDialogs';
 import { useOperations } from '../../hooks/useRuntime';
 import { showErrorToast } from '../../shell/toasts';
 import { selectToday } from '../../store/deviceSlice';
+import { spacing } from '../../theme';
 import { getIds } from '../../utils/arrays';
 import { capitalizeText } from '../../utils/text';
 import { TextButton } from '../buttons';
 import { SegmentHeading } from '../CardSegment';
+import { Row } from '../layout';
 import { ListRow } from '../ListRow';
 import { useCartEditor } from './CartContext';
 
@@ -38,7 +41,7 @@ function HandoverButton({ scans }) {
   const { editCart } = useCartEditor();
   return (
     <TextButton
-      label={`Check in and add all ${scans.length}`}
+      label={`Check in and add all · ${scans.length}`}
       isUnderlined
       onPress={() =>
         editCart('acceptRejectedScans', { scanIds: getIds(scans) })
@@ -129,10 +132,14 @@ function RejectedScanRow({ scan }) {
       removeLabel={`Dismiss ${name}`}
       onRemove={() => editCart('dismissRejectedScans', { scanIds: [scan.id] })}
     >
-      {Object.entries(actions).map(
-        ([label, onPress]) =>
-          onPress && <TextButton key={label} label={label} onPress={onPress} />,
-      )}
+      <Row canWrap style={styles.actions}>
+        {Object.entries(actions).map(
+          ([label, onPress]) =>
+            onPress && (
+              <TextButton key={label} label={label} onPress={onPress} />
+            ),
+        )}
+      </Row>
     </ListRow>
   );
 }
@@ -162,3 +169,7 @@ export function listRejectedSegments({ cartType, rejectedScans }) {
     .filter(Boolean)
     .map(segment => ({ ...segment, tone: 'warning' }));
 }
+
+const styles = StyleSheet.create({
+  actions: { flexShrink: 1, columnGap: spacing.lg },
+});

@@ -1,11 +1,11 @@
 import { useMemo, useState } from 'react';
-import { Keyboard } from 'react-native';
 import {
   toCalendarDate,
   toLocalDate,
   toTimeOfDay,
 } from '../../domain/dueDates';
 import { DialogContext } from '../../hooks/useDialogs';
+import { hideKeyboard } from '../../hooks/useIsKeyboardVisible';
 import { showToast } from '../../shell/toasts';
 import { Fill } from '../layout';
 import { ConfirmDialog } from './ConfirmDialog';
@@ -39,7 +39,7 @@ function createDialogs({ DateTimePicker, clock, logger }, setDialog) {
 
   function openDialog(Dialog, props) {
     closeDialog(null);
-    Keyboard.dismiss();
+    hideKeyboard();
     dialogCount += 1;
     setDialog(<Dialog key={dialogCount} {...props} onClose={closeDialog} />);
     return new Promise(resolve => {

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/buttons';
 import { CartBody } from '../../components/cart/CartBody';
 import { CartScreen } from '../../components/cart/CartScreen';
@@ -15,7 +14,6 @@ import { locationSchema } from '../../domain/schemas';
 import { useOperations } from '../../hooks/useRuntime';
 import { closeScreen } from '../../shell/routing';
 import { showUndoToast } from '../../shell/toasts';
-import { spacing } from '../../theme';
 import { formatCount, truncateText } from '../../utils/text';
 import { ReturnRow } from './ReturnRow';
 import { useRemainingLoanCards } from './useRemainingLoanCards';
@@ -53,14 +51,10 @@ function CheckinContent({ session }) {
       RowComponent={ReturnRow}
       extraCards={remainingLoanCards}
       details={
-        (hasField || locationLine) && (
-          <View style={styles.location}>
-            {hasField ? (
-              <LocationField control={control} icon="MapPin" autoFocus />
-            ) : (
-              <IconText icon="MapPin">{locationLine}</IconText>
-            )}
-          </View>
+        hasField ? (
+          <LocationField control={control} icon="MapPin" autoFocus />
+        ) : (
+          locationLine && <IconText icon="MapPin">{locationLine}</IconText>
         )
       }
     >
@@ -88,5 +82,3 @@ export function CheckinScreen() {
     <CartScreen cartType="check_in" title="Check-in" Content={CheckinContent} />
   );
 }
-
-const styles = StyleSheet.create({ location: { marginTop: spacing.sm } });

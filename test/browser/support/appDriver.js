@@ -39,6 +39,25 @@ function createAppDriver(page) {
       }
     },
 
+    /** Sends `code` and Enter as a wedge scanner does: no key waits for the page. */
+    async sendBurst(code) {
+      const devTools = await page.context().newCDPSession(page);
+      const keys = [
+        ...Array.from(code, text => ({ key: text, text })),
+        { key: 'Enter', text: '\r', windowsVirtualKeyCode: 13 },
+      ];
+      await Promise.all(
+        keys.flatMap(key =>
+          ['keyDown', 'keyUp'].map(type =>
+            devTools.send('Input.dispatchKeyEvent', { type, ...key }),
+          ),
+        ),
+      );
+      await devTools.detach();
+    },
+
+    typeByHand: text => page.keyboard.type(text, { delay: 250 }),
+
     /** On the Import screen, chooses a file: a path or a Playwright payload. */
     async chooseFile(file) {
       const fileChooser = page.waitForEvent('filechooser');
