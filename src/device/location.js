@@ -49,5 +49,7 @@ export const location = {
     Promise.any([
       requestRecentPosition(true, options),
       requestRecentPosition(false, options),
-    ]).catch(({ errors }) => Promise.reject(errors[0])),
+    ]).catch(({ errors }) =>
+      Promise.reject(Object.assign(errors[0], { cause: errors[1] })),
+    ),
 };

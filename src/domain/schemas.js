@@ -134,6 +134,9 @@ export function findValidationMessage(schema, values) {
     parseValues(schema, values);
     return undefined;
   } catch (error) {
+    if (!(error instanceof AppError)) {
+      throw error;
+    }
     return error.userMessage;
   }
 }

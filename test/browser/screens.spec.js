@@ -15,7 +15,11 @@ Laptop 14in,LAP-0141,`;
 function findLayoutFaults() {
   const faults = [];
   for (const element of document.querySelectorAll('#app *')) {
-    const { width, height, right } = element.getBoundingClientRect();
+    // The whole row of a platform switch toggles it.
+    const target = element.matches('input[role=switch]')
+      ? element.closest('[tabindex="-1"]')
+      : element;
+    const { width, height, right } = target.getBoundingClientRect();
     const name = element.ariaLabel ?? element.textContent;
     const isControl = element.matches(
       'button, input, textarea, [role=tab], [aria-checked]',

@@ -23,20 +23,22 @@ function CameraCard({ result, isPaused }) {
     [editCart],
   );
   return (
-    <View style={[cardStyles.surface, styles.camera]}>
-      <ScanPanel
-        onRead={handleRead}
-        isPaused={isPaused || isKeyboardVisible}
-        style={isKeyboardVisible && styles.collapsed}
-      />
-      <ScanResult
-        result={result}
-        hint={
-          isKeyboardVisible
-            ? 'Close the keyboard to scan.'
-            : 'Point the camera at each label in turn.'
-        }
-      />
+    <View style={layoutStyles.content}>
+      <View style={[cardStyles.surface, styles.camera]}>
+        <ScanPanel
+          onRead={handleRead}
+          isPaused={isPaused || isKeyboardVisible}
+          style={isKeyboardVisible && styles.collapsed}
+        />
+        <ScanResult
+          result={result}
+          hint={
+            isKeyboardVisible
+              ? 'Close the keyboard to scan.'
+              : 'Point the camera at each label in turn.'
+          }
+        />
+      </View>
     </View>
   );
 }
@@ -66,13 +68,13 @@ export function CartBody({ session, details, children, ...listProps }) {
           contentContainerStyle={[layoutStyles.content, styles.controls]}
         >
           {details}
-          {mode === 'scan' && (
-            <CameraCard result={result} isPaused={action.isRunning} />
-          )}
           {isCameraDenied && <CameraNotice />}
         </ScrollView>
         {mode === 'scan' ? (
-          cartList
+          <>
+            <CameraCard result={result} isPaused={action.isRunning} />
+            {cartList}
+          </>
         ) : (
           <ManualPicker
             cart={cart}
@@ -96,6 +98,6 @@ const styles = StyleSheet.create({
   body: { overflow: 'hidden' },
   details: { flexGrow: 0, marginVertical: spacing.sm },
   controls: { gap: spacing.sm },
-  camera: { overflow: 'hidden' },
+  camera: { marginBottom: spacing.sm, overflow: 'hidden' },
   collapsed: { height: 0 },
 });

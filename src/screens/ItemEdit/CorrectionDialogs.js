@@ -77,7 +77,7 @@ export function ConditionDialog({ condition, onClose }) {
         control={form.control}
         name="note"
         label="Note"
-        placeholder="What was repaired or found (optional)"
+        placeholder="Optional"
         multiline
       />
     </FormDialog>

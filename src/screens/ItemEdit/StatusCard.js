@@ -74,7 +74,7 @@ export function StatusCard({ item, itemActions }) {
   const defect = describeDefect(item);
   return (
     <Card style={styles.card}>
-      <SplitRow>
+      <SplitRow canWrap>
         <AppText variant="title" selectable>
           {item.assetTag}
         </AppText>
