@@ -1,8 +1,13 @@
 import Papa from 'papaparse';
 import { yieldToEventLoop } from '../../utils/async';
-import { toFilledRows } from './cells';
+import { getFilledWidth, toFilledRows } from './cells';
 import { detectCsvLayout } from './csvLayout';
-import { assertRowLimit, assertValidQuotes } from './fileChecks';
+import {
+  assertColumnLimit,
+  assertRowLimit,
+  assertValidQuotes,
+  MAX_COLUMN_COUNT,
+} from './fileChecks';
 
 const CHUNK_LENGTH = 128 * 1024;
 
@@ -64,16 +69,20 @@ export async function readCsv(fileText) {
   const { delimiter, headerRowNumber } = detectCsvLayout(text);
   const rows = [];
   let headerCells;
+  let headerCellCount;
   let titleCount = 0;
 
   function addRow({ rowNumber, cells }) {
+    assertColumnLimit(getFilledWidth(cells));
     if (rowNumber === headerRowNumber) {
-      headerCells = cells;
+      // A spreadsheet can pad every row with thousands of blank cells.
+      headerCells = cells.slice(0, MAX_COLUMN_COUNT);
+      headerCellCount = cells.length;
     } else if (!headerCells || isRepeatedHeader(cells, headerCells)) {
       titleCount += 1;
     } else {
       // An unquoted delimiter has split a value: Cable 1,5m,CAB-1.
-      const isMisaligned = cells.length > headerCells.length;
+      const isMisaligned = cells.length > headerCellCount;
       assertRowLimit(rows.push({ rowNumber, cells, isMisaligned }));
     }
   }

@@ -7,6 +7,9 @@ import {
 import { AppError } from '../../domain/AppError';
 import { formatNumber } from '../../utils/text';
 
+// Each column is an option in the preview, and a slot in every JSON row.
+export const MAX_COLUMN_COUNT = 500;
+
 const SQLITE_SIGNATURE = 'SQLite format 3\0';
 const ZIP_SIGNATURE = 'PK\x03\x04';
 const SPLIT_INSTRUCTION = 'Split it into smaller files and import each one.';
@@ -85,6 +88,15 @@ export function assertRowLimit(rowCount) {
     throw new AppError(
       `Too many rows: rowCount>=${rowCount} maxRowCount=${MAX_IMPORT_ROW_COUNT}`,
       `This file has more than ${limit} rows. ${SPLIT_INSTRUCTION}`,
+    );
+  }
+}
+
+export function assertColumnLimit(columnCount) {
+  if (columnCount > MAX_COLUMN_COUNT) {
+    throw new AppError(
+      `Too many columns: columnCount>=${columnCount} maxColumnCount=${MAX_COLUMN_COUNT}`,
+      `This file has more than ${MAX_COLUMN_COUNT} columns. Put each item in its own row, and remove the columns that you don't need.`,
     );
   }
 }

@@ -1,7 +1,11 @@
 import { AppError } from '../../domain/AppError';
 import { toFilledRows } from './cells';
 import { toHeaderKey } from './columns';
-import { assertRowLimit, createAppFileError } from './fileChecks';
+import {
+  assertColumnLimit,
+  assertRowLimit,
+  createAppFileError,
+} from './fileChecks';
 
 // A CSV file can also start with a bracket: "[Name],[Asset Tag]".
 const JSON_START_PATTERN = /^\s*(?:\{|\[\s*(?:[{["\]/]|null|\d+\s*,|$))/;
@@ -91,6 +95,7 @@ export function readJson(text) {
       let index = indexByHeaderKey.get(headerKey);
       if (index === undefined || headerCells[index] in record) {
         index = headerCells.push(property) - 1;
+        assertColumnLimit(headerCells.length);
         indexByHeaderKey.set(headerKey, index);
       }
       indexByProperty.set(property, index);

@@ -72,6 +72,29 @@ describe('refusals', () => {
     ).rejects.toMatchObject(createRefusal('more than 5,000 rows'));
   });
 
+  test.each([
+    ['CSV', Papa.unparse],
+    ['JSON', JSON.stringify],
+  ])('reads 500 columns of %s and refuses 501', async (_, formatFile) => {
+    const record = { name: 'Saw', assetTag: 'T-1' };
+    for (let number = 3; number <= 500; number += 1) {
+      record[`field${number}`] = 'x';
+    }
+    const { columns } = await parseContent(formatFile([record]));
+    expect(columns).toHaveLength(500);
+    await expect(
+      parseContent(formatFile([{ ...record, field501: 'x' }])),
+    ).rejects.toMatchObject(createRefusal('more than 500 columns'));
+  });
+
+  test('does not count the blank cells that pad each row as columns', async () => {
+    const content = text.replaceAll('\n', `${','.repeat(16382)}\n`);
+    expect(await validateContent(content)).toEqual({
+      items: [createItem({ name: 'München', assetTag: '1' })],
+      errors: [],
+    });
+  });
+
   test('names the row of an unclosed quote in a later chunk', async () => {
     await expect(
       parseContent(`${formatCsv(createRecords(4500))}\n"Saw,1`),
