@@ -69,11 +69,12 @@ const HEADER_ALIASES = {
 };
 
 /**
- * Removes case, spaces and punctuation. A trailing "#" or "No." becomes
- * "number", so that "Item #" does not match the alias "item".
+ * Removes case, character width, spaces and punctuation. A trailing "#" or
+ * "No." becomes "number", so that "Item #" does not match the alias "item".
  */
 export function toHeaderKey(header) {
   return header
+    .normalize('NFKC')
     .trim()
     .toLowerCase()
     .replace(/(?:#|no\.?)$/, 'number')

@@ -30,6 +30,7 @@ describe('file layout', () => {
       'trailing delimiters': (header + body).replaceAll('\n', ',\n'),
       'a repeated header': `${header}${laptop}${header}Monitor 24",M-2`,
       'a text formula': header + body.replace('00007', '="00007"'),
+      'full-width headers': `Ｎａｍｅ,Ｔａｇ＃,Serial №\n${body}`,
       'a header in brackets': `[Name],[Asset Tag],[Serial]\n${body}`,
       'JSON with a BOM and varying keys': `\uFEFF${JSON.stringify(records)}`,
       'JSON inside an object': JSON.stringify({ total: 2, rows: records }),

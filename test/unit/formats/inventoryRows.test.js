@@ -87,6 +87,7 @@ describe('the columns of an inventory export', () => {
     ['Checked Out,Jo,2027-01-02 09:30,2027-02-01', 'checked_out', loan],
     ['available,Jo,2027-01-02,2027-02-01', 'available', undefined],
     [',,,', 'available', undefined],
+    ['Ｒｅｔｉｒｅｄ,,,', 'retired', undefined],
   ])('reads %s as %s', async (cells, status, expectedLoan) => {
     expect((await validateContent(prefix + cells)).items).toEqual([
       createItem({
