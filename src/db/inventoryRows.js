@@ -10,7 +10,7 @@ export function createFieldLookup(execute, assetTags) {
 export function selectItemsForExport(execute, afterSequence, rowCount) {
   return execute(
     `SELECT items.sequence AS sequence, ${FIELD_COLUMNS},
-        items.status AS status, checkouts.borrower AS borrower,
+        items.status AS status, borrowers.name AS borrower,
         checkouts.at AS checkedOutAt, loans.due_date AS dueDate,
         items.condition AS condition, checkouts.location_text AS loanLocation,
         checkouts.note AS loanPurpose

@@ -131,7 +131,6 @@ async function restoreLoans(execute, items, checkoutIds) {
       dueDate,
       at: checkedOutAt,
       locationText,
-      condition: item.condition,
       note: purpose,
     };
   });
