@@ -28,6 +28,23 @@ function hasRequiredHeaders({ cells }) {
   return listUnmappedFields(mapItemColumns(shortCells)).length === 0;
 }
 
+/** "LAP-0142" and "CAM-0007" both give "A-0000". */
+function toCharacterClasses(text) {
+  return text
+    .trim()
+    .replace(/\p{L}+/gu, 'A')
+    .replace(/\d/g, '0');
+}
+
+/** True if `cells` has a code shaped like the one in its column of `otherCells`. */
+function isDataRow(cells, otherCells = []) {
+  return cells.some(
+    (cell, index) =>
+      /\d/.test(cell) &&
+      toCharacterClasses(cell) === toCharacterClasses(otherCells[index] ?? ''),
+  );
+}
+
 /**
  * The first row that names both required columns. Values can equal aliases
  * ("Equipment", "Barcode"), so it must not continue a table that is above it.
@@ -42,7 +59,12 @@ function findNamedRow(rows) {
   const tableRows = rows
     .slice(0, index)
     .filter(row => cellCount > 2 && countFilledCells(row) === cellCount);
-  return tableRows.length < 2 ? rows[index] : undefined;
+  const isTableRow =
+    tableRows.length >= 2 ||
+    [rows[index - 1], rows[index + 1]].some(adjacentRow =>
+      isDataRow(rows[index].cells, adjacentRow?.cells),
+    );
+  return isTableRow ? undefined : rows[index];
 }
 
 function getMedian(numbers) {
@@ -74,8 +96,7 @@ function evaluateDelimiter(text, delimiter) {
   const rows = toFilledRows(data, 1).slice(0, SAMPLE_ROW_COUNT);
   assertHasRows(rows);
 
-  const namedRow = findNamedRow(rows);
-  const headerRow = namedRow ?? findFirstWideRow(rows);
+  const headerRow = findNamedRow(rows) ?? findFirstWideRow(rows);
   if (!headerRow) {
     return null;
   }
@@ -83,25 +104,8 @@ function evaluateDelimiter(text, delimiter) {
   const alignedRowCount = sampleRows.filter(
     ({ cells }) => cells.length === headerRow.cells.length,
   ).length;
-  const isNamed = Boolean(namedRow);
+  const isNamed = hasRequiredHeaders(headerRow);
   return { delimiter, headerRow, sampleRows, isNamed, alignedRowCount };
-}
-
-/** "LAP-0142" and "CAM-0007" both give "A-0000". */
-function toCharacterClasses(text) {
-  return text
-    .trim()
-    .replace(/\p{L}+/gu, 'A')
-    .replace(/\d/g, '0');
-}
-
-/** True if `cells` has a code shaped like the one below it. */
-function isDataRow(cells, nextCells = []) {
-  return cells.some(
-    (cell, index) =>
-      /\d/.test(cell) &&
-      toCharacterClasses(cell) === toCharacterClasses(nextCells[index] ?? ''),
-  );
 }
 
 /**

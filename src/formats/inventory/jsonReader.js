@@ -85,22 +85,29 @@ function findRecords(document) {
 export function readJson(text) {
   const headerCells = [];
   const nestedIndexes = new Set();
-  const indexByProperty = new Map();
-  const indexByHeaderKey = new Map();
+  const spellingByProperty = new Map();
+  const spellingByHeaderKey = new Map();
+  const indexByHeader = new Map();
 
-  // "assetTag" and "Asset Tag" share a column unless one record has both.
-  function getColumnIndex(property, record) {
-    if (!indexByProperty.has(property)) {
+  function getFirstSpelling(property) {
+    if (!spellingByProperty.has(property)) {
       const headerKey = toHeaderKey(property);
-      let index = indexByHeaderKey.get(headerKey);
-      if (index === undefined || headerCells[index] in record) {
-        index = headerCells.push(property) - 1;
-        assertColumnLimit(headerCells.length);
-        indexByHeaderKey.set(headerKey, index);
-      }
-      indexByProperty.set(property, index);
+      const spelling = spellingByHeaderKey.get(headerKey) ?? property;
+      spellingByHeaderKey.set(headerKey, spelling);
+      spellingByProperty.set(property, spelling);
     }
-    return indexByProperty.get(property);
+    return spellingByProperty.get(property);
+  }
+
+  // "assetTag" and "Asset Tag" share a column, except in a record with both.
+  function getColumnIndex(property, record) {
+    const spelling = getFirstSpelling(property);
+    const header = spelling in record ? property : spelling;
+    if (!indexByHeader.has(header)) {
+      indexByHeader.set(header, headerCells.length);
+      assertColumnLimit(headerCells.push(header));
+    }
+    return indexByHeader.get(header);
   }
 
   const cellArrays = findRecords(parseJson(text)).map(record => {

@@ -89,6 +89,24 @@ describe('the header row', () => {
     },
   );
 
+  test.each([0, 1, 2, 3])(
+    'is not a row of aliases at index %i of a table with blank cells',
+    async index => {
+      const lines = ['T-1,Drill,,Van', 'T-2,Saw,Tools,', 'T-3,Axe,,Shed'];
+      lines.splice(index, 0, 'T-9,Barcode,Equipment,Room');
+      const table = await parseContent(
+        ['Code,Model,Category,Where', ...lines].join('\n'),
+      );
+      expect(getLabels(table)).toEqual(['Code', 'Model', 'Category', 'Where']);
+      expect(table.rows).toHaveLength(4);
+    },
+  );
+
+  test('can have a header that is shaped like the values below it', async () => {
+    const table = await parseContent('Kit list\nName,Tag,Q1\nSaw,T-1,A4');
+    expect(getLabels(table)).toEqual(['Name', 'Tag', 'Q1']);
+  });
+
   test('follows details that are as wide as a two-column table', async () => {
     const table = await parseContent('Site,North\nBy,Jo\nName,Tag\nSaw,1');
     expect(getLabels(table)).toEqual(['Name', 'Tag']);
@@ -120,6 +138,21 @@ describe('the header row', () => {
       },
     );
     await fc.assert(property, { seed: 20270108, numRuns: 100 });
+  });
+});
+
+test('a JSON record with two spellings of a key keeps both values', async () => {
+  const content = JSON.stringify([
+    { name: 'Saw', assetTag: '1' },
+    { name: 'Axe', asset_tag: '2' },
+    { name: 'Vise', assetTag: '3', asset_tag: 'OLD-3' },
+  ]);
+  const { items } = await validateContent(content);
+  expect(items.map(item => item.assetTag)).toEqual(['1', '2', '3']);
+  expect((await parseContent(content)).columns[2]).toEqual({
+    index: 2,
+    label: 'asset_tag',
+    sample: 'OLD-3',
   });
 });
 
