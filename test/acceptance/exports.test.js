@@ -48,16 +48,20 @@ test('an export started during another shares a second complete file', async () 
   expectText('Exported 600 items in 1 file.');
 });
 
-test('"Delete all data" during an export waits for it', async () => {
+test('"Delete all data" during an export is refused, and the shared file stays', async () => {
   const context = await startApp({ items });
   const resumeExport = await startPausedExport(context);
 
   await pressButtons('Menu', 'Settings');
   await pressButtons('Delete all data', 'Continue', 'Delete everything');
-  expectText('Deleting…');
+  expectText(/still running, so nothing was deleted/);
   await resumeExport();
 
   expect(listSharedTags(context)).toEqual([items]);
+  expect(context.services.files.contents.size).toBe(1);
+  expect(queryRows(context, 'SELECT id FROM items')).toHaveLength(600);
+
+  await pressButtons('Delete all data', 'Continue', 'Delete everything');
   expectText('All data deleted.');
   expect(queryRows(context, 'SELECT id FROM items')).toEqual([]);
   expect(context.services.files.contents.size).toBe(0);

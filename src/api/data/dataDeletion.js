@@ -1,4 +1,4 @@
-import { resolveStagedFile } from '../../db/databaseFiles';
+import { STAGED_FILE_NAME } from '../../db/databaseFiles';
 import { AppError } from '../../domain/AppError';
 import { attemptTask } from '../../utils/async';
 import { reconcileReminders } from '../loans/reminders';
@@ -22,9 +22,17 @@ async function deleteDeviceData(context) {
 }
 
 /** Returns the app to a fresh install: rows, settings, notifications and files. */
-export function deleteAllData(context) {
-  return context.dataMutex.runExclusive(async () => {
-    await resolveStagedFile(context.services);
+export async function deleteAllData(context) {
+  // A queued deletion would follow a backup that failed or was cancelled, and
+  // delete an export before the app that receives it has read it.
+  if (context.dataMutex.isLocked()) {
+    throw new AppError(
+      'Data deletion refused: dataMutex is locked',
+      'A backup, export or import is still running, so nothing was deleted. Try again when it has finished.',
+    );
+  }
+  await context.dataMutex.runExclusive(async () => {
+    await context.services.databaseFiles.deleteFile(STAGED_FILE_NAME);
     await replaceDatabaseFile(context);
     const failedSteps = await deleteDeviceData(context);
     if (failedSteps.length > 0) {

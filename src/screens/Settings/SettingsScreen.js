@@ -1,12 +1,10 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useSelector } from 'react-redux';
 import { ActionBar } from '../../components/ActionBar';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/buttons';
 import { Card } from '../../components/Card';
-import { Notice } from '../../components/Notice';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { settingsSchema } from '../../domain/schemas';
 import { useAction } from '../../hooks/useAction';
@@ -41,7 +39,6 @@ export function SettingsScreen() {
   const operations = useOperations();
   const { confirmAction } = useDialogs();
   const action = useAction();
-  const [isDeleting, setIsDeleting] = useState(false);
   const settings = useSelector(selectSettings);
   const lastBackupLabel = useLastBackupLabel();
   const form = useForm({
@@ -67,8 +64,7 @@ export function SettingsScreen() {
       (await confirmAction(createFirstConfirmation(lastBackupLabel))) &&
       (await confirmAction(SECOND_CONFIRMATION))
     ) {
-      setIsDeleting(true);
-      await operations.deleteAllData().finally(() => setIsDeleting(false));
+      await operations.deleteAllData();
       showToast('All data deleted.');
     }
   }
@@ -92,7 +88,6 @@ export function SettingsScreen() {
         </Card>
       </ScrollBody>
       <ActionBar action={action}>
-        {isDeleting && <Notice role="status" tone="info" message="Deleting…" />}
         <Button
           label="Save"
           onPress={() => action.runTask(form.handleSubmit(saveSettings))}

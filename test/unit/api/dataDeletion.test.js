@@ -1,3 +1,4 @@
+import { createBackup } from '../../../src/api/data/backups';
 import { deleteAllData } from '../../../src/api/data/dataDeletion';
 import { reconcileReminders } from '../../../src/api/loans/reminders';
 import { updateSettings } from '../../../src/api/preferences/settings';
@@ -73,6 +74,15 @@ test('does not open an abandoned staged file in place of the records', async () 
   await deleteAllData(context);
   expect(dumpDatabase(context).items).toEqual([]);
   expect(context.services.databaseFile.listFileNames()).toEqual(['lendtag.db']);
+});
+
+test('is refused during a backup, whose save can still be cancelled', async () => {
+  const tablesBefore = dumpDatabase(context);
+  context.services.filePicker.isSaveCancelled = true;
+  const backup = createBackup(context);
+  await expect(deleteAllData(context)).rejects.toThrow('dataMutex is locked');
+  expect(await backup).toEqual({ isSaved: false });
+  expect(dumpDatabase(context)).toEqual(tablesBefore);
 });
 
 test('deletes nothing once its connection has closed', async () => {
