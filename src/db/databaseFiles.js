@@ -21,3 +21,9 @@ export async function resolveStagedFile({ databaseFiles }) {
     await databaseFiles.renameFile(STAGED_FILE_NAME, DATABASE_FILE_NAME);
   }
 }
+
+/** A copied file may be only in the page cache. Any commit makes SQLite fsync it. */
+export async function syncDatabaseFile(execute) {
+  const [{ user_version: version }] = await execute('PRAGMA user_version');
+  await execute(`PRAGMA user_version = ${version}`);
+}

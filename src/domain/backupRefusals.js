@@ -10,10 +10,7 @@ const REFUSALS = {
     `This file is larger than ${MAX_BACKUP_GIGABYTES} GB, the most that LendTag restores`,
     CHOOSE_BACKUP,
   ],
-  format: [
-    "This file isn't a LendTag backup",
-    `${CHOOSE_BACKUP} A CSV or JSON list goes in with "Choose file" on Import.`,
-  ],
+  format: ["This file isn't a LendTag backup", CHOOSE_BACKUP],
   foreign: ["This file is another app's database", CHOOSE_BACKUP],
   newer: [
     'This backup was saved by a newer version of LendTag',

@@ -10,6 +10,7 @@ import {
   DATABASE_FILE_NAME,
   resolveStagedFile,
   STAGED_FILE_NAME,
+  syncDatabaseFile,
 } from '../../db/databaseFiles';
 import { selectRecordCounts } from '../../db/recordCounts';
 import { AppError, describeRemedy } from '../../domain/AppError';
@@ -19,14 +20,14 @@ import { attemptTask } from '../../utils/async';
 import { applyBackupSettings } from '../preferences/settings';
 import { replaceDatabaseFile } from '../support/databaseReplacement';
 
-/** Returns `{ backupAt, settings }`; a plain database file has neither. */
+/** Returns `{ backupAt, settings }`; both are null in a plain database file. */
 async function readProperties(execute) {
   const backupAt = await selectLastBackupAt(execute);
   const settings = await selectBackupSettings(execute);
   try {
     return {
       backupAt: backupAt && new Date(backupAt).toISOString(),
-      settings: settings ? parseValues(settingsSchema, settings) : {},
+      settings: settings ? parseValues(settingsSchema, settings) : null,
     };
   } catch (cause) {
     throw createBackupRefusal('damaged', cause);
@@ -40,8 +41,8 @@ async function prepareStagedFile(services, execute, byteCount) {
   }
   await migrateDatabase(execute, services.logger);
   const { backupAt, settings } = await readProperties(execute);
-  // This write also makes SQLite sync the copied file to storage.
   await replaceBackupSettings(execute, settings);
+  await syncDatabaseFile(execute);
   return { backupAt, counts: await selectRecordCounts(execute) };
 }
 

@@ -36,7 +36,10 @@ async function stageCopy({ database, services, state }, timestamp) {
       throw new Error('Integrity check failed: the database is corrupt');
     }
     await replaceLastBackupAt(execute, timestamp);
-    await replaceBackupSettings(execute, state.settings);
+    // Settings that could not be read are defaults, which must not be restored.
+    if (state.areSettingsLoaded) {
+      await replaceBackupSettings(execute, state.settings);
+    }
   });
 }
 
@@ -72,7 +75,7 @@ async function saveBackupFile({ filePicker, files, logger }, path) {
   } catch (cause) {
     throw new AppError(
       'Backup save failed',
-      "The backup couldn't be saved there, and any file that it left is incomplete. Free some storage or choose another place, then try again.",
+      "The backup couldn't be saved there, and any file that it left is incomplete. Back up again and choose another place.",
       { cause },
     );
   } finally {

@@ -9,6 +9,7 @@ import {
   BACKUP_SETTINGS,
   createPopulatedBackup,
   restoreBytes,
+  saveBackup,
 } from '../../support/backups';
 import {
   createSeededContext,
@@ -105,6 +106,15 @@ describe('the check of a file', () => {
     expect(await restoreBytes(context, content)).toEqual({ isRestored: true });
   });
 
+  // Android's save dialog does not truncate a file that it overwrites.
+  test('accepts a file that ends with the pages of a longer backup', async () => {
+    const content = Buffer.concat([bytes, bytes.subarray(-8 * 4096)]);
+    expect(await restoreBytes(context, content)).toEqual({ isRestored: true });
+    expect(queryRows(context, 'PRAGMA integrity_check')).toEqual([
+      { integrity_check: 'ok' },
+    ]);
+  });
+
   test.each([0, 100, 4096, 50000, -4096, -512, -1])(
     'refuses a file truncated at byte %i',
     endIndex =>
@@ -185,4 +195,22 @@ test('restored settings that cannot be stored apply, and yield to a later change
     ...BACKUP_SETTINGS,
     reminderHour: 7,
   });
+});
+
+test('a backup and a restore keep stored settings that could not be read', async () => {
+  const { services } = await createTestContext();
+  await updateSettings(await createContext(services), BACKUP_SETTINGS);
+  const context = await createContext({
+    ...services,
+    settingsStorage: {
+      ...services.settingsStorage,
+      getItem: () => Promise.reject(new Error('EIO')),
+    },
+  });
+
+  await restoreBytes(context, await saveBackup(context));
+
+  expect((await createContext(services)).state.settings).toEqual(
+    BACKUP_SETTINGS,
+  );
 });
