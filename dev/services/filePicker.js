@@ -1,7 +1,7 @@
 import { decodeFileContent } from '../../src/utils/utf8';
 import { downloadFile } from '../utils/download';
 
-function showFileChooser() {
+function showFileChooser(onPick) {
   const input = Object.assign(document.createElement('input'), {
     type: 'file',
     hidden: true,
@@ -11,7 +11,10 @@ function showFileChooser() {
     input.addEventListener('change', () => resolve(input.files[0]));
     input.addEventListener('cancel', () => resolve(null));
     input.click();
-  }).finally(() => input.remove());
+  }).finally(() => {
+    input.remove();
+    onPick?.();
+  });
 }
 
 function readBinaryString(file) {
@@ -25,8 +28,8 @@ function readBinaryString(file) {
 
 export function createFilePicker(files) {
   return {
-    async pickFile({ maxBytes }) {
-      const file = await showFileChooser();
+    async pickFile({ maxBytes, onPick }) {
+      const file = await showFileChooser(onPick);
       if (!file) {
         return null;
       }
@@ -36,8 +39,8 @@ export function createFilePicker(files) {
         : { name, size, ...decodeFileContent(await readBinaryString(file)) };
     },
 
-    async pickFileCopy({ maxBytes }) {
-      const blob = await showFileChooser();
+    async pickFileCopy({ maxBytes, onPick }) {
+      const blob = await showFileChooser(onPick);
       if (!blob) {
         return null;
       }

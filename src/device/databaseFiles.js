@@ -27,11 +27,22 @@ function getPath(fileName) {
   return `${DATABASE_DIRECTORY}/${fileName}`;
 }
 
-// The journals go last: a database without its journal can be inconsistent.
-async function deleteFile(fileName) {
-  for (const suffix of ['', ...JOURNAL_SUFFIXES]) {
+async function deleteJournals(fileName) {
+  for (const suffix of JOURNAL_SUFFIXES) {
     await deleteIfPresent(getPath(fileName + suffix));
   }
+}
+
+// The journals go last: a database without its journal can be inconsistent.
+async function deleteFile(fileName) {
+  await deleteIfPresent(getPath(fileName));
+  await deleteJournals(fileName);
+}
+
+/** Journals can outlive a connection, and hold copies of the file's pages. */
+async function moveCheckpointedFile(fileName, targetPath) {
+  await deleteJournals(fileName);
+  await moveFile(getPath(fileName), targetPath);
 }
 
 /** iOS refuses an existing target, and SQLite would apply its old journals. */
@@ -50,7 +61,7 @@ export const databaseFiles = {
   },
 
   async renameFile(sourceName, targetName) {
-    await moveFile(getPath(sourceName), await prepareTargetPath(targetName));
+    await moveCheckpointedFile(sourceName, await prepareTargetPath(targetName));
   },
 
   async moveFromCache(path, fileName) {
@@ -59,20 +70,22 @@ export const databaseFiles = {
 
   async moveToCache(fileName, cacheFileName) {
     const path = await prepareExportPath(cacheFileName);
-    await moveFile(getPath(fileName), path);
+    await moveCheckpointedFile(fileName, path);
     return path;
   },
 
-  // The main file moves last, so a new database never meets an old journal.
+  // Journals are copied, so an interruption never leaves the file without them.
   async archiveFile(fileName) {
     const outputDirectory = `${ARCHIVES_DIRECTORY}/${Date.now()}`;
     await mkdir(outputDirectory);
-    for (const suffix of [...JOURNAL_SUFFIXES, '']) {
+    for (const suffix of JOURNAL_SUFFIXES) {
       const path = getPath(fileName + suffix);
       if (await exists(path)) {
-        await moveFile(path, `${outputDirectory}/${fileName}${suffix}`);
+        await copyFile(path, `${outputDirectory}/${fileName}${suffix}`);
       }
     }
+    await moveFile(getPath(fileName), `${outputDirectory}/${fileName}`);
+    await deleteFile(fileName);
   },
 
   deleteArchives: () => deleteIfPresent(ARCHIVES_DIRECTORY),

@@ -1,5 +1,10 @@
 /* global atob */
-import { readFile, stat } from '@dr.pogodin/react-native-fs';
+import {
+  CachesDirectoryPath,
+  readDir,
+  readFile,
+  stat,
+} from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
   keepLocalCopy,
@@ -7,9 +12,10 @@ import {
   saveDocuments,
 } from '@react-native-documents/picker';
 import { decodeFileContent } from '../utils/utf8';
-import { files } from './files';
+import { deleteIfPresent, files } from './files';
 
 const UNKNOWN_FILE_NAME = 'Selected file';
+const COPY_FILE_NAME = 'picked-document';
 const ANDROID_EMPTY_FILE_ERROR = 'No data was copied to the destination file';
 
 // The system's text can name the custodian's file, so only an errno is kept.
@@ -31,18 +37,26 @@ async function readDialogResult(callName, dialog) {
   }
 }
 
+/** A copy that filled the storage stays, in a directory that is not reported. */
+async function deletePartialCopy() {
+  for (const { path } of await readDir(CachesDirectoryPath)) {
+    await deleteIfPresent(`${path}/${COPY_FILE_NAME}`);
+  }
+}
+
 async function copyDocument({ uri, size: reportedSize }, maxBytes) {
   if (reportedSize > maxBytes) {
     return { size: reportedSize, path: null };
   }
   const [copy] = await keepLocalCopy({
-    files: [{ uri, fileName: 'import' }],
+    files: [{ uri, fileName: COPY_FILE_NAME }],
     destination: 'cachesDirectory',
   });
   if (copy.copyError === ANDROID_EMPTY_FILE_ERROR) {
     return { size: 0, path: null };
   }
   if (copy.status === 'error') {
+    await deletePartialCopy();
     throw createPickerError('keepLocalCopy', copy.copyError);
   }
   const path = decodeURIComponent(copy.localUri);
@@ -55,9 +69,10 @@ async function copyDocument({ uri, size: reportedSize }, maxBytes) {
   return { size, path };
 }
 
-async function pickFileCopy({ maxBytes }) {
+async function pickFileCopy({ maxBytes, onPick }) {
   // Every type is allowed, because providers mislabel CSV and JSON.
   const document = await readDialogResult('pick', pick());
+  onPick?.();
   return (
     document && {
       name: document.name ?? UNKNOWN_FILE_NAME,

@@ -5,6 +5,7 @@ import {
   exists,
   mkdir,
   readDir,
+  stat,
   TemporaryDirectoryPath,
   unlink,
   writeFile,
@@ -27,6 +28,10 @@ export function getParentDirectory(path) {
 export async function deleteIfPresent(path) {
   if (await exists(path)) {
     await unlink(path);
+    // Android ignores the result of File.delete().
+    if (await exists(path)) {
+      throw new Error('unlink resolved, but the path still exists');
+    }
   }
 }
 
@@ -48,11 +53,18 @@ function encodeText(text) {
 export const files = {
   async writeFile(fileName, text) {
     const path = await prepareExportPath(fileName);
-    await writeFile(path, encodeText(text), 'base64');
+    await writeFile(path, encodeText(text), 'base64').catch(cause => {
+      // The directory exists; iOS reports every failed write as ENOENT.
+      throw cause.code === 'ENOENT'
+        ? new Error('disk I/O error: call=writeFile', { cause })
+        : cause;
+    });
     return path;
   },
 
   async appendFile(path, text) {
+    // Rejects if the system has evicted the file, which the library would recreate.
+    await stat(path);
     await appendFile(path, encodeText(text), 'base64');
   },
 

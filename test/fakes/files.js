@@ -49,7 +49,8 @@ export function createFakeFileServices(clock) {
     },
   };
 
-  function pickDocument() {
+  function pickDocument(onPick) {
+    onPick?.();
     const { nextFile } = filePicker;
     return nextFile && { ...nextFile, bytes: Buffer.from(nextFile.content) };
   }
@@ -62,8 +63,8 @@ export function createFakeFileServices(clock) {
     isSaveCancelled: false,
     saveError: null,
 
-    async pickFile({ maxBytes }) {
-      const document = pickDocument();
+    async pickFile({ maxBytes, onPick }) {
+      const document = pickDocument(onPick);
       if (!document) {
         return null;
       }
@@ -73,8 +74,8 @@ export function createFakeFileServices(clock) {
         : { name, size, ...decodeFileContent(bytes.toString('latin1')) };
     },
 
-    async pickFileCopy({ maxBytes }) {
-      const document = pickDocument();
+    async pickFileCopy({ maxBytes, onPick }) {
+      const document = pickDocument(onPick);
       if (!document) {
         return null;
       }
