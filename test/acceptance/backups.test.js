@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 import { readFileSync } from 'fs';
-import path from 'path';
 import { getSheet } from '../../src/api/sheets/sheetLists';
 import { MAX_BACKUP_BYTES } from '../../src/config/backup';
 import {
@@ -14,8 +13,8 @@ import {
   runInApp,
   startApp,
 } from '../support/app';
+import { createRefusedFiles, VERSION_1_PATH } from '../support/backupFiles';
 import {
-  alterDatabase,
   BACKUP_SETTINGS,
   createPopulatedBackup,
   selectBackupFile,
@@ -29,7 +28,6 @@ import {
 import { assertEqual } from '../unit/support/assertEqual';
 import { dumpDatabase } from '../unit/support/queries';
 
-const FIXTURE_PATH = path.join(__dirname, '../fixtures/version-1.sqlite');
 const items = createTags(2);
 
 let source, bytes;
@@ -38,8 +36,8 @@ beforeAll(async () => {
   ({ source, bytes } = await createPopulatedBackup());
 });
 
-async function chooseBackup(context, content, size) {
-  selectBackupFile(context, content, size);
+async function chooseBackup(context, content) {
+  selectBackupFile(context, content);
   await pressButtons('Menu', 'Import', 'Restore a backup');
 }
 
@@ -144,7 +142,7 @@ describe('"Restore a backup" on Import', () => {
   test('restores the version 1 fixture, which has no date', async () => {
     const context = await startApp({ items });
 
-    await chooseBackup(context, readFileSync(FIXTURE_PATH));
+    await chooseBackup(context, readFileSync(VERSION_1_PATH));
     expectText('This backup has no date');
     await pressControl('Restore');
 
@@ -152,65 +150,29 @@ describe('"Restore a backup" on Import', () => {
     expectNoText('Item LAP-0001');
   });
 
-  test.each(
-    [
-      [
-        'a truncated file',
-        /incomplete or damaged/,
-        () => bytes.subarray(0, -4096),
-      ],
-      [
-        "another app's database",
-        /another app's database/,
-        () =>
-          alterDatabase(
-            [],
-            'CREATE TABLE items (name)',
-            'PRAGMA user_version = 40',
-          ),
-      ],
-      [
-        'an added trigger',
-        /altered outside LendTag/,
-        () =>
-          alterDatabase(
-            bytes,
-            'CREATE TRIGGER extra AFTER INSERT ON items BEGIN DELETE FROM reminders; END',
-          ),
-      ],
-      [
-        'a newer version',
-        /newer version/,
-        () => alterDatabase(bytes, 'PRAGMA user_version = 99'),
-      ],
-      ['a CSV', /isn't a LendTag backup/, () => 'name,assetTag\nDrill,T-1\n'],
-      [
-        'a file over the limit',
-        /larger than 1 GB/,
-        () => bytes,
-        MAX_BACKUP_BYTES + 1,
-      ],
-    ].map(([name, pattern, createContent, size]) => ({
-      name,
-      pattern,
-      createContent,
-      size,
-    })),
-  )(
-    'refuses $name with the cause',
-    async ({ pattern, createContent, size }) => {
-      const content = await createContent();
-      const context = await startApp({ items });
-      const tablesBefore = dumpDatabase(context);
+  test('refuses each wrong file with its cause', async () => {
+    const refusedFiles = [
+      ...(await createRefusedFiles(bytes)),
+      {
+        pattern: /larger than 1 GB/,
+        content: bytes,
+        size: MAX_BACKUP_BYTES + 1,
+      },
+    ];
+    const context = await startApp({ items });
+    const tablesBefore = dumpDatabase(context);
+    await pressButtons('Menu', 'Import');
 
-      await chooseBackup(context, content, size);
-
+    for (const { content, pattern, size } of refusedFiles) {
+      selectBackupFile(context, content, size);
+      await pressControl('Restore a backup');
       expectText(pattern);
       expectNoText('Restore this backup?');
-      expect(dumpDatabase(context)).toEqual(tablesBefore);
-      expect(context.services.settingsStorage.values.size).toBe(0);
-    },
-  );
+    }
+
+    expect(dumpDatabase(context)).toEqual(tablesBefore);
+    expect(context.services.settingsStorage.values.size).toBe(0);
+  });
 
   test('is cancelled by leaving the screen while the file is checked', async () => {
     const context = await startApp({ items });

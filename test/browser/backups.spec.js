@@ -1,9 +1,10 @@
 const fs = require('node:fs');
-const path = require('node:path');
+const {
+  createRefusedFiles,
+  VERSION_1_PATH,
+} = require('../support/backupFiles');
 const { createAppDriver } = require('./support/appDriver');
 const { test, expect } = require('./support/fixtures');
-
-const FIXTURE_PATH = path.join(__dirname, '../fixtures/version-1.sqlite');
 
 /** Every table and the stored settings. */
 function readData(page) {
@@ -20,6 +21,27 @@ function readData(page) {
       const settings = await services.settingsStorage.getItem('settings');
       return { tables, settings: JSON.parse(settings) };
     }),
+  );
+}
+
+/** Suspends the next call of a service, on `fileName` if given, until `window.resumeCall()`. */
+function suspendCall(page, ...call) {
+  return page.evaluate(
+    ([serviceName, methodName, fileName]) =>
+      window.lendtagDev.runWithAppUnmounted(services => {
+        const service = services[serviceName];
+        const method = service[methodName];
+        service[methodName] = async (...input) => {
+          if (!fileName || input[0] === fileName) {
+            service[methodName] = method;
+            await new Promise(resolve => {
+              window.resumeCall = resolve;
+            });
+          }
+          return method(...input);
+        };
+      }),
+    call,
   );
 }
 
@@ -84,15 +106,13 @@ test('wrong files are refused, the version 1 fixture restores, and its deletion 
   app,
   page,
 }) => {
-  const fixtureBytes = fs.readFileSync(FIXTURE_PATH);
+  const fixtureBytes = fs.readFileSync(VERSION_1_PATH);
   await page.goto('/');
   await app.pressControl('Import');
 
-  for (const endIndex of [-1, -4096]) {
-    await chooseBackup(page, Buffer.from('name,assetTag\nDrill,T-1\n'));
-    await app.expectText("isn't a LendTag backup");
-    await chooseBackup(page, fixtureBytes.subarray(0, endIndex));
-    await app.expectText('incomplete or damaged');
+  for (const { content, pattern } of await createRefusedFiles(fixtureBytes)) {
+    await chooseBackup(page, content);
+    await app.expectText(pattern);
   }
   await chooseBackup(page, fixtureBytes);
   await app.pressControl('Restore');
@@ -103,4 +123,48 @@ test('wrong files are refused, the version 1 fixture restores, and its deletion 
   await app.expectText('All data deleted.');
   await page.reload();
   await app.expectText('No items yet');
+});
+
+for (const [methodName, fileName, expectedText] of [
+  ['deleteFile', 'lendtag.db', 'Old drill'],
+  ['renameFile', 'staged.db', 'Item CART'],
+]) {
+  test(`a restore that is killed before ${methodName} leaves "${expectedText}"`, async ({
+    app,
+    page,
+  }) => {
+    await app.startWithInventory('name,assetTag\nOld drill,T-1');
+    await suspendCall(page, 'databaseFiles', methodName, fileName);
+    await app.pressButtons('Menu', 'Import');
+    await chooseBackup(page, fs.readFileSync(VERSION_1_PATH));
+    await app.pressControl('Restore');
+    await page.waitForFunction(() => 'resumeCall' in window);
+
+    await page.reload();
+
+    await expect(page.getByText(/^(Old drill|Item CART)$/)).toHaveText([
+      expectedText,
+    ]);
+  });
+}
+
+test('an export started during another downloads the same complete file', async ({
+  app,
+  page,
+}) => {
+  const rows = Array.from({ length: 600 }, (_, index) => `Drill,T-${index}`);
+  const downloads = [];
+  page.on('download', download => downloads.push(download));
+  await app.startWithInventory(['name,assetTag', ...rows].join('\n'));
+  await suspendCall(page, 'files', 'appendFile');
+
+  await app.pressButtons('Menu', 'Export', 'Inventory as CSV', 'Back');
+  await app.pressButtons('Menu', 'Export', 'Inventory as CSV');
+  await page.evaluate(() => window.resumeCall());
+
+  await expect.poll(() => downloads.length).toBe(2);
+  for (const download of downloads) {
+    const text = fs.readFileSync(await download.path(), 'utf8');
+    expect(text.replaceAll('"', '').match(/^Drill,T-\d+/gm)).toEqual(rows);
+  }
 });

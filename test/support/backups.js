@@ -2,7 +2,6 @@ import { restoreBackup } from '../../src/api/data/backupRestore';
 import { createBackup } from '../../src/api/data/backups';
 import { reconcileReminders } from '../../src/api/loans/reminders';
 import { updateSettings } from '../../src/api/preferences/settings';
-import { createFakeDatabaseFile } from '../fakes/database';
 import { createPopulatedContext } from '../unit/support/populatedDatabase';
 
 export const BACKUP_SETTINGS = {
@@ -33,12 +32,4 @@ export function selectBackupFile({ services }, content, size) {
 export function restoreBytes(context, bytes) {
   selectBackupFile(context, bytes);
   return restoreBackup(context, () => true);
-}
-
-/** Returns the database `bytes` after `statements` have run on a copy. */
-export async function alterDatabase(bytes, ...statements) {
-  const file = createFakeDatabaseFile({ bytes: new Uint8Array(bytes) });
-  await file.openDatabase();
-  statements.forEach(sql => file.query(sql));
-  return Buffer.from(file.exportBytes());
 }

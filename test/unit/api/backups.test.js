@@ -1,11 +1,10 @@
 import { readFileSync } from 'fs';
-import path from 'path';
 import { createContext } from '../../../src/api/context';
 import { createBackup, getLastBackupAt } from '../../../src/api/data/backups';
 import { updateSettings } from '../../../src/api/preferences/settings';
 import { createFakeDatabaseFile } from '../../fakes/database';
+import { alterDatabase, VERSION_1_PATH } from '../../support/backupFiles';
 import {
-  alterDatabase,
   BACKUP_SETTINGS,
   createPopulatedBackup,
   restoreBytes,
@@ -19,7 +18,6 @@ import {
 import { assertEqual } from '../support/assertEqual';
 import { dumpDatabase, expectRefusal } from '../support/queries';
 
-const FIXTURE_PATH = path.join(__dirname, '../../fixtures/version-1.sqlite');
 const ENGINES = {
   current: {},
   legacy: { loadEngine: async () => require('sql.js-legacy') },
@@ -66,7 +64,7 @@ test.each([
 test.each(Object.keys(ENGINES))(
   "the version 1 fixture restores whole on the %s SQLite, keeping the phone's settings",
   async engine => {
-    const bytes = readFileSync(FIXTURE_PATH);
+    const bytes = readFileSync(VERSION_1_PATH);
     const upgraded = await createTestContext(
       createOptions(engine, new Uint8Array(bytes)),
     );
