@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 import { ActionBar } from '../../components/ActionBar';
-import { Card, LabeledValue } from '../../components/Card';
+import { LabeledValue } from '../../components/Card';
 import { Columns } from '../../components/layout';
 import { formatDateTime } from '../../domain/dateLabels';
 import { useAction } from '../../hooks/useAction';
@@ -9,10 +9,10 @@ import { capitalizeText } from '../../utils/text';
 import { CopyToCartButton } from './CopyToCartButton';
 import { LabeledParagraph, SheetBody } from './SheetBody';
 
-function RejectionCard({ sheet }) {
+function RejectionDetails({ sheet }) {
   const today = useSelector(selectToday);
   return (
-    <Card>
+    <>
       <Columns>
         <LabeledValue
           label="Rejected by"
@@ -24,7 +24,7 @@ function RejectionCard({ sheet }) {
         />
       </Columns>
       <LabeledParagraph label="Reason" text={sheet.rejectionReason} />
-    </Card>
+    </>
   );
 }
 
@@ -33,10 +33,9 @@ export function RejectedSheet({ sheet }) {
   const action = useAction();
   return (
     <>
-      <SheetBody
-        sheet={sheet}
-        panel={sheet.rejectedAt && <RejectionCard sheet={sheet} />}
-      />
+      <SheetBody sheet={sheet}>
+        {sheet.rejectedAt && <RejectionDetails sheet={sheet} />}
+      </SheetBody>
       <ActionBar action={action}>
         <CopyToCartButton sheet={sheet} action={action} />
       </ActionBar>

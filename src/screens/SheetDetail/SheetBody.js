@@ -31,7 +31,7 @@ export function LabeledParagraph({ label, text }) {
   );
 }
 
-function SummaryCard({ sheet, today, progressAction }) {
+function SummaryCard({ sheet, today, progressAction, children }) {
   const progressRemark = getProgressRemark(sheet, today);
   const isPurposeLong = sheet.purpose?.length > MAX_COLUMN_TEXT_LENGTH;
   const location = sheet.locationText && (
@@ -74,18 +74,20 @@ function SummaryCard({ sheet, today, progressAction }) {
           {progressAction}
         </SplitRow>
       )}
+      {children}
     </Card>
   );
 }
 
 /**
- * The sheet's summary, then its rows. `progressAction` is a control at the foot
- * of the summary. With `onRemoveRow`, each row has a remove button.
+ * The sheet's summary, then its rows. The control `progressAction` and any
+ * `children` end the summary. With `onRemoveRow`, each row has a remove button.
  */
 export function SheetBody({
   sheet,
   progressAction,
   onRemoveRow,
+  children,
   ...listProps
 }) {
   const today = useSelector(selectToday);
@@ -100,7 +102,9 @@ export function SheetBody({
           sheet={sheet}
           today={today}
           progressAction={progressAction}
-        />
+        >
+          {children}
+        </SummaryCard>
       }
       title={`Items · ${sheet.items.length}`}
       rows={sheet.items}
