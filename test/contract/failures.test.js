@@ -76,6 +76,22 @@ test('a refusal on Android is read from the storage after a relaunch', async () 
   expect(await permissions.getStatus('camera')).toBe('denied');
 });
 
+test('a picked file whose provider never delivers it times out', async () => {
+  const phone = installNativeStubs('android');
+  Object.assign(phone.modules.RNDocumentPicker, {
+    pick: async () => [{ uri: 'content://drive/1', name: 'items.csv' }],
+    keepLocalCopy: createPendingPromise,
+  });
+  const { filePicker } = loadGuardedServices(phone);
+  jest.useFakeTimers();
+
+  const call = filePicker.pickFile({ maxBytes: 100 });
+
+  expect(await getRejectionAfter(60000, call)).toMatchObject({
+    name: 'TimeoutError',
+  });
+});
+
 describe("index.js's services, guarded", () => {
   let services;
 
