@@ -134,6 +134,6 @@ export function RequestsScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  groupHeader: { minHeight: sizes.listRow, alignContent: 'center' },
+  groupHeader: { minHeight: sizes.listRow },
   shortcuts: { flexShrink: 1, columnGap: spacing.lg },
 });
