@@ -76,6 +76,32 @@ describe('a draft', () => {
   });
 });
 
+describe('a handover cancels the reminders of its loan', () => {
+  async function editDraft(context, assetTag) {
+    await openFirstSheet();
+    await pressControl('Edit');
+    await scanCodes(context, assetTag);
+  }
+
+  test.each([
+    ['a new draft', fillCart, ['Get approval', 'Create approval sheet']],
+    ['a request', fillCart, ['Get approval', 'Create request (JSON)']],
+    ['an edited draft', editDraft, ['Save draft · 3']],
+  ])('when the cart is saved as %s', async (_, scanTag, commitLabels) => {
+    const context = await startWithSheet('draft', {
+      seedRecords: seedContext => checkOutTags(seedContext, [TAG_C]),
+    });
+    const { notifications } = context.services;
+
+    await scanTag(context, TAG_C);
+    await pressControl('Check in and add');
+    expect(notifications.listScheduled()).not.toEqual([]);
+    await pressButtons(...commitLabels);
+
+    expect(notifications.listScheduled()).toEqual([]);
+  });
+});
+
 describe("a pending sheet's only item", () => {
   const ROUTES = {
     async lent(context, expectWarning) {

@@ -9,10 +9,13 @@ import {
 } from '../effects';
 import { definePagedQuery, defineQuery, queries } from '../queries';
 
+// Saving a cart as a sheet applies its handovers, which end loans.
+const CART_COMMIT_EFFECTS = [invalidateRecords, updateReminders];
+
 export const SHEET_OPERATIONS = {
-  createDraftSheet: [draftSheets.createDraftSheet, invalidateRecords],
+  createDraftSheet: [draftSheets.createDraftSheet, ...CART_COMMIT_EFFECTS],
   loadDraftIntoCart: [draftSheets.loadDraftIntoCart],
-  updateDraftSheet: [draftSheets.updateDraftSheet, invalidateRecords],
+  updateDraftSheet: [draftSheets.updateDraftSheet, ...CART_COMMIT_EFFECTS],
   discardDraftSheet: [draftSheets.discardDraftSheet, invalidateRecords],
   submitSheet: [draftSheets.submitSheet, invalidateRecords],
   removeSheetItems: [approvals.removeSheetItems, invalidateRecords],
@@ -29,7 +32,7 @@ export const SHEET_OPERATIONS = {
     updateReminders,
     requestNotificationPermission,
   ],
-  createRequest: [sheetExports.createRequest, invalidateRecords],
+  createRequest: [sheetExports.createRequest, ...CART_COMMIT_EFFECTS],
   exportRequests: [sheetExports.exportRequests, invalidateRecords],
   shareSheetPdf: [sheetExports.shareSheetPdf],
 };
