@@ -8,12 +8,12 @@ const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 // For each file name, valid text and its invalid replacement.
 const MUTATIONS = {
   'AppDelegate.swift': ['    else {', '    {'],
-  'CKCamera.kt': ['?: continue', '?: { continue'],
+  'CKCamera.kt': ['}.minByOrNull', '.minByOrNull'],
   'Info.plist': ['</dict>', ''],
   'MainActivity.kt': ['ReactActivity()', 'ReactActivity('],
   'PrivacyInfo.xcprivacy': ['<key>NSPrivacyTracking</key>', ''],
   'project.pbxproj': ['archiveVersion = 1;', 'archiveVersion = 1'],
-  'RealCamera.swift': ['in metadataObjects {', 'in metadataObjects'],
+  'RealCamera.swift': ['getDistance($1.bounds) }', 'getDistance($1.bounds }'],
   'SQLite.m': ['sqlite3_errmsg(db)]];', 'sqlite3_errmsg(db)];'],
   'SQLitePlugin.java': ['is kept"));', 'is kept"))'],
 };
