@@ -24,7 +24,9 @@ export function CardSegment({ isFirst, isLast, tone, children }) {
 export function SegmentHeading({ title, tone, children }) {
   return (
     <SplitRow canWrap style={styles.heading}>
-      <CardTitle color={tone}>{title}</CardTitle>
+      <View style={styles.title}>
+        <CardTitle color={tone}>{title}</CardTitle>
+      </View>
       {children}
     </SplitRow>
   );
@@ -46,6 +48,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
   },
+  title: { flexShrink: 1, paddingVertical: spacing.sm },
   heading: {
     minHeight: sizes.touchTarget,
     marginVertical: -spacing.xs - spacing.xxs,

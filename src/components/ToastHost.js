@@ -56,6 +56,9 @@ function renderMessage({ isVisible, text1, props: { tone, ...undoProps } }) {
 
 const TOAST_CONFIG = { message: renderMessage };
 
+// On Android the library animates in JavaScript, which would delay the lists.
+const NO_ANIMATION = { type: 'timing', duration: 0 };
+
 export function ToastHost() {
   const { top } = useSafeAreaInsets();
   return (
@@ -63,6 +66,7 @@ export function ToastHost() {
       type="message"
       config={TOAST_CONFIG}
       topOffset={top + spacing.xxs}
+      animationConfig={NO_ANIMATION}
       swipeable={false}
     />
   );

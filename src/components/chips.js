@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { CONDITION_LABELS } from '../domain/conditions';
 import { STATUS_LABELS } from '../domain/itemStatus';
 import { radii, spacing, tones } from '../theme';
 import { mapValues } from '../utils/objects';
@@ -32,13 +31,6 @@ export function Chip({ label, tone }) {
 
 export function StatusChip({ status }) {
   return <Chip label={STATUS_LABELS[status]} tone={STATUS_TONES[status]} />;
-}
-
-/** Renders nothing for an item that is OK. */
-export function ConditionWarningChip({ condition }) {
-  return condition === 'ok' ? null : (
-    <Chip label={CONDITION_LABELS[condition]} tone="warning" />
-  );
 }
 
 export const toneBackgrounds = StyleSheet.create(

@@ -4,6 +4,7 @@ import { ROUTES } from '../config/routes';
 import { describeWaitingCart } from '../domain/cartLabels';
 import { isCartWaiting } from '../domain/carts';
 import { selectToday } from '../store/deviceSlice';
+import { preloadQuery } from '../store/queries';
 import { useDialogs } from './useDialogs';
 import { useOperations } from './useRuntime';
 
@@ -25,7 +26,9 @@ export function useOpenCart() {
 
   return async function openCart(cartType, { itemId, sheetId } = {}) {
     const { routeName, title } = CART_SCREENS[cartType];
-    const cart = await operations.getCart(cartType);
+    const readCart = () => preloadQuery(store.dispatch, 'cart', cartType);
+    const cart = await readCart();
+    let shouldDiscard = Object.values(cart.details).some(Boolean);
     if (isCartWaiting(cart)) {
       const shouldContinue = await confirmAction({
         title,
@@ -36,10 +39,9 @@ export function useOpenCart() {
       if (shouldContinue === null) {
         return;
       }
-      if (!shouldContinue) {
-        await operations.discardCart({ cartType });
-      }
-    } else if (Object.values(cart.details).some(Boolean)) {
+      shouldDiscard = !shouldContinue;
+    }
+    if (shouldDiscard) {
       await operations.discardCart({ cartType });
     }
     if (itemId) {
@@ -47,6 +49,9 @@ export function useOpenCart() {
     }
     if (sheetId) {
       await operations.copySheetToCart({ cartType, sheetId });
+    }
+    if (isCartWaiting(cart) || shouldDiscard || sheetId) {
+      await readCart();
     }
     navigation.navigate(routeName, undefined, { pop: true });
   };

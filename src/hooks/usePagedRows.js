@@ -10,7 +10,7 @@ const FIRST_SCREEN_ROW_COUNT = 6;
  * not delay the answer to a keystroke or a tap.
  */
 export function usePagedRows(query) {
-  const { data, hasNextPage, isFetching, fetchNextPage } = query;
+  const { data, hasNextPage, fetchNextPage } = query;
   const loadedRows = useMemo(
     () => data?.pages.flatMap(page => page.rows) ?? NO_ROWS,
     [data],
@@ -24,7 +24,7 @@ export function usePagedRows(query) {
   }, [loadedRows, deferredRows]);
 
   function loadNextPage() {
-    if (hasNextPage && !isFetching && deferredRows === loadedRows) {
+    if (hasNextPage && deferredRows === loadedRows) {
       fetchNextPage();
     }
   }

@@ -2,13 +2,13 @@ import { getItemCounts } from '../api/items/itemLists';
 import { reconcileReminders } from '../api/loans/reminders';
 import { ensurePermission } from '../api/preferences/permissions';
 import { resetNavigation } from './deviceSlice';
-import { queries, RECORDS_TAG } from './queries';
+import { DETAIL_TAG, queries, RECORDS_TAG } from './queries';
 
 // An effect runs after its operation, with `{ dispatch, context, argument,
 // result, hasSucceeded }`. It is not awaited, so it never delays a commit.
 
 export function invalidateRecords({ dispatch }) {
-  dispatch(queries.util.invalidateTags([RECORDS_TAG]));
+  dispatch(queries.util.invalidateTags([DETAIL_TAG, RECORDS_TAG]));
 }
 
 export function updateReminders({ context }) {

@@ -9,6 +9,11 @@ import { capitalizeText } from '../utils/text';
 /** Provided by every query; invalidating it rereads all that is on screen. */
 export const RECORDS_TAG = 'Records';
 
+/** Provided by the record of a screen that covers the lists, to be reread first. */
+export const DETAIL_TAG = 'Detail';
+
+const PRELOAD_RETENTION_MS = 1000;
+
 async function runRead(
   { operation, argument },
   { endpoint, extra: context, signal },
@@ -64,27 +69,38 @@ export function definePagedQuery(build, operation) {
 }
 
 /**
- * RTK Query keeps the previous `data` when a reread fails. This module makes
- * every generated hook return it as `staleData` until a read succeeds, so that
- * no screen shows it as current.
+ * What a screen gets of a query. It leaves out the request's status, so a reread
+ * renders nothing unless its data differs. RTK Query keeps the previous `data`
+ * when a reread fails; that becomes `staleData`, so no screen shows it as current.
  */
-const staleDataModule = {
-  name: Symbol('staleData'),
+export function selectScreenState({
+  data,
+  currentData,
+  error,
+  isError,
+  hasNextPage,
+}) {
+  return {
+    data: error ? undefined : data,
+    staleData: error && currentData,
+    isError,
+    hasNextPage,
+  };
+}
+
+/** Makes `selectScreenState` the default of every generated hook. */
+const screenStateModule = {
+  name: Symbol('screenState'),
   init: api => ({
     injectEndpoint(endpointName, { infiniteQueryOptions }) {
       const suffix = infiniteQueryOptions ? 'InfiniteQuery' : 'Query';
       const hookName = `use${capitalizeText(endpointName)}${suffix}`;
       const useQuery = api[hookName];
-      api[hookName] = function useCurrentQuery(argument, options) {
-        const query = useQuery(argument, options);
-        return query.error
-          ? {
-              ...query,
-              data: undefined,
-              currentData: undefined,
-              staleData: query.currentData,
-            }
-          : query;
+      api[hookName] = function useScreenQuery(argument, options) {
+        return useQuery(argument, {
+          selectFromResult: selectScreenState,
+          ...options,
+        });
       };
     },
   }),
@@ -93,15 +109,25 @@ const staleDataModule = {
 const createApi = buildCreateApi(
   coreModule(),
   reactHooksModule(),
-  staleDataModule,
+  screenStateModule,
 );
 
 /** Each module of ./subjects injects its own endpoints. */
 export const queries = createApi({
   reducerPath: 'queries',
   baseQuery: runRead,
-  tagTypes: [RECORDS_TAG],
+  tagTypes: [RECORDS_TAG, DETAIL_TAG],
   // SQLite is local, so a result is kept only while a screen shows it.
   keepUnusedDataFor: 0,
   endpoints: () => ({}),
 });
+
+/** Reads a query for a screen that is about to open, so its first render has data. */
+export function preloadQuery(dispatch, endpointName, argument) {
+  const subscription = dispatch(
+    queries.endpoints[endpointName].initiate(argument, { forceRefetch: true }),
+  );
+  return subscription
+    .unwrap()
+    .finally(() => setTimeout(subscription.unsubscribe, PRELOAD_RETENTION_MS));
+}

@@ -64,6 +64,7 @@ export const sizes = {
   headerRow: 50,
   floatingButton: 60,
   actionCard: 64,
+  actionCardWidth: 52,
   smallIcon: 14,
   icon: 18,
   largeIcon: 24,

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { getUserMessage } from '../../domain/AppError';
 import { describeScanResult } from '../../domain/cartLabels';
@@ -8,6 +8,7 @@ import { useDialogs } from '../../hooks/useDialogs';
 import { useOperations } from '../../hooks/useRuntime';
 import { hideToast, showErrorToast } from '../../shell/toasts';
 import { selectPermissions, selectToday } from '../../store/deviceSlice';
+import { selectScreenState } from '../../store/queries';
 import { useCartQuery } from '../../store/subjects/carts';
 import { CompactHeader } from '../AppHeader';
 import { RecordLoader } from '../EmptyState';
@@ -15,6 +16,10 @@ import { Screen } from '../Screen';
 import { WedgeScope } from '../WedgeScope';
 import { CartContext } from './CartContext';
 import { ModeSwitch } from './ModeSwitch';
+
+function selectCartState(query) {
+  return { ...selectScreenState(query), loadedAt: query.fulfilledTimeStamp };
+}
 
 /** The value of CartContext, and the `{ tone, message }` of the latest edit. */
 function useEditor(cartType, sheetId) {
@@ -45,14 +50,28 @@ function useEditor(cartType, sheetId) {
   return { editor, result };
 }
 
+const CartHeader = memo(function CartHeader({ title, mode, onModeChange }) {
+  const { saveInputMode } = useOperations();
+
+  function changeMode(nextMode) {
+    onModeChange(nextMode);
+    saveInputMode(nextMode).catch(showErrorToast);
+  }
+
+  return (
+    <CompactHeader title={title}>
+      {mode && <ModeSwitch mode={mode} onChange={changeMode} />}
+    </CompactHeader>
+  );
+});
+
 /**
  * The frame of Check-out, Check-in and Draft edit. `Content` receives `session`:
  * the `cart`, the input `mode`, the latest `result` and the commit's `action`.
  */
 export function CartScreen({ cartType, sheetId, title, Content }) {
-  const { saveInputMode } = useOperations();
   const { dismissDialog } = useDialogs();
-  const query = useCartQuery(cartType);
+  const query = useCartQuery(cartType, { selectFromResult: selectCartState });
   const action = useAction();
   const { editor, result } = useEditor(cartType, sheetId);
   const isCameraDenied = useSelector(selectPermissions).camera === 'denied';
@@ -61,11 +80,6 @@ export function CartScreen({ cartType, sheetId, title, Content }) {
 
   // A toast would cover this header's controls.
   useFocusEffect(hideToast);
-
-  function changeMode(nextMode) {
-    setChosenMode(nextMode);
-    saveInputMode(nextMode).catch(showErrorToast);
-  }
 
   function handleBurst(code) {
     // An open question is about the cart as it was before this read.
@@ -79,11 +93,11 @@ export function CartScreen({ cartType, sheetId, title, Content }) {
     <WedgeScope onRead={handleBurst}>
       <Screen
         header={
-          <CompactHeader title={title}>
-            {mode && !isCameraDenied && (
-              <ModeSwitch mode={mode} onChange={changeMode} />
-            )}
-          </CompactHeader>
+          <CartHeader
+            title={title}
+            mode={!isCameraDenied && mode}
+            onModeChange={setChosenMode}
+          />
         }
       >
         <CartContext value={editor}>
@@ -96,7 +110,7 @@ export function CartScreen({ cartType, sheetId, title, Content }) {
                   isCameraDenied,
                   result,
                   action,
-                  loadedAt: query.fulfilledTimeStamp,
+                  loadedAt: query.loadedAt,
                 }}
               />
             )}

@@ -11,7 +11,7 @@ import { QueryFallback } from '../EmptyState';
 import { ListRow } from '../ListRow';
 import { SearchSummary } from '../SearchSummary';
 import { SectionTitle } from '../SectionTitle';
-import { Touchable } from '../Touchable';
+import { SegmentTouchable } from '../SegmentTouchable';
 import { useCartEditor } from './CartContext';
 import { MessageRow } from './CartList';
 import { SegmentList } from './SegmentList';
@@ -20,7 +20,7 @@ function ChecklistRow({ item, cartRow }) {
   const { editCart } = useCartEditor();
   const isChecked = Boolean(cartRow);
   return (
-    <Touchable
+    <SegmentTouchable
       role="checkbox"
       aria-checked={isChecked}
       onPress={() =>
@@ -28,7 +28,6 @@ function ChecklistRow({ item, cartRow }) {
           ? editCart('removeCartItems', { itemIds: [item.id] })
           : editCart('addItemToCart', { itemId: item.id })
       }
-      style={styles.row}
     >
       <Checkbox isChecked={isChecked} />
       <ListRow
@@ -42,7 +41,7 @@ function ChecklistRow({ item, cartRow }) {
           { tone: 'warning', text: describeRowDefect(cartRow ?? item) },
         ]}
       />
-    </Touchable>
+    </SegmentTouchable>
   );
 }
 
@@ -100,14 +99,5 @@ export const Checklist = memo(function Checklist({ cart, search }) {
 });
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    marginHorizontal: -spacing.md,
-    marginVertical: -spacing.xs,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
-  },
   summary: { paddingBottom: spacing.xs },
 });

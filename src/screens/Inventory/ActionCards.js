@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import { cardStyles } from '../../components/Card';
@@ -14,12 +14,13 @@ import { useCartCountsQuery } from '../../store/subjects/carts';
 import { colors, radii, sizes, spacing, tones } from '../../theme';
 
 function ActionCard({ label, icon, badge, onPress }) {
+  const flexBasis = sizes.actionCardWidth * useWindowDimensions().fontScale;
   return (
     <Touchable
       aria-label={label}
       accessibilityHint={badge}
       onPress={onPress}
-      style={[cardStyles.surface, styles.card]}
+      style={[cardStyles.surface, styles.card, { flexBasis }]}
     >
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg
@@ -101,9 +102,14 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
   },
-  cards: { flexDirection: 'row', gap: spacing.sm, paddingTop: spacing.xxs },
+  cards: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    paddingTop: spacing.xxs,
+  },
   card: {
-    flex: 1,
+    flexGrow: 1,
     minHeight: sizes.actionCard,
     justifyContent: 'space-between',
     paddingHorizontal: spacing.sm + spacing.xxs,

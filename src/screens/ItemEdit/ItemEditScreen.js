@@ -29,8 +29,8 @@ function ItemEditor({ item }) {
         runTask={runTask}
         header={
           <>
-            <StatusCard item={item} itemActions={itemActions} />
-            <ItemFields form={form} />
+            <StatusCard item={item} runTask={runTask} />
+            <ItemFields control={form.control} setValue={form.setValue} />
           </>
         }
       />
@@ -67,7 +67,7 @@ function NewItemScreen({ assetTag, cartTarget }) {
   return (
     <Screen title="New item">
       <ScrollBody>
-        <ItemFields form={form} />
+        <ItemFields control={form.control} setValue={form.setValue} />
       </ScrollBody>
       <ActionBar action={action}>
         <Button label="Save" onPress={submitForm} />

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/buttons';
 import { Card } from '../../components/Card';
@@ -10,7 +10,7 @@ import { useOperations } from '../../hooks/useRuntime';
 import { showToast } from '../../shell/toasts';
 import { radii } from '../../theme';
 
-export function ItemFields({ form: { control, setValue } }) {
+export const ItemFields = memo(function ItemFields({ control, setValue }) {
   const { playHaptic } = useOperations();
   const [isScanning, setIsScanning] = useState(false);
 
@@ -63,6 +63,6 @@ export function ItemFields({ form: { control, setValue } }) {
       <FormTextField control={control} name="notes" label="Notes" multiline />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({ camera: { borderRadius: radii.card } });

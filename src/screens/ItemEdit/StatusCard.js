@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
@@ -20,6 +21,7 @@ import { selectToday } from '../../store/deviceSlice';
 import { sizes, spacing } from '../../theme';
 import { capitalizeText } from '../../utils/text';
 import { NextReminder } from './NextReminder';
+import { useItemActions } from './useItemActions';
 
 /** A bold value whose touch target extends over the label above it. */
 function ValueButton({ actionLabel, value, icon, onPress }) {
@@ -68,7 +70,8 @@ function LoanFields({ item, itemActions, today }) {
 }
 
 /** The item's tag and status, who has it or reserves it, and where it was last seen. */
-export function StatusCard({ item, itemActions }) {
+export const StatusCard = memo(function StatusCard({ item, runTask }) {
+  const itemActions = useItemActions({ item, runTask });
   const today = useSelector(selectToday);
   const { lastSighting, loanSequence } = item;
   const defect = describeDefect(item);
@@ -113,7 +116,7 @@ export function StatusCard({ item, itemActions }) {
       {loanSequence && <NextReminder dueDate={item.dueDate} />}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },

@@ -3,7 +3,7 @@ import { lookUpCode } from '../../api/items/scanning';
 import * as corrections from '../../api/loans/corrections';
 import { listUndoableItems, undoCommit } from '../../api/loans/undo';
 import { invalidateRecords, updateReminders } from '../effects';
-import { definePagedQuery, defineQuery, queries } from '../queries';
+import { definePagedQuery, defineQuery, DETAIL_TAG, queries } from '../queries';
 
 export const ITEM_OPERATIONS = {
   saveItem: [items.saveItem, invalidateRecords, updateReminders],
@@ -31,7 +31,7 @@ export const ITEM_OPERATIONS = {
 export const { useItemQuery, useItemHistoryInfiniteQuery } =
   queries.injectEndpoints({
     endpoints: build => ({
-      item: defineQuery(build, items.getItem),
+      item: defineQuery(build, items.getItem, [DETAIL_TAG]),
       itemHistory: definePagedQuery(build, items.listItemHistory),
     }),
   });

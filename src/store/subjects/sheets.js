@@ -7,7 +7,7 @@ import {
   requestNotificationPermission,
   updateReminders,
 } from '../effects';
-import { definePagedQuery, defineQuery, queries } from '../queries';
+import { definePagedQuery, defineQuery, DETAIL_TAG, queries } from '../queries';
 
 // Saving a cart as a sheet applies its handovers, which end loans.
 const CART_COMMIT_EFFECTS = [invalidateRecords, updateReminders];
@@ -46,7 +46,7 @@ export const {
   endpoints: build => ({
     sheets: definePagedQuery(build, sheetLists.listSheets),
     sheetCounts: defineQuery(build, sheetLists.getSheetCounts),
-    sheet: defineQuery(build, sheetLists.getSheet),
+    sheet: defineQuery(build, sheetLists.getSheet, [DETAIL_TAG]),
     pendingSheetIds: defineQuery(build, sheetLists.getPendingSheetIds),
   }),
 });
