@@ -233,7 +233,7 @@ test('11. an exported CSV gives a fresh install the same 3 items', async () => {
 
   const target = await startApp();
   await chooseImportFile(target, source.services.share.sharedFiles[0].text);
-  expectText(/This backup restores/);
+  expectText(/3 valid rows/);
   await pressButtons('Confirm import', 'Done');
 
   expectText('Cable, 3m');

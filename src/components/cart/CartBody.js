@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { isCartWaiting } from '../../domain/carts';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { ActionBar } from '../ActionBar';
 import { ButtonRow } from '../buttons';
 import { cardStyles } from '../Card';
@@ -43,8 +43,29 @@ function CameraCard({ result, isPaused }) {
   );
 }
 
-function CameraNotice() {
-  return !useIsKeyboardVisible() && <PermissionNotice name="camera" />;
+/** Scrolls only when the keyboard or large text leaves too little room. */
+function DetailsPanel({ details, isCameraDenied }) {
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const [hasFocus, setHasFocus] = useState(false);
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      alwaysBounceVertical={false}
+      onFocus={() => setHasFocus(true)}
+      onBlur={() => setHasFocus(false)}
+      style={[
+        styles.details,
+        details && styles.filledDetails,
+        hasFocus && isKeyboardVisible && styles.editedDetails,
+      ]}
+      contentContainerStyle={[layoutStyles.content, styles.controls]}
+    >
+      {details}
+      {isCameraDenied && !isKeyboardVisible && (
+        <PermissionNotice name="camera" />
+      )}
+    </ScrollView>
+  );
 }
 
 /**
@@ -60,16 +81,7 @@ export function CartBody({ session, details, children, ...listProps }) {
   return (
     <>
       <Fill style={styles.body}>
-        {/* Scrolls only when the keyboard or large text leaves too little room. */}
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          style={styles.details}
-          contentContainerStyle={[layoutStyles.content, styles.controls]}
-        >
-          {details}
-          {isCameraDenied && <CameraNotice />}
-        </ScrollView>
+        <DetailsPanel details={details} isCameraDenied={isCameraDenied} />
         {mode === 'scan' ? (
           <>
             <CameraCard result={result} isPaused={action.isRunning} />
@@ -98,6 +110,9 @@ const styles = StyleSheet.create({
   body: { overflow: 'hidden' },
   details: { flexGrow: 0, marginVertical: spacing.sm },
   controls: { gap: spacing.sm },
+  // One field stays in view over the keyboard of a small phone.
+  filledDetails: { minHeight: sizes.touchTarget + spacing.sm },
+  editedDetails: { flexShrink: 0, maxHeight: '75%' },
   camera: { marginBottom: spacing.sm, overflow: 'hidden' },
   collapsed: { height: 0 },
 });

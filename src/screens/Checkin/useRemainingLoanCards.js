@@ -11,6 +11,14 @@ import { selectToday } from '../../store/deviceSlice';
 import { useRemainingLoansQuery } from '../../store/subjects/carts';
 import { formatCount, formatNumber } from '../../utils/text';
 
+const ERROR_CARD = [
+  {
+    key: 'error',
+    Component: MessageRow,
+    message: "What else is still out couldn't be loaded.",
+  },
+];
+
 function BorrowerHeading({ borrower, loanCount, hasAddAll }) {
   const { editCart } = useCartEditor();
   return (
@@ -78,6 +86,9 @@ function createCard({ borrowerKey, borrower, loanCount, items }) {
 
 /** For a SegmentList: a card of what else each borrower on the return list has out. */
 export function useRemainingLoanCards() {
-  const { data: borrowers } = useRemainingLoansQuery();
-  return useMemo(() => borrowers?.map(createCard), [borrowers]);
+  const { data: borrowers, isError } = useRemainingLoansQuery();
+  return useMemo(
+    () => (isError ? [ERROR_CARD] : borrowers?.map(createCard)),
+    [borrowers, isError],
+  );
 }

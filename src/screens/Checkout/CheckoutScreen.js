@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { Button } from '../../components/buttons';
 import { CartBody } from '../../components/cart/CartBody';
 import { CartItemRow } from '../../components/cart/CartItemRow';
@@ -33,6 +34,7 @@ function CheckoutContent({ session }) {
   const operations = useOperations();
   const { chooseOption } = useDialogs();
   const { form, createHandler } = useCartCommit(session, checkoutSchema);
+  const [isApprovalBusy, setIsApprovalBusy] = useState(false);
 
   async function checkOutCart(values) {
     const { commitId, loanCount, borrower } = await operations.checkOutItems(
@@ -64,16 +66,20 @@ function CheckoutContent({ session }) {
     replaceScreen(navigation, ROUTES.sheetDetail, { sheetId });
   }
 
+  async function createDraft(values) {
+    const sheetId = await operations.createDraftSheet(values);
+    replaceScreen(navigation, ROUTES.sheetDetail, { sheetId });
+  }
+
   async function requestApproval(values) {
     const choice = await chooseOption({
       title: 'Get approval',
       options: APPROVAL_OPTIONS,
     });
-    if (choice === 'request') {
-      await createRequest(values);
-    } else if (choice === 'sheet') {
-      const sheetId = await operations.createDraftSheet(values);
-      replaceScreen(navigation, ROUTES.sheetDetail, { sheetId });
+    if (choice) {
+      const createSheet = choice === 'request' ? createRequest : createDraft;
+      setIsApprovalBusy(true);
+      await createSheet(values).finally(() => setIsApprovalBusy(false));
     }
   }
 
@@ -88,11 +94,12 @@ function CheckoutContent({ session }) {
         label="Get approval"
         variant="secondary"
         isCompact
+        isBusy={isApprovalBusy}
         onPress={createHandler(requestApproval)}
       />
       <Button
         label={joinDetails(['Check out now', session.cart.rows.length])}
-        isBusy={session.action.isRunning}
+        isBusy={session.action.isRunning && !isApprovalBusy}
         onPress={createHandler(checkOutCart)}
       />
     </CartBody>

@@ -2,7 +2,7 @@ import { useSelector } from 'react-redux';
 import { Button } from '../../components/buttons';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/chips';
-import { RowSummary } from '../../components/RowSummary';
+import { ListRow } from '../../components/ListRow';
 import { useOperations } from '../../hooks/useRuntime';
 import { showErrorToast } from '../../shell/toasts';
 import { selectPermissions } from '../../store/deviceSlice';
@@ -30,9 +30,9 @@ export function PermissionsCard() {
   return (
     <Card title="Permissions">
       {PERMISSIONS.map(({ name, title, purpose }) => (
-        <RowSummary key={name} title={title} details={[purpose]}>
+        <ListRow key={name} title={title} details={[purpose]}>
           <Chip {...STATUS_CHIPS[statuses[name]]} />
-        </RowSummary>
+        </ListRow>
       ))}
       <Button
         label="Open system settings"

@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { FormTextField, PickerField } from '../../components/fields';
 import { Column, Columns } from '../../components/layout';
 import { Notice } from '../../components/Notice';
-import { RowSummary } from '../../components/RowSummary';
+import { ListRow } from '../../components/ListRow';
 import { Touchable } from '../../components/Touchable';
 import { formatTime } from '../../domain/dateLabels';
 import { toTimeOfDay } from '../../domain/dueDates';
@@ -47,20 +47,19 @@ function HapticsSwitch({ control }) {
       tabIndex={-1}
       onPress={() => field.onChange(!field.value)}
     >
-      <RowSummary
+      <ListRow
         title="Haptics"
         details={[field.value ? 'On' : 'Off', 'A buzz for each scan']}
-        accessory={
-          <Switch
-            accessibilityLabel="Haptics"
-            value={field.value}
-            onValueChange={field.onChange}
-            trackColor={TRACK_COLORS}
-            thumbColor={colors.card}
-            ios_backgroundColor={TRACK_COLORS.false}
-          />
-        }
-      />
+      >
+        <Switch
+          accessibilityLabel="Haptics"
+          value={field.value}
+          onValueChange={field.onChange}
+          trackColor={TRACK_COLORS}
+          thumbColor={colors.card}
+          ios_backgroundColor={TRACK_COLORS.false}
+        />
+      </ListRow>
     </Touchable>
   );
 }
