@@ -11,6 +11,7 @@ import {
   selectLastSighting,
   selectLatestTransactions,
 } from '../../db/itemTransactions';
+import { pruneAllRejectedScans } from '../../db/rejectedScans';
 import { AppError } from '../../domain/AppError';
 import {
   canTransition,
@@ -83,6 +84,7 @@ export function saveItem(context, { itemId, values }) {
     if (itemId) {
       await requireItem(execute, itemId);
       await updateItemFields(execute, [item], timestamp);
+      await pruneAllRejectedScans(execute);
     } else {
       await insertItems(execute, [{ ...item, status: 'available' }], timestamp);
     }
@@ -113,5 +115,6 @@ export function deleteItem(context, itemId) {
     requireTransition('delete', [item]);
     await unassignItem(execute, item);
     await deleteItemRow(execute, itemId);
+    await pruneAllRejectedScans(execute);
   });
 }

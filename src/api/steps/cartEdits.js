@@ -5,13 +5,11 @@ import {
   selectCartRowsByItem,
 } from '../../db/carts';
 import {
-  deleteRejectedScans,
   insertRejectedScans,
+  pruneRejectedScans,
   selectRejectedScans,
 } from '../../db/rejectedScans';
 import { getScanOutcome } from '../../domain/carts';
-import { toComparisonKey } from '../../domain/textKeys';
-import { getIds } from '../../utils/arrays';
 
 /** What the store needs to update a cached cart after an edit of `itemIds`. */
 export async function readCartChange(execute, cartType, itemIds) {
@@ -21,10 +19,6 @@ export async function readCartChange(execute, cartType, itemIds) {
     rows: await selectCartRowsByItem(execute, cartType, itemIds),
     rejectedScans: await selectRejectedScans(execute, cartType),
   };
-}
-
-function getScanKey({ item, code }) {
-  return item ? `item:${item.id}` : `code:${toComparisonKey(code)}`;
 }
 
 /**
@@ -51,6 +45,7 @@ export async function storeScans(execute, { cartType, scans, timestamp }) {
     });
     if (outcome === 'added') {
       addedItems.push({ ...item, ...position });
+      cartRowsById.set(item.id, item);
     } else if (outcome !== 'duplicate') {
       rejectedScans.push({ item, code, suggestion, position });
       // The item has changed status while it waited in the cart.
@@ -60,17 +55,12 @@ export async function storeScans(execute, { cartType, scans, timestamp }) {
     }
     result = { outcome, item, code, suggestion };
   }
-  if (rejectedCount > 0) {
-    const scanKeys = new Set(scans.map(getScanKey));
-    const storedScans = await selectRejectedScans(execute, cartType);
-    await deleteRejectedScans(
-      execute,
-      getIds(storedScans.filter(scan => scanKeys.has(getScanKey(scan)))),
-    );
-  }
   await deleteCartRows(execute, cartType, evictedIds);
   await insertCartRows(execute, cartType, addedItems, timestamp);
   await insertRejectedScans(execute, cartType, rejectedScans, timestamp);
+  if (rejectedCount + rejectedScans.length > 0) {
+    await pruneRejectedScans(execute, cartType);
+  }
   return {
     ...result,
     addedCount: addedItems.length,

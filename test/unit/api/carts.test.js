@@ -15,7 +15,7 @@ import {
   updateReturnRow,
 } from '../../../src/api/carts/carts';
 import { createContext } from '../../../src/api/context';
-import { deleteItem } from '../../../src/api/items/items';
+import { deleteItem, saveItem } from '../../../src/api/items/items';
 import {
   acceptTags,
   checkInTags,
@@ -196,6 +196,27 @@ describe('rejected scans', () => {
     ]);
     await scanTags(context, cartType, ['D', 'NEW-1']);
     expect(await listRejectedCodes(context)).toEqual([]);
+  });
+
+  test('never name an item twice, or one in the cart, after a change of tag', async () => {
+    const context = await createSeededContext(['CART', 'LENT']);
+    await checkOutTags(context, ['LENT']);
+    await scanTags(context, cartType, ['NEW-CART', 'NEW-LENT', 'CART', 'LENT']);
+    for (const assetTag of ['CART', 'LENT']) {
+      await saveItem(context, {
+        itemId: getItemId(context, assetTag),
+        values: { name: 'Radio', assetTag: `NEW-${assetTag}` },
+      });
+    }
+    expect(await getRejectedScans(context, cartType)).toMatchObject([
+      { item: { assetTag: 'NEW-LENT' } },
+    ]);
+  });
+
+  test('that suggest the same item add it once', async () => {
+    const context = await createSeededContext(['LAP-7']);
+    await acceptTags(context, ['LAP-7X', 'XLAP-7']);
+    expect(await getCartTags(context)).toEqual(['LAP-7']);
   });
 
   test('do not include a search that was typed by hand', async () => {
