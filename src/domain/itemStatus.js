@@ -14,6 +14,7 @@ export const STATUS_LABELS = {
 
 const END_LOAN_ADVICE = 'Choose Check in or Mark as lost.';
 const END_RESERVATION_ADVICE = 'Take it off its sheet first.';
+const RESTORE_ADVICE = 'Restore it first.';
 
 // `lost` is stored as `retired`. A transition without `to` keeps the status.
 // `advice` is the next step after a refusal, by status.
@@ -46,7 +47,7 @@ const STATUS_TRANSITIONS = {
     from: ['available'],
     to: 'checked_out',
     verb: 'put back on loan',
-    advice: { pending: END_RESERVATION_ADVICE, retired: 'Restore it first.' },
+    advice: { pending: END_RESERVATION_ADVICE, retired: RESTORE_ADVICE },
   },
   changeDueDate: { from: ['checked_out'], verb: 'given a due date' },
   changeBorrower: {
@@ -55,9 +56,12 @@ const STATUS_TRANSITIONS = {
     verb: 'given a borrower',
   },
   changeCondition: {
-    from: ['available', 'pending', 'retired', 'lost'],
+    from: ['available', 'pending', 'retired'],
     verb: 'given a condition here',
-    advice: { checked_out: 'Set it when you check the item in.' },
+    advice: {
+      checked_out: 'Set it when you check the item in.',
+      retired: RESTORE_ADVICE,
+    },
   },
   markLost: { from: ['checked_out'], to: 'retired', verb: 'marked as lost' },
   undoLoss: { from: ['lost'], to: 'checked_out', verb: 'put back on loan' },

@@ -193,6 +193,15 @@ describe('a loss', () => {
     expect(await exportRecords()).toMatchObject([{ lostAt: null }]);
   });
 
+  test('allows no change of condition, which its undo would discard', async () => {
+    await markItemLost(context, itemId);
+    await expectRefusal(
+      context,
+      () => changeCondition(context, { itemId, condition: 'damaged' }),
+      /is lost.* Restore it first/,
+    );
+  });
+
   test('cannot be undone on an item that was found and then retired', async () => {
     await markItemLost(context, itemId);
     await restoreItem(context, itemId);
