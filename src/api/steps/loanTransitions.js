@@ -57,8 +57,9 @@ function parseReturnNote(item) {
     return parseValues(returnNoteSchema, { note: item.returnNote }).note;
   } catch (error) {
     throw new AppError(
-      `${error.message} itemId=${item.id}`,
+      `Invalid return note: itemId=${item.id}`,
       `${formatItemLabel(item)}: ${error.userMessage}`,
+      { cause: error },
     );
   }
 }
