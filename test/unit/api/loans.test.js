@@ -210,9 +210,17 @@ describe('changing the due date', () => {
 
   test('never alters the signed sheet', async () => {
     const sheetId = await seedSheet(context, 'fulfilled', ['A']);
-    const signedSheet = await getSheet(context, sheetId);
+    const readSheetTables = () =>
+      ['approval_sheets', 'sheet_items'].map(table =>
+        queryRows(context, `SELECT * FROM ${table}`),
+      );
+    const signedTables = readSheetTables();
     await changeDateOfA({ isWholeCheckout: true });
-    expect(await getSheet(context, sheetId)).toEqual(signedSheet);
+    expect(readSheetTables()).toEqual(signedTables);
+    expect(await getSheet(context, sheetId)).toMatchObject({
+      dueDate: '2027-01-14',
+      loanDueDate: '2027-02-01',
+    });
   });
 
   test('is refused without a loan, and for a past date', async () => {
