@@ -78,10 +78,3 @@ export async function executeWhereIn(execute, sql, values, parameters = []) {
   }
   return rows;
 }
-
-/** Turns `{ name, count }` rows into an object with a count for each of `names`. */
-export function toCountsByName(names, rows) {
-  return Object.fromEntries(
-    names.map(name => [name, rows.find(row => row.name === name)?.count ?? 0]),
-  );
-}

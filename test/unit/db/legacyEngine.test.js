@@ -1,13 +1,10 @@
 import { readdirSync } from 'fs';
 import path from 'path';
 import { addRemainingLoans } from '../../../src/api/carts/cartAdditions';
-import {
-  getCartDetails,
-  getCartRows,
-  getRecentBorrowers,
-  getRemainingLoans,
-} from '../../../src/api/carts/carts';
+import { getCart, getRemainingLoans } from '../../../src/api/carts/carts';
 import { createContext, getDatabaseErrorType } from '../../../src/api/context';
+import { getLastBackupAt } from '../../../src/api/data/backups';
+import { deleteAllData } from '../../../src/api/data/dataDeletion';
 import {
   exportHistory,
   exportInventory,
@@ -16,15 +13,21 @@ import { importItems } from '../../../src/api/data/inventoryImport';
 import { getItemCounts, listItems } from '../../../src/api/items/itemLists';
 import { getItem } from '../../../src/api/items/items';
 import { checkInItems } from '../../../src/api/carts/cartCommits';
+import { getBorrowerHints } from '../../../src/api/loans/borrowers';
 import { reconcileReminders } from '../../../src/api/loans/reminders';
+import { shareReminder } from '../../../src/api/loans/reminderSharing';
+import { undoCommit } from '../../../src/api/loans/undo';
 import { lookUpCode } from '../../../src/api/items/scanning';
+import { updateSettings } from '../../../src/api/preferences/settings';
 import {
   getSheet,
   getSheetCounts,
   listSheets,
 } from '../../../src/api/sheets/sheetLists';
+import { DATABASE_FILE_NAME } from '../../../src/db/databaseFiles';
 import * as ids from '../../../src/utils/ids';
 import { createFakeDatabaseFile } from '../../fakes/database';
+import { restoreBytes, saveBackup } from '../../support/backups';
 import {
   createTags,
   createTestContext,
@@ -34,11 +37,13 @@ import {
 import { shiftDate } from '../model/reminderModel';
 import { assertEqual } from '../support/assertEqual';
 import { takeSharedFiles } from '../support/files';
+import { readFixture } from '../support/fixtures';
 import {
   createPopulatedContext,
   DAMAGED_ITEM,
 } from '../support/populatedDatabase';
 import { dumpDatabase, getHistory, readAllPages } from '../support/queries';
+import { waitUntilIdle } from '../support/runtimeDriver';
 import { WRITE_OPERATIONS } from '../support/writeOperations';
 
 const DB_DIRECTORY = path.join(__dirname, '../../../src/db');
@@ -66,12 +71,13 @@ async function runEveryRead(context) {
     readItemLists(context, ['', 'zoe', 'munchen 王', 'dell lattitude']),
     getItemCounts(context),
     getItem(context, getItemId(context, 'LENT-1')),
-    getHistory(context, 'DAMAGED'),
+    ...['DAMAGED', 'HANDED-OVER', 'LOST'].map(tag => getHistory(context, tag)),
     lookUpCode(context, DAMAGED_ITEM.serial),
-    getCartRows(context, 'check_in'),
-    getCartDetails(context, 'check_out'),
-    getRecentBorrowers(context, ''),
-    getRecentBorrowers(context, 'zo'),
+    getCart(context, 'check_in'),
+    getCart(context, 'check_out'),
+    getBorrowerHints(context, ''),
+    getBorrowerHints(context, 'zoë'),
+    shareReminder(context, 'zoë'),
     getRemainingLoans(context),
   ]);
 }
@@ -88,18 +94,50 @@ async function runLargeWrites(context) {
       checkedOutAt: '2026-12-01T08:00:00.000Z',
     },
   }));
+  const renamedItems = items.map(item => ({ ...item, name: `${item.name} 2` }));
   return [
     await importItems(context, { items, duplicatePolicy: 'skip' }),
-    await importItems(context, { items, duplicatePolicy: 'update' }),
+    await importItems(context, {
+      items: renamedItems,
+      duplicatePolicy: 'update',
+    }),
     await reconcileReminders(context),
-    await addRemainingLoans(context, 'Class 7'),
-    await checkInItems(context),
+    await addRemainingLoans(context, { borrower: 'Class 7' }),
+    await undoCommit(context, await checkInItems(context)),
     await readItemLists(context, ['lap-10']),
   ];
 }
 
+async function restoreAfterDeletion(context) {
+  const bytes = await saveBackup(context);
+  await deleteAllData(context);
+  return [
+    dumpDatabase(context),
+    await restoreBytes(context, bytes),
+    await getLastBackupAt(context),
+  ];
+}
+
+async function changeReminderHour(context) {
+  await updateSettings(context, { reminderHour: 18 });
+  return reconcileReminders(context);
+}
+
 const SCENARIOS = [
-  ...WRITE_OPERATIONS,
+  ...WRITE_OPERATIONS.map(({ title, prepareArgument, runOperation }) => [
+    title,
+    async context => runOperation(context, await prepareArgument(context)),
+  ]),
+  ['a new reminder hour', changeReminderHour],
+  ['backup, Delete all data and restore', restoreAfterDeletion],
+  ['a version 1 file', context => restoreBytes(context, readFixture(1))],
+  [
+    'a truncated backup',
+    context =>
+      restoreBytes(context, readFixture(1).slice(0, 50000)).catch(
+        error => error.userMessage,
+      ),
+  ],
   ['every read', runEveryRead],
   ['large writes and later pages', runLargeWrites],
   [
@@ -114,9 +152,17 @@ const SCENARIOS = [
 function readOutcome(context, result) {
   return {
     result,
-    tables: dumpDatabase(context),
+    tables: {
+      ...dumpDatabase(context),
+      // The query planner decides the order in which these rows are inserted.
+      reminders: queryRows(context, 'SELECT * FROM reminders ORDER BY item_id'),
+    },
     notifications: context.services.notifications.listScheduled(),
     files: takeSharedFiles(context),
+    texts: context.services.share.sharedTexts,
+    failedTasks: context.services.logger.entries.map(
+      entry => entry.operationName,
+    ),
   };
 }
 
@@ -136,13 +182,20 @@ async function runScenarios(engineOptions) {
         bytes: bytes.slice(),
       }),
     });
-    outcomes[name] = readOutcome(context, await runScenario(context));
+    const result = await runScenario(context);
+    await waitUntilIdle();
+    outcomes[name] = readOutcome(context, result);
+    // The legacy engine has a fixed heap.
+    await context.services.databaseFiles.deleteFile(DATABASE_FILE_NAME);
   }
   return outcomes;
 }
 
 function spyOnDatabaseFunctions() {
-  return readdirSync(DB_DIRECTORY).flatMap(fileName => {
+  const fileNames = readdirSync(DB_DIRECTORY).filter(name =>
+    name.endsWith('.js'),
+  );
+  return fileNames.flatMap(fileName => {
     const exported = require(path.join(DB_DIRECTORY, fileName));
     return Object.keys(exported)
       .filter(name => typeof exported[name] === 'function')

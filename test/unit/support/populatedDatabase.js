@@ -1,12 +1,20 @@
-import { saveCartDetails } from '../../../src/api/carts/carts';
+import { saveCartDetails, saveInputMode } from '../../../src/api/carts/carts';
 import { loadDraftIntoCart } from '../../../src/api/sheets/draftSheets';
-import { deleteItem, retireItem } from '../../../src/api/items/items';
+import {
+  deleteItem,
+  restoreItem,
+  retireItem,
+} from '../../../src/api/items/items';
 import { checkInItems } from '../../../src/api/carts/cartCommits';
 import {
+  changeBorrower,
+  changeCondition,
   changeDueDate,
   markItemLost,
+  undoLoss,
 } from '../../../src/api/loans/corrections';
 import { reconcileReminders } from '../../../src/api/loans/reminders';
+import { undoCommit } from '../../../src/api/loans/undo';
 import { exportRequests } from '../../../src/api/sheets/sheetExports';
 import {
   acceptTags,
@@ -47,6 +55,35 @@ export function getSheetId(context, state) {
   )[0].id;
 }
 
+/** Adds HANDED-OVER and LOST, which have every type of correction between them. */
+async function seedCorrections(context) {
+  await seedItems(context, ['HANDED-OVER', 'LOST']);
+  const itemId = getItemId(context, 'HANDED-OVER');
+  const lostId = getItemId(context, 'LOST');
+  await undoCommit(context, await checkOutTags(context, ['LOST']));
+  await checkOutTags(context, ['HANDED-OVER', 'LOST'], { borrower: 'Zoë' });
+  for (const runOperation of [
+    markItemLost,
+    undoLoss,
+    markItemLost,
+    restoreItem,
+  ]) {
+    await runOperation(context, lostId);
+  }
+  await changeCondition(context, {
+    itemId: lostId,
+    condition: 'damaged',
+    note: 'Dented',
+  });
+  await checkOutTags(context, ['LOST'], { borrower: 'Zoë' });
+  await markItemLost(context, lostId);
+
+  await acceptTags(context, ['HANDED-OVER']);
+  await checkOutTags(context, [], { borrower: 'Lba 2' });
+  await changeBorrower(context, { itemId, borrower: 'Lab 2' });
+  await changeDueDate(context, { itemId, dueDate: '2027-01-21' });
+}
+
 /** A context with rows in every table, and every item status and sheet state. */
 export async function createPopulatedContext(options) {
   const context = await createSeededContext(
@@ -67,15 +104,7 @@ export async function createPopulatedContext(options) {
   await retireItem(context, getItemId(context, 'RETIRED'));
   await checkOutTags(context, ['LENT-1', 'LENT-2']);
 
-  await seedItems(context, ['HANDED-OVER', 'LOST']);
-  await checkOutTags(context, ['HANDED-OVER', 'LOST'], { borrower: 'Zoë' });
-  await markItemLost(context, getItemId(context, 'LOST'));
-  await acceptTags(context, ['HANDED-OVER']);
-  await checkOutTags(context, [], { borrower: 'Lab 2' });
-  await changeDueDate(context, {
-    itemId: getItemId(context, 'HANDED-OVER'),
-    dueDate: '2027-01-21',
-  });
+  await seedCorrections(context);
 
   for (const state of SHEET_STATES) {
     const tags = [1, 2].map(number => `${state.toUpperCase()}-${number}`);
@@ -96,6 +125,7 @@ export async function createPopulatedContext(options) {
     details: DEFAULT_DETAILS,
   });
   await addReturnRow(context, 'LENT-1', 'missing_part', 'No charger');
+  await saveInputMode(context, 'manual');
   await reconcileReminders(context);
   return context;
 }

@@ -1,143 +1,190 @@
-import * as approvals from '../../../src/api/sheets/approvals';
-import * as cartAdditions from '../../../src/api/carts/cartAdditions';
-import * as carts from '../../../src/api/carts/carts';
-import { deleteAllData } from '../../../src/api/data/dataDeletion';
-import * as draftSheets from '../../../src/api/sheets/draftSheets';
-import { importItems } from '../../../src/api/data/inventoryImport';
-import * as items from '../../../src/api/items/items';
-import * as cartCommits from '../../../src/api/carts/cartCommits';
-import * as corrections from '../../../src/api/loans/corrections';
-import { reconcileReminders } from '../../../src/api/loans/reminders';
-import { updateSettings } from '../../../src/api/preferences/settings';
-import * as sheetExports from '../../../src/api/sheets/sheetExports';
-import { DEFAULT_DETAILS, getItemId, SIGN_OFF } from '../../support/operations';
+import { acceptRejectedScans } from '../../../src/api/carts/cartAdditions';
+import { checkInItems } from '../../../src/api/carts/cartCommits';
+import { getRejectedScans } from '../../../src/api/carts/carts';
+import { markItemLost } from '../../../src/api/loans/corrections';
+import { removeSheetItems } from '../../../src/api/sheets/approvals';
+import { OPERATIONS } from '../../../src/store/operations';
+import {
+  checkOutTags,
+  DEFAULT_DETAILS,
+  getItemId,
+  scanTags,
+  SIGN_OFF,
+} from '../../support/operations';
 import { getSheetId } from './populatedDatabase';
+import { waitUntilIdle } from './runtimeDriver';
 
+const cartType = 'check_out';
 const NEW_DETAILS = { ...DEFAULT_DETAILS, borrower: 'Night shift' };
 const NEW_ITEM = { name: 'Projector', assetTag: 'NEW' };
-const IMPORTED_ITEMS = [
-  { name: 'Renamed radio', assetTag: 'LENT-1', status: 'available' },
-  {
-    ...NEW_ITEM,
-    status: 'checked_out',
-    loan: { ...NEW_DETAILS, checkedOutAt: '2027-01-02T08:00:00.000Z' },
+
+export const IMPORTED_LOAN = {
+  ...NEW_ITEM,
+  status: 'checked_out',
+  loan: { ...NEW_DETAILS, checkedOutAt: '2027-01-02T08:00:00.000Z' },
+};
+
+/** The argument is the item's id or, with `values`, `{ itemId, ...values }`. */
+function selectItem(assetTag, values) {
+  return context => {
+    const itemId = getItemId(context, assetTag);
+    return values ? { itemId, ...values } : itemId;
+  };
+}
+
+/** As `selectItem`, for the sheet in `state`. */
+function selectSheet(state, values) {
+  return context => {
+    const sheetId = getSheetId(context, state);
+    return values ? { sheetId, ...values } : sheetId;
+  };
+}
+
+function selectPendingRows(...assetTags) {
+  return context => ({
+    sheetId: getSheetId(context, 'pending'),
+    itemIds: assetTags.map(assetTag => getItemId(context, assetTag)),
+  });
+}
+
+/** Scans a lent and a reserved item. Returns `{ cartType, scanIds }`. */
+async function scanUnavailableItems(context, targetType = cartType) {
+  await scanTags(context, targetType, ['LENT-1', 'PENDING-1']);
+  const scans = await getRejectedScans(context, targetType);
+  return { cartType: targetType, scanIds: [scans[0].id, scans[1].id] };
+}
+
+/** Gives the cart a handover and a sheet removal. Returns details to commit. */
+async function markCartRows(context, targetType) {
+  const selection = await scanUnavailableItems(context, targetType);
+  await acceptRejectedScans(context, selection);
+  return NEW_DETAILS;
+}
+
+async function commitHandover(context) {
+  const { commitId } = await checkOutTags(
+    context,
+    [],
+    await markCartRows(context),
+  );
+  return { commitId };
+}
+
+async function createLostItem(context) {
+  const itemId = getItemId(context, 'OVERDUE');
+  await markItemLost(context, itemId);
+  return itemId;
+}
+
+const ITEM_CASES = {
+  'saveItem, new': () => ({ values: NEW_ITEM }),
+  'saveItem, on loan': selectItem('OVERDUE', { values: NEW_ITEM }),
+  'retireItem, pending sheet': selectItem('PENDING-1'),
+  'retireItem, last row of a pending sheet': async context => {
+    await removeSheetItems(context, selectPendingRows('PENDING-2')(context));
+    return getItemId(context, 'PENDING-1');
   },
-];
+  'retireItem, signed sheet': selectItem('APPROVED-1'),
+  'restoreItem, retired': selectItem('RETIRED'),
+  'restoreItem, lost': createLostItem,
+  deleteItem: selectItem('DRAFT-1'),
+  importItems: () => ({
+    duplicatePolicy: 'update',
+    items: [
+      { name: 'Renamed radio', assetTag: 'LENT-1', status: 'available' },
+      IMPORTED_LOAN,
+    ],
+  }),
+};
 
-function createCartTarget(context, assetTag) {
-  return { cartType: 'check_out', itemId: getItemId(context, assetTag) };
-}
+const CART_CASES = {
+  'scanIntoCart, added': () => ({ cartType: 'check_in', code: 'overdue' }),
+  'scanIntoCart, refused': () => ({ cartType, code: 'RETIRED' }),
+  enterTypedCode: () => ({ cartType, code: 'DAMAGED' }),
+  addItemToCart: selectItem('DAMAGED', { cartType }),
+  acceptRejectedScans: scanUnavailableItems,
+  dismissRejectedScans: scanUnavailableItems,
+  addRemainingLoans: () => ({ borrower: DEFAULT_DETAILS.borrower }),
+  copySheetToCart: selectSheet('rejected', { cartType }),
+  removeCartItems: context => ({
+    cartType,
+    itemIds: [getItemId(context, 'CART')],
+  }),
+  updateReturnRow: selectItem('LENT-1', { condition: 'ok', note: '' }),
+  saveCartDetails: () => ({ cartType, details: NEW_DETAILS }),
+  saveInputMode: () => 'scan',
+  discardCart: () => ({ cartType }),
+  checkOutItems: markCartRows,
+  checkInItems: () => ({ locationText: 'Counter' }),
+};
 
-function bindItem(runOperation, assetTag) {
-  return context => runOperation(context, getItemId(context, assetTag));
-}
+const CORRECTION_CASES = {
+  'undoCommit, check-out with a handover': commitHandover,
+  'undoCommit, one item': async context => ({
+    ...(await commitHandover(context)),
+    itemIds: [getItemId(context, 'CART')],
+  }),
+  'undoCommit, check-in': checkInItems,
+  'changeDueDate, one item': selectItem('LENT-1', { dueDate: '2027-02-01' }),
+  'changeDueDate, whole check-out': selectItem('LENT-1', {
+    dueDate: '2027-02-01',
+    isWholeCheckout: true,
+  }),
+  'changeBorrower, one item': selectItem('OVERDUE', { borrower: 'Zoe' }),
+  'changeBorrower, new spelling': selectItem('LENT-1', {
+    borrower: 'Field Team B',
+    isWholeCheckout: true,
+  }),
+  changeCondition: selectItem('DAMAGED', { condition: 'ok', note: 'Repaired' }),
+  markItemLost: selectItem('LENT-1'),
+  undoLoss: createLostItem,
+};
 
-function bindSheet(runOperation, state) {
-  return context => runOperation(context, getSheetId(context, state));
-}
+const SHEET_CASES = {
+  createDraftSheet: markCartRows,
+  createRequest: markCartRows,
+  loadDraftIntoCart: async context => {
+    await scanTags(context, 'draft', ['DAMAGED']);
+    return getSheetId(context, 'draft');
+  },
+  updateDraftSheet: async context => ({
+    sheetId: getSheetId(context, 'draft'),
+    values: await markCartRows(context, 'draft'),
+  }),
+  discardDraftSheet: selectSheet('draft'),
+  submitSheet: selectSheet('draft'),
+  'removeSheetItems, one row': selectPendingRows('PENDING-1'),
+  'removeSheetItems, every row': selectPendingRows('PENDING-1', 'PENDING-2'),
+  approveSheet: selectSheet('pending', { values: SIGN_OFF }),
+  rejectSheet: selectSheet('pending', {
+    values: { approverName: 'Supervisor', rejectionReason: 'Needed on site' },
+  }),
+  releaseSheet: selectSheet('approved'),
+  fulfillSheet: selectSheet('approved', {}),
+  exportRequests: ({ services }) => services.clock.advanceTime(1000),
+};
 
-function bindDueDateChange(isWholeCheckout) {
-  return context =>
-    corrections.changeDueDate(context, {
-      itemId: getItemId(context, 'LENT-1'),
-      dueDate: '2027-02-01',
-      isWholeCheckout,
-    });
-}
-
-/** Each operation that writes to the database, as a call on a populated context. */
+/**
+ * Each operation that changes records within the open database file.
+ * `prepareArgument(context)` does any set-up, on a populated database of any
+ * released version, and returns the argument of `runOperation(context, argument)`.
+ */
 export const WRITE_OPERATIONS = Object.entries({
-  'saveItem, new': context => items.saveItem(context, { values: NEW_ITEM }),
-  'saveItem, on loan': context =>
-    items.saveItem(context, {
-      itemId: getItemId(context, 'LENT-1'),
-      values: NEW_ITEM,
-    }),
-  'retireItem, pending sheet': bindItem(items.retireItem, 'PENDING-1'),
-  'retireItem, signed sheet': bindItem(items.retireItem, 'APPROVED-1'),
-  restoreItem: bindItem(items.restoreItem, 'RETIRED'),
-  deleteItem: bindItem(items.deleteItem, 'DRAFT-1'),
-  importItems: context =>
-    importItems(context, { items: IMPORTED_ITEMS, duplicatePolicy: 'update' }),
-
-  scanIntoCart: context =>
-    cartAdditions.scanIntoCart(context, {
-      cartType: 'check_in',
-      code: 'overdue',
-    }),
-  addItemToCart: context =>
-    cartAdditions.addItemToCart(context, createCartTarget(context, 'DAMAGED')),
-  checkInAndAdd: context =>
-    cartAdditions.checkInAndAdd(context, createCartTarget(context, 'LENT-1')),
-  takeOffSheetAndAdd: context =>
-    cartAdditions.takeOffSheetAndAdd(context, {
-      ...createCartTarget(context, 'PENDING-1'),
-      sheetId: getSheetId(context, 'pending'),
-    }),
-  addRemainingLoans: context =>
-    cartAdditions.addRemainingLoans(context, DEFAULT_DETAILS.borrower),
-  saveCartDetails: context =>
-    carts.saveCartDetails(context, {
-      cartType: 'check_out',
-      details: NEW_DETAILS,
-    }),
-  removeCartItems: context =>
-    carts.removeCartItems(context, {
-      cartType: 'check_out',
-      itemIds: [getItemId(context, 'CART')],
-    }),
-  updateReturnRow: context =>
-    carts.updateReturnRow(context, {
-      itemId: getItemId(context, 'LENT-1'),
-      condition: 'ok',
-      note: '',
-    }),
-
-  checkOutItems: context => cartCommits.checkOutItems(context, NEW_DETAILS),
-  checkInItems: cartCommits.checkInItems,
-  'changeDueDate, one item': bindDueDateChange(false),
-  'changeDueDate, whole check-out': bindDueDateChange(true),
-
-  createDraftSheet: context =>
-    draftSheets.createDraftSheet(context, NEW_DETAILS),
-  loadDraftIntoCart: bindSheet(draftSheets.loadDraftIntoCart, 'draft'),
-  updateDraftSheet: context =>
-    draftSheets.updateDraftSheet(context, {
-      sheetId: getSheetId(context, 'draft'),
-      values: NEW_DETAILS,
-    }),
-  discardDraftSheet: bindSheet(draftSheets.discardDraftSheet, 'draft'),
-  submitSheet: bindSheet(draftSheets.submitSheet, 'draft'),
-  removeSheetItems: context =>
-    approvals.removeSheetItems(context, {
-      sheetId: getSheetId(context, 'pending'),
-      itemIds: ['PENDING-1', 'PENDING-2'].map(tag => getItemId(context, tag)),
-    }),
-  approveSheet: context =>
-    approvals.approveSheet(context, {
-      sheetId: getSheetId(context, 'pending'),
-      values: SIGN_OFF,
-    }),
-  rejectSheet: bindSheet(approvals.rejectSheet, 'pending'),
-  releaseSheet: bindSheet(approvals.releaseSheet, 'approved'),
-  fulfillSheet: context =>
-    approvals.fulfillSheet(context, {
-      sheetId: getSheetId(context, 'approved'),
-    }),
-  exportRequests(context) {
-    context.services.clock.advanceTime(1000);
-    return sheetExports.exportRequests(context);
-  },
-
-  // These two report a failure in their result.
-  async createRequest(context) {
-    const result = await sheetExports.createRequest(context, NEW_DETAILS);
-    expect(result.isExported).toBe(true);
-  },
-  async reconcileReminders(context) {
-    await updateSettings(context, { reminderHour: 18 });
-    expect(await reconcileReminders(context)).toBe(true);
-  },
-
-  deleteAllData,
+  ...ITEM_CASES,
+  ...CART_CASES,
+  ...CORRECTION_CASES,
+  ...SHEET_CASES,
+}).map(([title, createArgument]) => {
+  const [name] = title.split(',');
+  return {
+    title,
+    name,
+    runOperation: OPERATIONS[name][0],
+    async prepareArgument(context) {
+      const argument = await createArgument(context);
+      // The position of a scan is written after the scan.
+      await waitUntilIdle();
+      return argument;
+    },
+  };
 });
