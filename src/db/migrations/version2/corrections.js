@@ -3,7 +3,8 @@ import { insertRows } from '../../statements';
 
 /**
  * Gives every borrower and transaction its `toBorrowerKey`. Borrowers that
- * become one keep the spelling and the rank of the most recent.
+ * become one keep the spelling and the rank of the most recent. A name that only
+ * a discarded or edited draft had is dropped.
  */
 async function rekeyBorrowers(execute) {
   const usedNames = await execute(
@@ -18,8 +19,18 @@ async function rekeyBorrowers(execute) {
     rowsByKey.delete(row.borrower_key);
     rowsByKey.set(row.borrower_key, row);
   }
+  const sheetNames = await execute(
+    'SELECT DISTINCT borrower AS name FROM approval_sheets',
+  );
+  const usedKeys = new Set(
+    [...usedNames, ...sheetNames].map(({ name }) => toBorrowerKey(name)),
+  );
   await execute('DELETE FROM borrowers');
-  await insertRows(execute, 'borrowers', [...rowsByKey.values()]);
+  await insertRows(
+    execute,
+    'borrowers',
+    [...rowsByKey.values()].filter(row => usedKeys.has(row.borrower_key)),
+  );
   await execute(
     'CREATE TABLE name_keys (name TEXT PRIMARY KEY, borrower_key TEXT)',
   );
