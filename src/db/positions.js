@@ -16,8 +16,15 @@ export function listPositionColumns(table) {
     ${table}.position_request_id AS positionRequestId`;
 }
 
-/** Writes `position`, which may be null, to every row that awaits the request. */
+/**
+ * Writes `position`, which may be null, to every row that awaits the request.
+ * Returns whether a committed transaction gained coordinates.
+ */
 export async function updateRequestedPositions(execute, requestId, position) {
+  const [committedRow] = await execute(
+    'SELECT sequence FROM item_transactions WHERE position_request_id = ? LIMIT 1',
+    [requestId],
+  );
   for (const table of POSITION_TABLES) {
     await execute(
       `UPDATE ${table} SET lat = ?, lng = ?, position_request_id = NULL
@@ -25,4 +32,5 @@ export async function updateRequestedPositions(execute, requestId, position) {
       [position?.lat ?? null, position?.lng ?? null, requestId],
     );
   }
+  return Boolean(position && committedRow);
 }

@@ -43,11 +43,14 @@ export function createLocationTracker(context) {
     });
     runningRequestId = null;
     const position = cachedFix?.position;
-    await attemptTask(logger, 'storePosition', () =>
-      context.database.runTransaction(execute =>
+    await attemptTask(logger, 'storePosition', async () => {
+      const hasChangedHistory = await context.database.runTransaction(execute =>
         updateRequestedPositions(execute, requestId, position),
-      ),
-    );
+      );
+      if (hasChangedHistory) {
+        context.onRecordsChange?.();
+      }
+    });
   }
 
   /**
