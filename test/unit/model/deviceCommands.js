@@ -1,64 +1,148 @@
-import { createContext } from '../../../src/api/context';
-import { deleteAllData } from '../../../src/api/data/dataDeletion';
-import {
-  exportHistory,
-  exportInventory,
-} from '../../../src/api/data/dataExports';
-import { updateSettings } from '../../../src/api/preferences/settings';
+import { deserialize, serialize } from 'v8';
 import { assertEqual } from '../support/assertEqual';
 import { takeSharedFiles } from '../support/files';
-import { createModel, getStatus } from './inventoryModel';
+import { waitUntilIdle } from '../support/runtimeDriver';
+import { launchApp } from './environment';
+import {
+  createModel,
+  getStatus,
+  listValidTransactions,
+} from './inventoryModel';
+import { getExpectedTransaction } from './itemViews';
+import { assertMatches, sortRecords } from './matching';
 import { MINUTE_MS } from './reminderModel';
 
-function assertExport(context, field, expectedRecords) {
-  const summarize = records =>
-    records.map(record => `${record.assetTag} ${record[field]}`).sort();
-  const records = JSON.parse(takeSharedFiles(context).pop().text);
-  assertEqual(summarize(records), summarize(expectedRecords));
+const EXPORTED_FIELDS = { due_date: 'dueAt', borrower: 'borrower' };
+
+/** The last shared file, with each `dueAt` reduced to its calendar date. */
+function readExport(environment) {
+  const { text } = takeSharedFiles(environment).pop();
+  return JSON.parse(text.replace(/T23:59:59(\.999)?\+0[12]:00/g, ''));
+}
+
+function getExportedTransaction(model, entry) {
+  const { dueDate, ...record } = getExpectedTransaction(model, entry);
+  return {
+    ...record,
+    dueAt: dueDate,
+    lostAt: entry.lostAt,
+    changes: entry.changes?.map(({ at, type, previousValue, value }) => ({
+      at,
+      field: EXPORTED_FIELDS[type],
+      from: previousValue,
+      to: value,
+    })),
+  };
+}
+
+/** The app is in the background for `durationMs`. */
+async function advanceTime({ appState, clock, notifications }, durationMs) {
+  clock.advanceTime(durationMs);
+  notifications.deliverDueNotifications();
+  appState.emitForeground();
+  await waitUntilIdle();
 }
 
 export const DEVICE_COMMANDS = {
-  advanceClock: ({ context: { services }, random }) => ({
-    async run() {
-      services.clock.advanceTime(random.getInteger(1, 2000) * MINUTE_MS);
-      services.notifications.deliverDueNotifications();
-    },
+  advanceClock: ({ services, random }) => ({
+    run: () =>
+      advanceTime(
+        services,
+        random.getBoolean()
+          ? random.getInteger(1, 4000) * MINUTE_MS
+          : random.getInteger(1, 120) * 1000,
+      ),
   }),
+
+  deliverFix: ({ services, location, random }) =>
+    location.hasUnansweredRequest() && {
+      async run() {
+        await advanceTime(services, random.getInteger(1, 6) * 1000);
+        location.deliverFix(
+          random.getBoolean(80)
+            ? { lat: random.getInteger(-9, 9), lng: random.getInteger(-9, 9) }
+            : null,
+        );
+      },
+    },
 
   restartApp: environment => ({
     async run() {
-      environment.context = await createContext(environment.context.services);
+      await environment.runtime.stopRuntime();
+      await launchApp(environment);
     },
   }),
 
-  updateSettings({ context, model, random }) {
+  updateSettings({ model, random }) {
     const reminderHour = random.getInteger(0, 26);
     return {
+      argument: { reminderHour },
       isAllowed: reminderHour <= 23,
-      run: () => updateSettings(context, { reminderHour }),
       apply: () => Object.assign(model, { reminderHour }),
     };
   },
 
-  exportInventory: ({ context, model }) => ({
-    run: () => exportInventory(context, 'json'),
-    apply: () =>
-      assertExport(
-        context,
-        'status',
-        model.items.map(item => ({ ...item, status: getStatus(item) })),
-      ),
+  exportInventory: environment => ({
+    argument: 'json',
+    apply() {
+      const { items, borrowerNames } = environment.model;
+      const expectedRecords = items.map(item => ({
+        assetTag: item.assetTag,
+        name: item.name,
+        status: getStatus(item),
+        condition: item.condition,
+        ...(item.loan && {
+          borrower: borrowerNames[item.loan.borrowerId],
+          dueAt: item.loan.dueDate,
+        }),
+      }));
+      assertMatches(
+        sortRecords(readExport(environment), 'assetTag'),
+        sortRecords(expectedRecords, 'assetTag'),
+      );
+    },
   }),
 
-  exportHistory: ({ context, model }) => ({
-    run: () => exportHistory(context),
-    apply: () => assertExport(context, 'type', model.history),
+  exportHistory: environment => ({
+    apply() {
+      const expectedRecords = listValidTransactions(environment.model).map(
+        entry => getExportedTransaction(environment.model, entry),
+      );
+      assertMatches(
+        sortRecords(readExport(environment), 'itemId'),
+        sortRecords(expectedRecords, 'itemId'),
+      );
+    },
   }),
 
-  // Rare, so that most sequences build up a history.
-  deleteAllData: ({ context, model, random }) =>
-    random.getBoolean(15) && {
-      run: () => deleteAllData(context),
+  // These three are rare, so that most sequences build up a history.
+  createBackup: environment =>
+    environment.random.getBoolean(40) && {
+      apply() {
+        const { model, inputs, services } = environment;
+        model.lastBackupAt = inputs.getTimestamp();
+        environment.backup = {
+          file: services.filePicker.savedFiles.pop(),
+          serializedModel: serialize(model),
+        };
+      },
+    },
+
+  restoreBackup: ({ backup, model, random, runtime, services }) =>
+    backup &&
+    random.getBoolean(40) && {
+      run() {
+        services.filePicker.nextFile = backup.file;
+        return runtime.operations.restoreBackup(() => true);
+      },
+      apply({ isRestored }) {
+        assertEqual(isRestored, true);
+        Object.assign(model, deserialize(backup.serializedModel));
+      },
+    },
+
+  deleteAllData: ({ model, random }) =>
+    random.getBoolean(10) && {
       apply: () => Object.assign(model, createModel()),
     },
 };

@@ -1,7 +1,9 @@
+import { BORROWER_SPELLINGS } from './inventoryModel';
 import { getLocalDate, shiftDate } from './reminderModel';
+import { getDisplayState } from './sheetModel';
 
 const NAMES = ['Laptop', 'Drill 2', 'Drill 10', 'Câble <3m>', "王's radio"];
-const BORROWERS = ['Ana', 'ANA ', 'Ben', ' ben', 'Zoë'];
+const CART_TYPES = ['check_out', 'check_out', 'check_out', 'check_in', 'draft'];
 
 /** Random parameters for commands: mostly valid, and sometimes not. */
 export function createInputs(random, model, clock) {
@@ -15,26 +17,37 @@ export function createInputs(random, model, clock) {
   }
 
   function pickTag() {
-    return `${random.pickValue(['Ä', 'ä'])}-${random.getInteger(10, 25)}`;
+    return `${random.pickValue(['Ä', 'ä'])}-${random.getInteger(10, 21)}`;
+  }
+
+  function pickBorrower() {
+    const name = random.pickValue(BORROWER_SPELLINGS.flat());
+    return random.getBoolean(20) ? ` ${name} ` : name;
   }
 
   return {
     getToday,
+    getTimestamp: () => new Date(clock.getTime()).toISOString(),
+    pickBorrower,
     pickDueDate,
+    pickRecord,
     pickTag,
     pickItem: isPreferred => pickRecord(model.items, isPreferred),
     pickSheet: (...states) =>
-      pickRecord(
-        model.sheets,
-        sheet => states.includes(sheet.state) && !sheet.isReleased,
+      pickRecord(model.sheets, sheet =>
+        states.includes(getDisplayState(sheet)),
       ),
-    pickCartType: () =>
-      random.pickValue(['check_out', 'check_out', 'check_in']),
+    pickCartType: () => random.pickValue(CART_TYPES),
     pickFields: () => ({ name: random.pickValue(NAMES), assetTag: pickTag() }),
     pickDetails: () => ({
-      borrower: random.pickValue(BORROWERS),
+      borrower: pickBorrower(),
       dueDate: pickDueDate(),
-      purpose: random.pickValue([null, 'Site survey']),
+      purpose: random.pickValue(['', 'Site survey']),
+      locationText: random.pickValue(['', 'Gate 4']),
+    }),
+    pickConditionReport: () => ({
+      condition: random.pickValue(['ok', 'damaged', 'missing_part']),
+      note: random.pickValue(['', 'Cracked', 'No charger']),
     }),
   };
 }

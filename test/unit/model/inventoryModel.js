@@ -1,14 +1,38 @@
-// The lending rules over plain objects, written without any code from src/.
-// A status is derived from loans and sheets here; the app stores it.
+// The rules for items, loans and history over plain objects, written without any
+// code from src/. A status is derived from loans and sheets here; the app stores it.
 
+/** The spellings in one row are one borrower. Accents distinguish names. */
+export const BORROWER_SPELLINGS = [
+  ['Workshop', 'WORKSHOP', 'Ｗorkshop'],
+  ["Director's office", 'Director’s office'],
+  ['İzmir depo', 'İZMİR DEPO', 'ızmır depo'],
+  ['Zoë'],
+  ['Zoe'],
+];
+
+export function createCart() {
+  return {
+    rows: [],
+    rejectedScans: [],
+    details: { borrower: '', dueDate: null, purpose: '', locationText: '' },
+  };
+}
+
+/** Everything that a backup holds. */
 export function createModel() {
   return {
     items: [],
     sheets: [],
     history: [],
-    carts: { check_out: [], check_in: [] },
-    borrowers: [],
+    carts: {
+      check_out: createCart(),
+      check_in: createCart(),
+      draft: createCart(),
+    },
+    borrowerNames: {},
+    positionsByRequest: {},
     lastSheetNumber: 0,
+    lastBackupAt: null,
     reminderHour: 9,
   };
 }
@@ -16,7 +40,9 @@ export function createModel() {
 export function addItem(model, fields) {
   const item = {
     condition: 'ok',
+    conditionNote: null,
     isRetired: false,
+    loss: null,
     loan: null,
     sheet: null,
     ...fields,
@@ -41,117 +67,133 @@ export function getStatus(item) {
   return item.sheet && item.sheet.state !== 'draft' ? 'pending' : 'available';
 }
 
-export function isAvailable(item) {
-  return getStatus(item) === 'available';
+export const isAvailable = item => getStatus(item) === 'available';
+
+export const isLent = item => item.loan !== null;
+
+export function getBorrowerId(name) {
+  return BORROWER_SPELLINGS.findIndex(names => names.includes(name.trim()));
 }
 
-/** The first spelling of a borrower's name is the one that is kept. */
-export function resolveBorrower(model, typedName) {
+/** Returns the borrower's id. Only a correction replaces the first spelling. */
+export function recordBorrower(model, typedName) {
+  const borrowerId = getBorrowerId(typedName);
+  model.borrowerNames[borrowerId] ??= typedName.trim();
+  return borrowerId;
+}
+
+export function correctBorrower(model, typedName, previousName) {
   const name = typedName.trim();
-  model.borrowers.push(name);
-  return model.borrowers.find(
-    known => known.toUpperCase() === name.toUpperCase(),
-  );
-}
-
-export function copyItem({ id, name, assetTag }) {
-  return { itemId: id, name, assetTag };
-}
-
-export function lendItems(
-  model,
-  items,
-  { borrower, dueDate, purpose = null, sheetId = null },
-) {
-  const checkout = {};
-  for (const item of items) {
-    const record = {
-      ...copyItem(item),
-      type: 'check_out',
-      borrower,
-      dueDate,
-      condition: null,
-      note: purpose,
-      sheetId,
-    };
-    model.history.push(record);
-    item.loan = { record, checkout };
+  const borrowerId = recordBorrower(model, name);
+  if (borrowerId === getBorrowerId(previousName) && name !== previousName) {
+    model.borrowerNames[borrowerId] = name;
   }
+  return borrowerId;
 }
 
-export function removeFromCart(model, cartType, item) {
-  model.carts[cartType] = model.carts[cartType].filter(
-    row => row.item !== item,
+/** The check-outs and check-ins that are not undone, oldest first. */
+export function listValidTransactions(model, isIncluded = () => true) {
+  return model.history.filter(
+    entry => entry.commitId && !entry.undoneAt && isIncluded(entry),
   );
+}
+
+export function findLatestTransaction(model, item) {
+  return listValidTransactions(model, entry => entry.item === item).at(-1);
+}
+
+export function deleteUnusedBorrowers(model) {
+  const usedIds = [
+    ...listValidTransactions(model).map(entry => entry.borrowerId),
+    ...model.sheets.map(sheet => getBorrowerId(sheet.borrower)),
+  ];
+  model.borrowerNames = Object.fromEntries(
+    usedIds.map(borrowerId => [borrowerId, model.borrowerNames[borrowerId]]),
+  );
+}
+
+function addTransaction(model, item, fields) {
+  const entry = {
+    item,
+    itemName: item.name,
+    assetTag: item.assetTag,
+    condition: item.condition,
+    conditionNote: item.conditionNote,
+    dueDate: null,
+    sheetId: null,
+    undoneAt: null,
+    ...fields,
+  };
+  model.history.push(entry);
+  return entry;
+}
+
+export function addCorrection(model, item, fields) {
+  model.history.push({ item, value: null, note: null, ...fields });
+}
+
+/** A defect that is reported again without a note keeps its note. */
+export function reportCondition(item, condition, note) {
+  if (note || condition !== item.condition) {
+    item.conditionNote = (condition !== 'ok' && note) || null;
+  }
+  item.condition = condition;
+}
+
+/** `rows` are `{ item, position }`, and `commit` is `{ commitId, at }`. */
+export function lendItems(model, rows, details, commit) {
+  const borrowerId = recordBorrower(model, details.borrower);
+  for (const { item, position } of rows) {
+    item.loan = addTransaction(model, item, {
+      ...commit,
+      type: 'check_out',
+      borrowerId,
+      position,
+      dueDate: details.dueDate,
+      locationText: details.locationText || null,
+      note: details.purpose || null,
+      sheetId: details.sheetId ?? null,
+      lostAt: null,
+      changes: [],
+    });
+  }
 }
 
 export function findCartRow(model, cartType, item) {
-  return model.carts[cartType].find(row => row.item === item);
+  return model.carts[cartType].rows.find(row => row.item === item);
 }
 
-/** Returns the outcome that the app must report. */
-export function addToCart(model, cartType, item) {
-  if (!item) {
-    return 'unknown';
-  }
-  if (cartType === 'check_in' ? !item.loan : !isAvailable(item)) {
-    return 'unavailable';
-  }
-  if (findCartRow(model, cartType, item)) {
-    return 'duplicate';
-  }
-  model.carts[cartType].push({ item });
-  return 'added';
+export function removeFromCart(model, cartType, item) {
+  const cart = model.carts[cartType];
+  cart.rows = cart.rows.filter(row => row.item !== item);
 }
 
-export function returnItem(model, item) {
-  const row = findCartRow(model, 'check_in', item);
-  item.condition = row?.condition ?? item.condition;
-  model.history.push({
-    ...copyItem(item),
-    type: 'check_in',
-    borrower: item.loan.record.borrower,
-    dueDate: null,
-    condition: item.condition,
-    note: row?.note ?? null,
-    sheetId: null,
-  });
+export function endLoan(model, item) {
   item.loan = null;
   removeFromCart(model, 'check_in', item);
 }
 
-export function getAssignedItems(model, sheet) {
-  return sheet.rows
-    .map(row => model.items.find(item => item.id === row.itemId))
-    .filter(item => item?.sheet === sheet);
+export function returnItem(model, { item, position }, locationText, commit) {
+  const { condition = item.condition, note } =
+    findCartRow(model, 'check_in', item) ?? {};
+  reportCondition(item, condition, note);
+  addTransaction(model, item, {
+    ...commit,
+    type: 'check_in',
+    checkout: item.loan,
+    borrowerId: item.loan.borrowerId,
+    position,
+    locationText: locationText || null,
+    note: note || null,
+  });
+  endLoan(model, item);
 }
 
-export function unassignItems(model, sheet) {
-  for (const item of getAssignedItems(model, sheet)) {
-    item.sheet = null;
-  }
-}
-
-export function assignItems(model, sheet, items) {
-  unassignItems(model, sheet);
-  sheet.rows = items.map(copyItem);
-  for (const item of items) {
-    item.sheet = sheet;
-  }
-}
-
-export function isUnsignedOpen(sheet) {
-  return sheet.state === 'draft' || sheet.state === 'pending';
-}
-
-export function takeOffSheet(item) {
-  const { sheet } = item;
-  item.sheet = null;
-  if (sheet && isUnsignedOpen(sheet)) {
-    sheet.rows = sheet.rows.filter(row => row.itemId !== item.id);
-    sheet.isExported = false;
-    if (sheet.state === 'pending' && sheet.rows.length === 0) {
-      sheet.state = 'rejected';
-    }
-  }
+export function canUndo(model, item, commitId) {
+  const latest = findLatestTransaction(model, item);
+  return (
+    latest !== undefined &&
+    latest.commitId === commitId &&
+    (latest.type === 'check_out' ? item.loan === latest : isAvailable(item))
+  );
 }

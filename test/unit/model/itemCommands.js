@@ -1,56 +1,57 @@
-import { importItems } from '../../../src/api/data/inventoryImport';
-import {
-  deleteItem,
-  restoreItem,
-  retireItem,
-  saveItem,
-} from '../../../src/api/items/items';
 import { getItemId } from '../../support/operations';
+import { readCommit } from './commits';
 import {
+  addCorrection,
   addItem,
   findItem,
   getStatus,
   lendItems,
   removeFromCart,
-  resolveBorrower,
-  takeOffSheet,
 } from './inventoryModel';
+import { takeOffSheet } from './sheetModel';
 
-function defineStatusCommand(runOperation, allowedStatuses, applyChange) {
-  return ({ context, model, inputs }) => {
+const IMPORTED_STATUSES = [
+  ...Array(4).fill('available'),
+  'checked_out',
+  'retired',
+];
+
+function defineStatusCommand(allowedStatuses, applyChange) {
+  return environment => {
     const isAllowed = item => allowedStatuses.includes(getStatus(item));
-    const item = inputs.pickItem(isAllowed);
+    const item = environment.inputs.pickItem(isAllowed);
     return (
       item && {
+        item,
+        argument: item.id,
         isAllowed: isAllowed(item),
-        run: () => runOperation(context, item.id),
-        apply: () => applyChange(item, model),
+        apply: () => applyChange(item, environment),
       }
     );
   };
 }
 
-function createBackupRows({ context, inputs, random }) {
+function leaveSheet(item) {
+  if (item.sheet) {
+    takeOffSheet(item.sheet, [item]);
+  }
+}
+
+function createImportRows({ inputs, random }) {
   const rowsByTag = new Map();
   for (let index = 0; index < 4; index += 1) {
     const row = {
       ...inputs.pickFields(),
-      status: random.pickValue([
-        'available',
-        'available',
-        'available',
-        'retired',
-        'checked_out',
-      ]),
+      status: random.pickValue(IMPORTED_STATUSES),
+      condition: inputs.pickConditionReport().condition,
     };
     if (row.status === 'checked_out') {
       // A distinct time makes each restored loan a check-out of its own.
-      const checkedOutAt = new Date(
-        context.services.databaseFile.callCount * 4 + index,
-      ).toISOString();
+      const checkedOutAt = new Date(index).toISOString();
+      const details = inputs.pickDetails();
       row.loan = {
-        borrower: 'Zoë',
-        dueDate: inputs.pickDueDate(),
+        ...details,
+        borrower: details.borrower.trim(),
         checkedOutAt,
       };
     }
@@ -60,77 +61,71 @@ function createBackupRows({ context, inputs, random }) {
 }
 
 export const ITEM_COMMANDS = {
-  createItem({ context, model, inputs }) {
+  saveItem({ model, inputs, random }) {
+    const item = random.getBoolean() ? inputs.pickItem() : undefined;
     const values = inputs.pickFields();
     return {
-      isAllowed: !findItem(model, values.assetTag),
-      run: () => saveItem(context, { values }),
-      apply: id => addItem(model, { id, ...values }),
+      item,
+      argument: { itemId: item?.id, values },
+      isAllowed: (findItem(model, values.assetTag) ?? item) === item,
+      apply: id => Object.assign(item ?? addItem(model, { id }), values),
     };
   },
 
-  editItem({ context, model, inputs }) {
-    const item = inputs.pickItem();
-    const values = inputs.pickFields();
-    return (
-      item && {
-        isAllowed: (findItem(model, values.assetTag) ?? item) === item,
-        run: () => saveItem(context, { itemId: item.id, values }),
-        apply: () => Object.assign(item, values),
-      }
-    );
-  },
+  retireItem: defineStatusCommand(['available', 'pending'], item => {
+    item.isRetired = true;
+    leaveSheet(item);
+  }),
 
-  retireItem: defineStatusCommand(
-    retireItem,
-    ['available', 'pending'],
-    item => {
-      item.isRetired = true;
-      takeOffSheet(item);
-    },
-  ),
-
-  restoreItem: defineStatusCommand(restoreItem, ['retired'], item => {
-    item.isRetired = false;
+  restoreItem: defineStatusCommand(['retired'], (item, { model, inputs }) => {
+    if (item.loss) {
+      addCorrection(model, item, {
+        type: 'found',
+        at: inputs.getTimestamp(),
+        previousValue: item.loss.borrower,
+      });
+    }
+    Object.assign(item, { isRetired: false, loss: null });
   }),
 
   deleteItem: defineStatusCommand(
-    deleteItem,
     ['available', 'retired'],
-    (item, model) => {
-      takeOffSheet(item);
-      removeFromCart(model, 'check_out', item);
+    (item, { model }) => {
+      leaveSheet(item);
+      for (const cartType of Object.keys(model.carts)) {
+        removeFromCart(model, cartType, item);
+      }
       model.items.splice(model.items.indexOf(item), 1);
     },
   ),
 
   importItems(environment) {
-    const { context, model, random } = environment;
-    const items = createBackupRows(environment);
+    const { model, random } = environment;
+    const items = createImportRows(environment);
     const duplicatePolicy = random.pickValue(['skip', 'update']);
-    function applyRow({ name, assetTag, status, loan }) {
-      const storedItem = findItem(model, assetTag);
+
+    function applyRow({ status, loan, ...fields }) {
+      const storedItem = findItem(model, fields.assetTag);
       if (storedItem) {
-        Object.assign(
-          storedItem,
-          duplicatePolicy === 'update' && { name, assetTag },
-        );
+        // "Update" keeps the stored spelling of the tag, the status and the loan.
+        if (duplicatePolicy === 'update') {
+          storedItem.name = fields.name;
+        }
         return;
       }
-      const id = getItemId(context, assetTag);
       const item = addItem(model, {
-        id,
-        name,
-        assetTag,
+        ...fields,
+        id: getItemId(environment, fields.assetTag),
         isRetired: status === 'retired',
       });
       if (loan) {
-        resolveBorrower(model, loan.borrower);
-        lendItems(model, [item], loan);
+        const { commitId } = readCommit(environment, item);
+        lendItems(model, [{ item }], loan, { commitId, at: loan.checkedOutAt });
       }
     }
+
     return {
-      run: () => importItems(context, { items, duplicatePolicy }),
+      argument: { items, duplicatePolicy },
       apply: () => items.forEach(applyRow),
     };
   },

@@ -41,7 +41,7 @@ export function runRandomSequences(defaultStepCount, createStepRunner) {
 }
 
 /** Long enough for a MODEL_OPERATION_COUNT in the hundreds of thousands. */
-export const MODEL_TIMEOUT_MS = 3600000;
+export const MODEL_TIMEOUT_MS = 4 * 60 * 60 * 1000;
 
 /** `expandWeights({ a: 2, b: 1 })` returns a, a and b. */
 export function expandWeights(weights) {

@@ -1,249 +1,247 @@
-import {
-  fulfillSheet,
-  rejectSheet,
-  releaseSheet,
-  removeSheetItems,
-} from '../../../src/api/sheets/approvals';
-import {
-  addItemToCart,
-  takeOffSheetAndAdd,
-} from '../../../src/api/carts/cartAdditions';
-import { removeCartItems } from '../../../src/api/carts/carts';
-import {
-  createDraftSheet,
-  discardDraftSheet,
-  loadDraftIntoCart,
-  submitSheet,
-  updateDraftSheet,
-} from '../../../src/api/sheets/draftSheets';
-import {
-  createRequest,
-  exportRequests,
-} from '../../../src/api/sheets/sheetExports';
-import { signSheet } from '../../support/operations';
+import { SIGN_OFF } from '../../support/operations';
 import { assertEqual } from '../support/assertEqual';
 import { takeSharedFiles } from '../support/files';
+import { canAssignCart, commitCart } from './cartModel';
+import { readCommit } from './commits';
 import {
-  addToCart,
-  assignItems,
-  getAssignedItems,
+  correctBorrower,
   isAvailable,
-  isUnsignedOpen,
   lendItems,
-  resolveBorrower,
-  takeOffSheet,
-  unassignItems,
+  recordBorrower,
 } from './inventoryModel';
+import {
+  assignRows,
+  getDisplayState,
+  isUnsigned,
+  listAssignedRows,
+  takeOffSheet,
+  unassignRows,
+} from './sheetModel';
 
-function isValidSheet({ inputs }, items, { dueDate }, sheet = null) {
-  return (
-    items.length > 0 &&
-    dueDate >= inputs.getToday() &&
-    items.every(item => isAvailable(item) && [null, sheet].includes(item.sheet))
-  );
-}
-
-function fillSheet(model, sheet, items, details) {
-  Object.assign(sheet, details, {
-    borrower: resolveBorrower(model, details.borrower),
-  });
-  assignItems(model, sheet, items);
-}
-
-function defineCreationCommand(runOperation, state) {
-  return environment => {
-    const { context, model, inputs } = environment;
-    const items = model.carts.check_out.map(row => row.item);
-    const details = inputs.pickDetails();
-    return {
-      isAllowed: isValidSheet(environment, items, details),
-      run: () => runOperation(context, details),
-      apply(result) {
-        model.lastSheetNumber += 1;
-        const sheet = {
-          id: result.sheetId ?? result,
-          number: `SH-${String(model.lastSheetNumber).padStart(4, '0')}`,
-          state,
-          rows: [],
-          isExported: state === 'pending',
-          isReleased: false,
-        };
-        fillSheet(model, sheet, items, details);
-        model.sheets.push(sheet);
-        model.carts.check_out = [];
-      },
-    };
+function toRequest(sheet) {
+  return {
+    type: 'checkout_request',
+    sheet: sheet.number,
+    borrower: sheet.borrower,
+    due: sheet.dueDate,
+    items: sheet.rows.map(({ assetTag, name }) => ({ assetTag, name })),
   };
 }
 
-/** A command that only an unreleased sheet in `state` allows. */
+function applyExport(environment, sheets, expectedContent) {
+  const { text } = takeSharedFiles(environment).pop();
+  assertEqual(JSON.parse(text), expectedContent);
+  for (const sheet of sheets) {
+    sheet.exportedAt = environment.inputs.getTimestamp();
+    sheet.isExportCurrent = true;
+  }
+}
+
+function defineCreationCommand(state) {
+  return environment => {
+    const { model, inputs, random } = environment;
+    const details = inputs.pickDetails();
+    const [firstRow] = model.carts.check_out.rows;
+
+    function apply(result) {
+      model.lastSheetNumber += 1;
+      const sheet = {
+        ...details,
+        id: result.sheetId ?? result,
+        number: `SH-${String(model.lastSheetNumber).padStart(4, '0')}`,
+        borrower: model.borrowerNames[recordBorrower(model, details.borrower)],
+        state,
+        rows: [],
+      };
+      assignRows(
+        sheet,
+        commitCart(model, 'check_out', readCommit(environment)),
+      );
+      model.sheets.push(sheet);
+      if (state === 'pending') {
+        applyExport(environment, [sheet], toRequest(sheet));
+      }
+    }
+
+    return (
+      (firstRow || random.getBoolean(10)) && {
+        item: firstRow?.item,
+        argument: details,
+        isAllowed:
+          canAssignCart(model, 'check_out') &&
+          details.dueDate >= inputs.getToday(),
+        apply,
+      }
+    );
+  };
+}
+
+/** A command that only a sheet that reads `state` allows. */
 function defineStateCommand(state, createCommand) {
   return environment => {
     const sheet = environment.inputs.pickSheet(state);
     if (!sheet) {
       return null;
     }
-    const items = getAssignedItems(environment.model, sheet);
-    const { isAllowed = true, ...command } = createCommand(
-      environment,
-      sheet,
-      items,
-    );
+    const { isAllowed = true, ...command } = createCommand(environment, sheet);
     return {
+      sheet,
+      item: sheet.rows[0]?.item,
+      argument: sheet.id,
       ...command,
-      isAllowed: isAllowed && sheet.state === state && !sheet.isReleased,
+      isAllowed: isAllowed && getDisplayState(sheet) === state,
     };
   };
 }
 
-function defineRemovalCommand(runOperation, applyAddition) {
-  return ({ context, model, inputs }) => {
-    const item = inputs.pickItem(candidate => candidate.sheet);
-    return (
-      item?.sheet && {
-        isAllowed: isUnsignedOpen(item.sheet),
-        run: () => runOperation(context, item.sheet.id, item.id),
-        apply() {
-          takeOffSheet(item);
-          applyAddition?.(model, 'check_out', item);
-        },
-      }
-    );
-  };
-}
+const DRAFT_COMMANDS = {
+  createDraftSheet: defineCreationCommand('draft'),
 
-export const SHEET_COMMANDS = {
-  createDraftSheet: defineCreationCommand(createDraftSheet, 'draft'),
-  createRequest: defineCreationCommand(createRequest, 'pending'),
-
-  removeSheetItems: defineRemovalCommand((context, sheetId, itemId) =>
-    removeSheetItems(context, { sheetId, itemIds: [itemId] }),
-  ),
-  takeOffSheetAndAdd: defineRemovalCommand(
-    (context, sheetId, itemId) =>
-      takeOffSheetAndAdd(context, { cartType: 'check_out', sheetId, itemId }),
-    addToCart,
-  ),
-
-  updateDraftSheet: defineStateCommand(
+  loadDraftIntoCart: defineStateCommand(
     'draft',
-    (environment, sheet, storedItems) => {
-      const { context, model, inputs, random } = environment;
-      const details = inputs.pickDetails();
-      const removedItems = storedItems.filter(() => random.getBoolean(30));
-      const addedItems = model.items.filter(
-        item => isAvailable(item) && random.getBoolean(15),
-      );
-      const items = [
-        ...new Set([
-          ...storedItems.filter(item => !removedItems.includes(item)),
-          ...addedItems,
-        ]),
-      ];
-      return {
-        isAllowed: isValidSheet(environment, items, details, sheet),
-        async run() {
-          const cartType = 'draft';
-          await loadDraftIntoCart(context, sheet.id);
-          await removeCartItems(context, {
-            cartType,
-            itemIds: removedItems.map(item => item.id),
-          });
-          for (const item of addedItems) {
-            await addItemToCart(context, { cartType, itemId: item.id });
-          }
-          await updateDraftSheet(context, {
-            sheetId: sheet.id,
-            values: details,
-          });
-        },
-        apply: () => fillSheet(model, sheet, items, details),
-      };
-    },
-  ),
-
-  discardDraftSheet: defineStateCommand(
-    'draft',
-    ({ context, model }, sheet) => ({
-      run: () => discardDraftSheet(context, sheet.id),
+    ({ model, screens }, sheet) => ({
       apply() {
-        unassignItems(model, sheet);
-        model.sheets.splice(model.sheets.indexOf(sheet), 1);
+        const { borrower, dueDate, purpose, locationText } = sheet;
+        model.carts.draft = {
+          rows: sheet.rows.map(({ item, position }) => ({ item, position })),
+          rejectedScans: [],
+          details: { borrower, dueDate, purpose, locationText },
+        };
+        screens.openCart('draft');
       },
     }),
   ),
 
-  submitSheet: defineStateCommand('draft', (environment, sheet, items) => ({
-    isAllowed: isValidSheet(environment, items, sheet, sheet),
-    run: () => submitSheet(environment.context, sheet.id),
+  updateDraftSheet: defineStateCommand('draft', (environment, sheet) => {
+    const { model, inputs } = environment;
+    const values = inputs.pickDetails();
+    return {
+      argument: { sheetId: sheet.id, values },
+      isAllowed:
+        canAssignCart(model, 'draft', sheet) &&
+        values.dueDate >= inputs.getToday(),
+      apply() {
+        assignRows(sheet, commitCart(model, 'draft', readCommit(environment)));
+        const borrowerId = correctBorrower(
+          model,
+          values.borrower,
+          sheet.borrower,
+        );
+        Object.assign(sheet, values, {
+          borrower: model.borrowerNames[borrowerId],
+        });
+      },
+    };
+  }),
+
+  discardDraftSheet: defineStateCommand('draft', ({ model }, sheet) => ({
     apply() {
-      sheet.state = 'pending';
-      assignItems(environment.model, sheet, items);
+      unassignRows(sheet);
+      model.sheets.splice(model.sheets.indexOf(sheet), 1);
     },
   })),
 
-  approveSheet: defineStateCommand('pending', ({ context }, sheet) => ({
-    run: () => signSheet(context, sheet.id),
-    apply: () => Object.assign(sheet, { state: 'approved' }),
+  submitSheet: defineStateCommand('draft', ({ inputs }, sheet) => ({
+    isAllowed:
+      sheet.rows.length > 0 &&
+      sheet.rows.every(row => isAvailable(row.item)) &&
+      sheet.dueDate >= inputs.getToday(),
+    apply() {
+      sheet.state = 'pending';
+      assignRows(sheet, sheet.rows);
+    },
+  })),
+};
+
+const APPROVAL_COMMANDS = {
+  createRequest: defineCreationCommand('pending'),
+
+  removeSheetItems({ inputs }) {
+    const item = inputs.pickItem(candidate => candidate.sheet);
+    const sheet = item?.sheet;
+    return (
+      sheet && {
+        item,
+        sheet,
+        argument: { sheetId: sheet.id, itemIds: [item.id] },
+        isAllowed: isUnsigned(sheet),
+        apply: () => takeOffSheet(sheet, [item]),
+      }
+    );
+  },
+
+  approveSheet: defineStateCommand('pending', ({ inputs }, sheet) => ({
+    argument: { sheetId: sheet.id, values: SIGN_OFF },
+    apply: () =>
+      Object.assign(sheet, SIGN_OFF, {
+        state: 'approved',
+        signedAt: inputs.getTimestamp(),
+      }),
   })),
 
-  rejectSheet: defineStateCommand('pending', ({ context, model }, sheet) => ({
-    run: () => rejectSheet(context, sheet.id),
-    apply: () =>
-      unassignItems(model, Object.assign(sheet, { state: 'rejected' })),
-  })),
+  rejectSheet: defineStateCommand('pending', ({ inputs, random }, sheet) => {
+    const values = {
+      approverName: random.pickValue(['', 'Supervisor']),
+      rejectionReason: random.pickValue(['', 'Needed on site']),
+    };
+    return {
+      argument: { sheetId: sheet.id, values },
+      apply() {
+        const rejectedAt = inputs.getTimestamp();
+        Object.assign(sheet, values, { state: 'rejected', rejectedAt });
+        unassignRows(sheet);
+      },
+    };
+  }),
 
-  releaseSheet: defineStateCommand('approved', ({ context, model }, sheet) => ({
-    run: () => releaseSheet(context, sheet.id),
-    apply: () =>
-      unassignItems(model, Object.assign(sheet, { isReleased: true })),
+  releaseSheet: defineStateCommand('approved', ({ inputs }, sheet) => ({
+    apply() {
+      sheet.releasedAt = inputs.getTimestamp();
+      unassignRows(sheet);
+    },
   })),
 
   fulfillSheet: defineStateCommand(
     'approved',
-    ({ context, model, inputs, random }, sheet, items) => {
+    ({ model, inputs, random }, sheet) => {
       const newDueDate = random.getBoolean() ? inputs.pickDueDate() : undefined;
       const dueDate = newDueDate ?? sheet.dueDate;
       return {
-        isAllowed: items.length > 0 && dueDate >= inputs.getToday(),
-        run: () =>
-          fulfillSheet(context, { sheetId: sheet.id, dueDate: newDueDate }),
-        apply({ skippedItems }) {
-          assertEqual(skippedItems.length, sheet.rows.length - items.length);
+        argument: { sheetId: sheet.id, dueDate: newDueDate },
+        isAllowed: dueDate >= inputs.getToday(),
+        apply({ commitId, skippedItems }) {
+          const rows = listAssignedRows(sheet);
+          assertEqual(skippedItems.length, sheet.rows.length - rows.length);
           sheet.state = 'fulfilled';
-          unassignItems(model, sheet);
-          lendItems(model, items, { ...sheet, dueDate, sheetId: sheet.id });
+          unassignRows(sheet);
+          lendItems(
+            model,
+            rows,
+            { ...sheet, dueDate, sheetId: sheet.id },
+            { commitId, at: inputs.getTimestamp() },
+          );
         },
       };
     },
   ),
 
-  exportRequests({ context, model, random }) {
+  exportRequests(environment) {
+    const { model, random } = environment;
     const selection = random.getBoolean()
       ? model.sheets.filter(() => random.getBoolean())
       : null;
     const sheets = (selection ?? model.sheets).filter(
       sheet => sheet.state === 'pending',
     );
-    return {
-      isAllowed: sheets.length > 0,
-      run: () =>
-        exportRequests(context, {
-          sheetIds: selection?.map(sheet => sheet.id),
-        }),
-      apply() {
-        assertEqual(
-          JSON.parse(takeSharedFiles(context).pop().text),
-          sheets.map(sheet => ({
-            type: 'checkout_request',
-            sheet: sheet.number,
-            borrower: sheet.borrower,
-            due: sheet.dueDate,
-            items: sheet.rows.map(({ assetTag, name }) => ({ assetTag, name })),
-          })),
-        );
-        sheets.forEach(sheet => Object.assign(sheet, { isExported: true }));
-      },
-    };
+    return (
+      (sheets.length > 0 || random.getBoolean(10)) && {
+        sheet: sheets[0],
+        argument: { sheetIds: selection?.map(sheet => sheet.id) },
+        isAllowed: sheets.length > 0,
+        apply: () => applyExport(environment, sheets, sheets.map(toRequest)),
+      }
+    );
   },
 };
+
+export const SHEET_COMMANDS = { ...DRAFT_COMMANDS, ...APPROVAL_COMMANDS };
