@@ -1,4 +1,4 @@
-import { isLoanFilter, MATCH_RANKS } from '../domain/itemSections';
+import { isLoanFilter } from '../domain/itemSections';
 import { createSubstringCondition } from './itemSearch';
 import { ITEM_VIEW_COLUMNS, ITEM_VIEW_TABLES } from './itemView';
 import { executeWithBinder } from './parameters';
@@ -6,10 +6,16 @@ import { executeWithBinder } from './parameters';
 const MAX_SEQUENCE_LIST_LENGTH = 200;
 
 // A `query` is `{ filter, search, today }`, where `search` is from `parseSearch`.
-// A `range` narrows it by due date (`after`, `before`) or by match `rank`.
+// A `range` narrows it by due date (`after`, `before`) or by match `rank`:
+// `code`, `phrase` or `partial`.
 
 // Joining by sort_key lets a search reject a loan without reading its item's row.
-function getTables({ filter, search }) {
+function getTables({ filter, search }, range = {}) {
+  if (range.sequenceList) {
+    return isLoanFilter(filter)
+      ? 'items NOT INDEXED CROSS JOIN active_loans loans ON loans.item_id = items.id'
+      : 'items NOT INDEXED';
+  }
   const searchedItems = 'items INDEXED BY items_for_search';
   if (!isLoanFilter(filter)) {
     return search || filter === 'all'
@@ -21,20 +27,26 @@ function getTables({ filter, search }) {
     : 'active_loans loans';
 }
 
-/** SQL for the index of an item's rank in MATCH_RANKS. */
-function createRankExpression(bind, { phrase, code }) {
-  return `CASE WHEN ${createSubstringCondition(bind, phrase)}
-    THEN instr(items.search_text, ${bind(code)}) = 0 ELSE 2 END`;
+/** SQL for the expression that is given for an item's rank, or else NULL. */
+function createRankExpression(
+  bind,
+  search,
+  { code = 'NULL', phrase = 'NULL', partial = 'NULL' },
+) {
+  return `CASE WHEN ${createSubstringCondition(bind, search.phrase)}
+    THEN CASE WHEN instr(items.search_text, ${bind(search.code)})
+      THEN ${code} ELSE ${phrase} END
+    ELSE ${partial} END`;
 }
 
-function listSearchConditions(bind, search, { rank, sequenceList }) {
+function listSearchConditions(bind, search, { rank, sequenceList, firstKey }) {
   if (sequenceList) {
-    return [`+items.sequence IN (${sequenceList})`];
+    return [`items.sequence IN (${sequenceList})`];
   }
   return [
+    firstKey && `items.sort_key >= ${bind(firstKey)}`,
     ...search.terms.map(term => createSubstringCondition(bind, term)),
-    rank &&
-      `${createRankExpression(bind, search)} = ${MATCH_RANKS.indexOf(rank)}`,
+    rank && createRankExpression(bind, search, { [rank]: '1' }),
   ];
 }
 
@@ -55,21 +67,42 @@ function createCondition(bind, { filter, search, today }, range = {}) {
 
 /**
  * The ranges of a search that have rows, best first, each with its `rowCount`.
- * A small one has the `sequenceList` of its items, which saves a second search.
+ * Reading a range's rows needs no second full scan: a small one has the
+ * `sequenceList` of its items, and a large one starts at its `firstKey`.
  */
 export async function selectMatchRanges(execute, query) {
-  const rows = await executeWithBinder(
-    execute,
-    bind => `SELECT ${createRankExpression(bind, query.search)} AS rankIndex,
-        COUNT(*) AS rowCount, CASE WHEN COUNT(*) <= ${MAX_SEQUENCE_LIST_LENGTH}
-          THEN group_concat(items.sequence) END AS sequenceList
-      FROM ${getTables(query)} WHERE ${createCondition(bind, query)}
-      GROUP BY rankIndex ORDER BY rankIndex`,
-  );
-  return rows.map(({ rankIndex, ...range }) => ({
-    ...range,
-    rank: MATCH_RANKS[rankIndex],
-  }));
+  // GROUP BY would sort every match, so one aggregate lists the matches of the
+  // two best ranks, with the sequence of an exact code negated.
+  const [{ rowCount, firstKey, matchList, rankedList }] =
+    await executeWithBinder(
+      execute,
+      bind => `SELECT COUNT(*) AS rowCount, MIN(items.sort_key) AS firstKey,
+        CASE WHEN COUNT(*) <= ${MAX_SEQUENCE_LIST_LENGTH}
+          THEN group_concat(items.sequence) END AS matchList,
+        group_concat(${createRankExpression(bind, query.search, {
+          code: '-items.sequence',
+          phrase: 'items.sequence',
+        })}) AS rankedList
+      FROM ${getTables(query)} WHERE ${createCondition(bind, query)}`,
+    );
+  const ranked = rankedList?.split(',') ?? [];
+  const codes = rankedList?.match(/-\d+/g) ?? [];
+  const createRange = (rank, count, listSequences) => ({
+    rank,
+    rowCount: count,
+    firstKey,
+    sequenceList: count <= MAX_SEQUENCE_LIST_LENGTH && listSequences(),
+  });
+  return [
+    createRange('code', codes.length, () => codes.map(Math.abs)),
+    createRange('phrase', ranked.length - codes.length, () =>
+      ranked.filter(sequence => sequence > 0),
+    ),
+    createRange('partial', rowCount - ranked.length, () => {
+      const excluded = new Set(matchList && ranked.map(Math.abs));
+      return matchList?.split(',').filter(text => !excluded.has(Number(text)));
+    }),
+  ].filter(range => range.rowCount > 0);
 }
 
 /** The number of rows in each of `ranges`. */
@@ -99,7 +132,7 @@ export function selectRangeRows(execute, query, range, { offset, rowCount }) {
     : ['items.sort_key', 'row_key'];
   return executeWithBinder(execute, bind =>
     createViewSql(
-      `SELECT ${columns} AS row_key FROM ${getTables(query)}
+      `SELECT ${columns} AS row_key FROM ${getTables(query, range)}
         WHERE ${createCondition(bind, query, range)}
         ORDER BY ${order} LIMIT ${rowCount} OFFSET ${offset}`,
       order,
@@ -119,17 +152,20 @@ export function selectBorrowerRows(
 ) {
   const order = 'group_date, group_key, row_date, row_key';
   return executeWithBinder(execute, bind => {
+    const tables = getTables(query, range);
     const condition = createCondition(bind, query, range);
+    const groups = `(SELECT loans.borrower_key AS group_key,
+        COUNT(*) AS group_count, MIN(loans.due_date) AS group_date
+      FROM ${tables} WHERE ${condition} GROUP BY group_key
+      ORDER BY group_date, group_key LIMIT ${
+        offset + rowCount
+      }) borrower_groups`;
+    // The outer loop is over the list of items, if there is one.
+    const loops = range.sequenceList ? [tables, groups] : [groups, tables];
     return createViewSql(
       `SELECT borrower_groups.*, loans.due_date AS row_date,
           loans.sort_key AS row_key
-        FROM (SELECT loans.borrower_key AS group_key, COUNT(*) AS group_count,
-            MIN(loans.due_date) AS group_date
-          FROM ${getTables(query)} WHERE ${condition} GROUP BY group_key
-          ORDER BY group_date, group_key LIMIT ${
-            offset + rowCount
-          }) borrower_groups
-        CROSS JOIN ${getTables(query)}
+        FROM ${loops.join(' CROSS JOIN ')}
         WHERE loans.borrower_key = group_key AND ${condition}
         ORDER BY ${order} LIMIT ${rowCount} OFFSET ${offset}`,
       order,

@@ -50,7 +50,13 @@ export function insertItemWords(execute, items) {
     execute,
     items.map(item => ({
       itemId: item.id,
-      values: [item.name, item.category, item.homeLocation, item.notes],
+      values: [
+        item.name,
+        item.category,
+        item.homeLocation,
+        item.notes,
+        item.conditionNote,
+      ],
     })),
   );
 }
@@ -58,9 +64,13 @@ export function insertItemWords(execute, items) {
 /** SQL that is true if the search text of `items` has `substring`. */
 export function createSubstringCondition(bind, substring) {
   const parameter = bind(substring);
-  // instr() has no wildcards, so `substring` is always literal.
+  // instr() has no wildcards, so `substring` is always literal. NOTNULL saves
+  // the call for the columns that most items leave empty.
   const conditions = [
-    ...TEXT_COLUMNS.map(column => `instr(items.${column}, ${parameter})`),
+    ...TEXT_COLUMNS.map(
+      column =>
+        `items.${column} NOTNULL AND instr(items.${column}, ${parameter})`,
+    ),
     ...LABELED_STATES.filter(({ text }) => text.includes(substring)).map(
       state => state.condition,
     ),
@@ -68,16 +78,27 @@ export function createSubstringCondition(bind, substring) {
   return `(${conditions.join(' OR ')})`;
 }
 
-/** Scans only if no word that starts with `word` leads to a matching item. */
+/**
+ * Whether `word` starts a tag or a serial, or is in an item's other text. Items
+ * are scanned only if the vocabulary has it and leads to none that still does.
+ */
 export async function hasItemWithWord(execute, word) {
   const rows = await executeWithBinder(execute, bind => {
     const condition = createSubstringCondition(bind, word);
+    const prefixRange = `BETWEEN ${bind(word)} AND ${bind(
+      word + MAX_CODE_POINT,
+    )}`;
     return `SELECT 1 AS found FROM search_words
-      CROSS JOIN items ON items.id = item_id
-      WHERE word BETWEEN ${bind(word)} AND ${bind(word + MAX_CODE_POINT)}
-        AND ${condition}
-      UNION ALL SELECT 1 FROM items INDEXED BY items_for_search
-      WHERE ${condition} LIMIT 1`;
+        CROSS JOIN items ON items.id = item_id
+        WHERE word ${prefixRange} AND ${condition}
+      UNION ALL SELECT 1 FROM items WHERE asset_tag_key ${prefixRange}
+      UNION ALL SELECT 1 FROM items WHERE serial_key ${prefixRange}
+      UNION ALL SELECT 1
+        FROM (SELECT 1 FROM search_words WHERE instr(word, ${bind(
+          word,
+        )}) LIMIT 1)
+        CROSS JOIN items INDEXED BY items_for_search WHERE ${condition}
+      LIMIT 1`;
   });
   return rows.length > 0;
 }

@@ -68,14 +68,18 @@ export async function updateItemStatuses(
   ]);
 }
 
-export function updateItemConditions(execute, items) {
+export async function updateItemConditions(execute, items) {
   const rows = items.map(({ id, condition, conditionNote }) => ({
     id,
     condition,
     condition_note: conditionNote,
     condition_search_text: toSearchText(conditionNote),
   }));
-  return updateRows(execute, 'items', rows);
+  await updateRows(execute, 'items', rows);
+  await insertItemWords(
+    execute,
+    items.filter(item => item.conditionNote),
+  );
 }
 
 export function deleteItemRow(execute, itemId) {

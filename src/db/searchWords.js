@@ -1,7 +1,7 @@
 import { extractWords } from '../domain/search';
 import { insertRows } from './statements';
 
-const MAX_CANDIDATE_COUNT = 20;
+const MAX_CANDIDATE_COUNT = 8;
 
 /** `sources` are `{ itemId, values }`, where `values` is text of that item. */
 export function insertSearchWords(execute, sources) {
@@ -17,22 +17,21 @@ export function insertSearchWords(execute, sources) {
 }
 
 /**
- * The words that share the most letter pairs with `word`. A misspelling rarely
- * changes both the start and the end of a word.
+ * The words that share the most letter pairs with `word`, which has only
+ * letters. A misspelling rarely changes both the start and the end of a word.
  */
 export async function selectCandidateWords(execute, word) {
-  const pairMatches = [...word]
+  const letters = [...word];
+  const sharedPairCount = letters
     .slice(1)
-    .map((_, index) => `(instr(word, substr(?1, ${index + 1}, 2)) > 0)`);
+    .map((_, index) => `(instr(word, substr(?1, ${index + 1}, 2)) > 0)`)
+    .join(' + ');
   const rows = await execute(
-    `SELECT word FROM search_words WHERE length(word) >= length(?1) - 2
-        AND (substr(word, 1, 1) = substr(?1, 1, 1)
-          OR substr(word, -2) = substr(?1, -2))
-      ORDER BY ${pairMatches.join(
-        ' + ',
-      )} DESC, abs(length(word) - length(?1)), word
+    `SELECT word FROM search_words
+      WHERE (word GLOB ?2 OR word GLOB ?3) AND length(word) >= length(?1) - 2
+      ORDER BY ${sharedPairCount} DESC, abs(length(word) - length(?1)), word
       LIMIT ${MAX_CANDIDATE_COUNT}`,
-    [word],
+    [word, `${letters[0]}*`, `*${letters.slice(-2).join('')}`],
   );
   return rows.map(row => row.word);
 }

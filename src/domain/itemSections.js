@@ -3,9 +3,6 @@ import { addCalendarDays } from './dueDates';
 
 const UPCOMING_DAY_COUNT = 7;
 
-/** The sections of a search, best first. */
-export const MATCH_RANKS = ['code', 'phrase', 'partial'];
-
 export const UNTITLED_SECTION = { key: 'untitled' };
 
 export function isLoanFilter(filter) {

@@ -2,11 +2,14 @@ import { readFileSync } from 'fs';
 import path from 'path';
 import { listItems } from '../../../src/api/items/itemLists';
 import { saveItem } from '../../../src/api/items/items';
+import { changeCondition } from '../../../src/api/loans/corrections';
+import { isLoanFilter } from '../../../src/domain/itemSections';
 import { createFakeDatabaseFile } from '../../fakes/database';
 import {
   checkInTags,
   checkOutTags,
   createSeededContext,
+  createTags,
   createTestContext,
   getItemId,
 } from '../../support/operations';
@@ -60,6 +63,8 @@ describe('search', () => {
   test.each([
     ['all', 'lattitude', 'latitude', 'LAP-0142'],
     ['available', 'dell lattitude', 'dell latitude', 'LAP-0142'],
+    ['all', 'qwertyu lattitude', 'qwertyu latitude', 'LAP-0142'],
+    ['all', 'titude computors', 'titude computers', 'LAP-0142'],
     ['checked_out', 'fernandes', 'fernandez', 'T3'],
   ])(
     'in %s, %j is corrected to %j',
@@ -70,6 +75,23 @@ describe('search', () => {
       });
     },
   );
+
+  test("a word of a condition's note is a correction", async () => {
+    await changeCondition(context, {
+      itemId: getItemId(context, 'T1'),
+      condition: 'damaged',
+      note: 'Scorched corner',
+    });
+    expect(await listTags(context, 'all', 'skorched')).toEqual(['T1']);
+  });
+
+  test('a tag of letters that is outside the filter is not corrected', async () => {
+    await saveItem(context, {
+      itemId: getItemId(context, 'T3'),
+      values: { name: 'Tripod', assetTag: 'LATITUDA' },
+    });
+    expect(await listTags(context, 'available', 'LATITUDA')).toEqual([]);
+  });
 
   test('a former name or borrower finds nothing', async () => {
     await checkInTags(context, ['T3']);
@@ -148,3 +170,41 @@ test.each([
   });
   expect(await listTags(context, 'all', search)).toEqual(expectedTags);
 });
+
+test.each([
+  ['all', 3, 210],
+  ['available', 210, 3],
+  ['checked_out', 210, 220],
+  ['overdue', 210, 220],
+])(
+  'in %s, %i phrase matches and %i others are each listed once',
+  async (filter, phraseCount, otherCount) => {
+    const tags = createTags(phraseCount + otherCount);
+    const otherTags = tags.slice(phraseCount);
+    const context = await createSeededContext([
+      { name: 'Adapter', assetTag: 'FIRST' },
+      { name: 'Zoom lens', assetTag: 'LAMP' },
+      ...tags.map((assetTag, index) => ({
+        name: index < phraseCount ? 'Lamp' : 'Clamp',
+        assetTag,
+      })),
+    ]);
+    if (isLoanFilter(filter)) {
+      await checkOutTags(context, ['FIRST', 'LAMP', ...tags]);
+      context.services.clock.setTime('2027-02-01T10:00');
+    }
+    const sections = await listSections(context, {
+      filter,
+      search: 'lamp',
+      rowCount: 100,
+    });
+    expect(sections.pop()).toEqual([
+      `Other matches · ${otherCount}`,
+      otherTags,
+    ]);
+    expect(sections.flatMap(([, sectionTags]) => sectionTags)).toEqual([
+      'LAMP',
+      ...tags.slice(0, phraseCount),
+    ]);
+  },
+);
