@@ -1,6 +1,25 @@
 import { toBorrowerKey } from '../../../domain/textKeys';
 import { insertRows } from '../../statements';
 
+const CHUNK_ROW_COUNT = 20000;
+
+/** Rewrites the history once, in chunks, so that no statement nears its timeout. */
+async function updateTransactionKeys(execute) {
+  const [{ maxSequence }] = await execute(
+    'SELECT MAX(sequence) AS maxSequence FROM item_transactions',
+  );
+  for (let sequence = 0; sequence < maxSequence; sequence += CHUNK_ROW_COUNT) {
+    // Version 1 groups only the check-outs of active loans.
+    await execute(`UPDATE item_transactions SET
+        commit_id = COALESCE((SELECT checkout_id FROM active_loans
+          WHERE transaction_sequence = sequence), id),
+        borrower_key = (SELECT borrower_key FROM name_keys WHERE name = borrower)
+      WHERE sequence > ${sequence} AND sequence <= ${
+      sequence + CHUNK_ROW_COUNT
+    }`);
+  }
+}
+
 /**
  * Gives every borrower and transaction its `toBorrowerKey`. Borrowers that
  * become one keep the spelling and the rank of the most recent. A name that only
@@ -35,8 +54,7 @@ async function rekeyBorrowers(execute) {
     'CREATE TABLE name_keys (name TEXT PRIMARY KEY, borrower_key TEXT)',
   );
   await insertRows(execute, 'name_keys', usedNames.map(toRow));
-  await execute(`UPDATE item_transactions SET borrower_key =
-    (SELECT borrower_key FROM name_keys WHERE name = borrower)`);
+  await updateTransactionKeys(execute);
   await execute('DROP TABLE name_keys');
   await execute(`UPDATE active_loans SET borrower_key =
     (SELECT borrower_key FROM item_transactions WHERE sequence = transaction_sequence)`);
@@ -61,9 +79,6 @@ export const CORRECTION_STEPS = [
   'ALTER TABLE item_transactions ADD COLUMN borrower_key TEXT',
   'ALTER TABLE item_transactions ADD COLUMN condition_note TEXT',
 
-  // Version 1 groups only the check-outs of active loans.
-  `UPDATE item_transactions SET commit_id = COALESCE(
-    (SELECT checkout_id FROM active_loans WHERE transaction_sequence = sequence), id)`,
   rekeyBorrowers,
   `UPDATE items SET condition_note = ${createNoteQuery(
     'items.id',
