@@ -63,13 +63,12 @@ export function insertItemWords(execute, items) {
 
 /** SQL that is true if the search text of `items` has `substring`. */
 export function createSubstringCondition(bind, substring) {
-  const parameter = bind(substring);
-  // instr() has no wildcards, so `substring` is always literal. NOTNULL saves
-  // the call for the columns that most items leave empty.
+  // GLOB is faster than instr(); brackets make its wildcards literal. NOTNULL
+  // saves the call for the columns that most items leave empty.
+  const pattern = bind(`*${substring.replace(/[*?[]/g, '[$&]')}*`);
   const conditions = [
     ...TEXT_COLUMNS.map(
-      column =>
-        `items.${column} NOTNULL AND instr(items.${column}, ${parameter})`,
+      column => `items.${column} NOTNULL AND items.${column} GLOB ${pattern}`,
     ),
     ...LABELED_STATES.filter(({ text }) => text.includes(substring)).map(
       state => state.condition,

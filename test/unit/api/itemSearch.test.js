@@ -142,6 +142,17 @@ test.each([1, 2, 20])(
   },
 );
 
+test.each(['*', '?', '[', ']', '[a]', '[^a]'])(
+  '%j matches only itself',
+  async search => {
+    const context = await createSeededContext([
+      { name: `Case ${search}`, assetTag: 'A' },
+      { name: 'Case a', assetTag: 'B' },
+    ]);
+    expect(await listTags(context, 'all', search)).toEqual(['A']);
+  },
+);
+
 test('a phrase does not span two fields', async () => {
   const context = await createSeededContext([
     { name: 'Key of room', category: '1', assetTag: 'SPLIT' },
