@@ -40,6 +40,12 @@ function hasMostTables(schema, referenceSchema) {
   return sharedTables.length > tables.length / 2;
 }
 
+export async function selectDatabaseByteCount(execute) {
+  const [{ page_count: pageCount }] = await execute('PRAGMA page_count');
+  const [{ page_size: pageSize }] = await execute('PRAGMA page_size');
+  return pageCount * pageSize;
+}
+
 export async function isDatabaseIntact(execute) {
   const [{ integrity_check: result }] = await execute(
     'PRAGMA integrity_check(1)',

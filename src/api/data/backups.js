@@ -1,5 +1,13 @@
-import { BACKUP_EXTENSION } from '../../config/backup';
-import { getErrorDefect, isDatabaseIntact } from '../../db/backupChecks';
+import {
+  BACKUP_EXTENSION,
+  MAX_BACKUP_BYTES,
+  MAX_BACKUP_GIGABYTES,
+} from '../../config/backup';
+import {
+  getErrorDefect,
+  isDatabaseIntact,
+  selectDatabaseByteCount,
+} from '../../db/backupChecks';
 import {
   replaceBackupSettings,
   replaceLastBackupAt,
@@ -19,27 +27,41 @@ import { getTimestamp, getToday } from '../support/time';
 // With any other type, Android's save dialog appends that type's extension.
 const BACKUP_MIME_TYPE = 'application/octet-stream';
 
+const EXPORT_REMEDY =
+  'Keep your earlier backup, and export the inventory and the history now.';
+
 /** The time of the last backup that was saved, or null. */
 export function getLastBackupAt({ database }) {
   return database.runQuery(selectLastBackupAt);
 }
 
-/** Only the copy holds the database; the rest is done on the staged file. */
+/** A backup that a restore would refuse must not replace a good one. */
+async function requireRestorableFile(execute) {
+  const byteCount = await selectDatabaseByteCount(execute);
+  if (byteCount > MAX_BACKUP_BYTES) {
+    throw new AppError(
+      `Backup exceeds MAX_BACKUP_BYTES: byteCount=${byteCount}`,
+      `No backup was saved, because your records are larger than ${MAX_BACKUP_GIGABYTES} GB, the most that LendTag restores. ${EXPORT_REMEDY}`,
+    );
+  }
+  if (!(await isDatabaseIntact(execute))) {
+    throw new Error('Integrity check failed: the database is corrupt');
+  }
+}
+
+/** Holds the database mutex only during the copy. */
 async function stageCopy({ database, services, state }, timestamp) {
   await database.runQuery(async execute => {
     await checkpointDatabase(execute);
     await services.databaseFiles.copyFile(DATABASE_FILE_NAME, STAGED_FILE_NAME);
   });
   await runOnFile(services, STAGED_FILE_NAME, async execute => {
-    // A backup that a restore would refuse must not replace a good one.
-    if (!(await isDatabaseIntact(execute))) {
-      throw new Error('Integrity check failed: the database is corrupt');
-    }
     await replaceLastBackupAt(execute, timestamp);
     // Settings that could not be read are defaults, which must not be restored.
     if (state.areSettingsLoaded) {
       await replaceBackupSettings(execute, state.settings);
     }
+    await requireRestorableFile(execute);
   });
 }
 
@@ -56,10 +78,13 @@ async function writeBackupFile(context, timestamp) {
     await attemptTask(services.logger, 'resolveStagedFile', () =>
       resolveStagedFile(services),
     );
+    if (cause instanceof AppError) {
+      throw cause;
+    }
     throw new AppError(
       'Backup file write failed',
       getErrorDefect(cause)
-        ? 'No backup was saved, because the records file on this phone is damaged. Keep your earlier backup, and export the inventory and the history now.'
+        ? `No backup was saved, because the records file on this phone is damaged. ${EXPORT_REMEDY}`
         : `The backup couldn't be written, so none was saved. ${describeRemedy(
             cause,
           )}`,

@@ -2,6 +2,7 @@ import { readFileSync } from 'fs';
 import { createContext } from '../../../src/api/context';
 import { createBackup, getLastBackupAt } from '../../../src/api/data/backups';
 import { updateSettings } from '../../../src/api/preferences/settings';
+import { MAX_BACKUP_BYTES } from '../../../src/config/backup';
 import { createFakeDatabaseFile } from '../../fakes/database';
 import { alterDatabase, VERSION_1_PATH } from '../../support/backupFiles';
 import {
@@ -175,6 +176,28 @@ test('a damaged database is not saved as a backup', async () => {
 
   expect(context.services.filePicker.savedFiles).toEqual([]);
   expect(await getLastBackupAt(context)).toBeNull();
+  expectNoTemporaryFiles(context);
+});
+
+test('a database over the restore limit is not saved as a backup', async () => {
+  const { services } = await createSeededContext(['OLD']);
+  const context = await createContext({
+    ...services,
+    async openDatabase(fileName) {
+      const { execute, close } = await services.openDatabase(fileName);
+      return {
+        close,
+        execute: async (sql, parameters) =>
+          sql === 'PRAGMA page_count'
+            ? [{ page_count: MAX_BACKUP_BYTES / 4096 + 1 }]
+            : execute(sql, parameters),
+      };
+    },
+  });
+
+  await expectRefusal(context, () => createBackup(context), /larger than 1 GB/);
+
+  expect(services.filePicker.savedFiles).toEqual([]);
   expectNoTemporaryFiles(context);
 });
 
