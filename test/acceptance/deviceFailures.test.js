@@ -104,6 +104,20 @@ describe('settings', () => {
     });
   });
 
+  test('that load on Retry keep an unsaved change', async () => {
+    const restoreRead = replaceMember(settingsStorage, 'getItem', rejectRead);
+    await launchApp(context);
+    await switchHapticsOff();
+
+    restoreRead();
+    await pressButtons('Retry', 'Save');
+
+    expect(getStoredSettings(context)).toEqual({
+      ...STORED_SETTINGS,
+      haptics: false,
+    });
+  });
+
   test('that never answer at launch let the app start, and load on Retry', async () => {
     const restoreRead = replaceMember(
       settingsStorage,

@@ -43,6 +43,7 @@ export function SettingsScreen() {
   const lastBackupLabel = useLastBackupLabel();
   const form = useForm({
     values: { ...settings, defaultLoanDays: String(settings.defaultLoanDays) },
+    resetOptions: { keepDirtyValues: true },
     resolver: yupResolver(settingsSchema),
   });
   const { dirtyFields, isDirty } = form.formState;
