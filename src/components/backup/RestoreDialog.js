@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatDate, formatTime } from '../../domain/dateLabels';
 import { toCalendarDate } from '../../domain/dueDates';
 import { colors, sizes, spacing } from '../../theme';
@@ -7,6 +7,9 @@ import { AppText } from '../AppText';
 import { Button, ButtonRow } from '../buttons';
 import { DialogFrame } from '../dialogs/DialogFrame';
 import { Row } from '../layout';
+
+// The window width at which a label and two counts share a line, at font scale 1.
+const SINGLE_LINE_MIN_WIDTH = 280;
 
 const COUNT_LABELS = {
   itemCount: 'Items',
@@ -24,9 +27,15 @@ function describeBackupTime(backupAt) {
 }
 
 function CountRow({ label, cells, variant, color, ...props }) {
+  const { fontScale, width } = useWindowDimensions();
+  const isStacked = width < SINGLE_LINE_MIN_WIDTH * fontScale;
   return (
-    <Row style={styles.row} {...props}>
-      <AppText variant="detail" color="secondary" style={styles.label}>
+    <Row canWrap={isStacked} style={styles.row} {...props}>
+      <AppText
+        variant="detail"
+        color="secondary"
+        style={isStacked ? styles.stackedLabel : styles.label}
+      >
         {label}
       </AppText>
       {cells.map((cell, index) => (
@@ -104,5 +113,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
   },
   label: { flex: 1 },
+  stackedLabel: { width: '100%' },
   cell: { flex: 1, textAlign: 'right' },
 });
