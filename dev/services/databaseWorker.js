@@ -13,7 +13,7 @@ const POOL_CAPACITY = 9;
 const LOCK_TIMEOUT_MS = 4000;
 
 const connectionsByFileName = new Map();
-let installedPool;
+let poolPromise = null;
 
 /** The pool admits one tab. Resolves to a function that releases the lock. */
 function acquirePoolLock() {
@@ -38,9 +38,13 @@ async function installPool() {
   }
 }
 
-async function getPool() {
-  installedPool ??= await installPool();
-  return installedPool;
+/** Concurrent calls share one installation, and a failed one is retried. */
+function getPool() {
+  poolPromise ??= installPool().catch(error => {
+    poolPromise = null;
+    throw error;
+  });
+  return poolPromise;
 }
 
 /** The pool's paths of the database `fileName`, then of its journals. */
