@@ -73,11 +73,15 @@ export async function deleteUnusedBorrower(execute, name) {
   }
 }
 
+/** Names that contain `typedText`; those with a word that starts with it come first. */
 export async function selectRecentBorrowers(execute, typedText) {
   const key = toBorrowerKey(typedText);
+  const clauses = key
+    ? `WHERE instr(borrower_key, ?1)
+      ORDER BY instr(' ' || borrower_key, ' ' || ?1) = 0, sequence DESC`
+    : 'ORDER BY sequence DESC';
   const rows = await execute(
-    `SELECT name FROM borrowers ${key && 'WHERE instr(borrower_key, ?)'}
-      ORDER BY sequence DESC LIMIT ${RECENT_BORROWER_COUNT}`,
+    `SELECT name FROM borrowers ${clauses} LIMIT ${RECENT_BORROWER_COUNT}`,
     key ? [key] : [],
   );
   return rows.map(row => row.name);

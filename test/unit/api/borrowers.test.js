@@ -44,6 +44,17 @@ test('borrowers are listed most recent first, and matched as plain text', async 
   expect(await listNames('%')).toEqual([]);
 });
 
+test('a name with a word that starts with the typed text comes before a more recent one', async () => {
+  await checkOutTags(context, ['A'], { borrower: 'Media club' });
+  await checkOutTags(context, ['B'], { borrower: 'Site manager' });
+  await checkOutTags(context, ['C'], { borrower: 'Field team B' });
+  expect(await listNames('M')).toEqual([
+    'Site manager',
+    'Media club',
+    'Field team B',
+  ]);
+});
+
 test("a new spelling shows on all of the borrower's loans; another borrower keeps theirs", async () => {
   const getBorrower = async assetTag =>
     (await getItem(context, getItemId(context, assetTag))).borrower;
