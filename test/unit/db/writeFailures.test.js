@@ -9,7 +9,7 @@ import { dumpDatabase } from '../support/queries';
 import { WRITE_OPERATIONS } from '../support/writeOperations';
 
 const OPERATIONS_WITHOUT_TRANSACTION = [
-  // These replace or copy the file, and their own tests fail each step of that.
+  // These replace or copy the file; see fileOperationFailures.test.js.
   'createBackup',
   'restoreBackup',
   'deleteAllData',
