@@ -20,6 +20,7 @@ function createScope(handleBurst) {
   return {
     handleBurst,
     ensureFocus,
+    hasFocusedField: () => focusedField !== null,
     cancelRefocus: () => clearTimeout(timeoutId),
     registerCodeField(callback) {
       focusCodeField = callback;

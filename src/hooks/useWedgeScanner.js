@@ -76,7 +76,9 @@ export function useCodeField() {
 
   useEffect(
     () =>
-      scope.registerCodeField(() => setFocusRequest({ hasKeyboard: false })),
+      scope.registerCodeField(() =>
+        setFocusRequest({ hasKeyboard: false, isFallback: true }),
+      ),
     [scope],
   );
 
@@ -88,6 +90,14 @@ export function useCodeField() {
 
   useLayoutEffect(() => {
     function applyFocus() {
+      // The press that made the request may also have mounted an autoFocus field.
+      if (
+        isScreenFocused &&
+        focusRequest.isFallback &&
+        scope.hasFocusedField()
+      ) {
+        return;
+      }
       // focus() is a no-op after an earlier call, even one that failed natively.
       ref.current.blur();
       if (isScreenFocused) {
@@ -102,7 +112,7 @@ export function useCodeField() {
     }
     applyFocus();
     return undefined;
-  }, [isScreenFocused, focusRequest]);
+  }, [isScreenFocused, focusRequest, scope]);
 
   return {
     ref,

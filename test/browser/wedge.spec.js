@@ -77,3 +77,23 @@ test('with Manual remembered, bursts need no tap to go out, come back or look up
 
   await expect(app.getControl('Name', 'textbox')).toHaveValue('Radio');
 });
+
+test('a note or location field that a button opens takes the typing', async ({
+  app,
+}) => {
+  await app.enterText('Borrower', 'Team A');
+  await app.sendBurst('T-1');
+  await app.sendBurst('RAD1001');
+  await app.pressButtons('Check out now · 2', 'Check in');
+  await app.pressControl(/^Drill/, 'checkbox');
+
+  await app.pressButtons('In list · 1', 'Add note to T-1');
+  await app.typeByHand('Dented');
+  await app.sendBurst('RAD1001');
+  await app.pressControl('Location');
+  await app.typeByHand('Lab');
+
+  await expect(app.getControl('Note for T-1', 'textbox')).toHaveValue('Dented');
+  await expect(app.getControl('Location', 'textbox')).toHaveValue('Lab');
+  await expect(app.getControl('Check in 2 items')).toBeVisible();
+});
