@@ -29,12 +29,18 @@ export function Button({
       {...props}
     >
       <Gradient name={variant} />
-      {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
+      {isBusy && (
+        <ActivityIndicator
+          aria-hidden
+          color={colors[color]}
+          style={isCompact && StyleSheet.absoluteFill}
+        />
+      )}
       {icon && !isBusy && <Icon name={icon} color={color} />}
       <AppText
         variant={isCompact ? 'detailStrong' : 'title'}
         color={color}
-        style={styles.pillLabel}
+        style={[styles.pillLabel, isBusy && isCompact && styles.hiddenLabel]}
       >
         {label}
       </AppText>
@@ -110,6 +116,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   pillLabel: { textAlign: 'center' },
+  // A compact button has no room for the indicator beside its label.
+  hiddenLabel: { color: 'transparent' },
   icon: { alignItems: 'center' },
   text: {
     flexDirection: 'row',

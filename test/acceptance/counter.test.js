@@ -227,3 +227,16 @@ test('the keyboard takes the room of the camera, which reads nothing meanwhile',
   await emitKeyboardEvent('keyboardDidHide', 0);
   expect(isCameraPaused()).toBe(false);
 });
+
+test('"Get approval" is the only busy button while its dialog is open', async () => {
+  const context = await startApp({ items });
+  const queryBusyButton = () =>
+    screen.queryByRole('button', { busy: true, includeHiddenElements: true });
+  await fillCart(context, TAG_A);
+
+  await pressControl('Get approval');
+
+  expect(queryBusyButton()).toHaveTextContent('Get approval');
+  await pressControl('Close');
+  expect(queryBusyButton()).toBeNull();
+});

@@ -77,9 +77,15 @@ function CheckoutContent({ session }) {
       options: APPROVAL_OPTIONS,
     });
     if (choice) {
-      const createSheet = choice === 'request' ? createRequest : createDraft;
+      await (choice === 'request' ? createRequest : createDraft)(values);
+    }
+  }
+
+  async function startApproval() {
+    if (!session.action.isRunning) {
       setIsApprovalBusy(true);
-      await createSheet(values).finally(() => setIsApprovalBusy(false));
+      await createHandler(requestApproval)();
+      setIsApprovalBusy(false);
     }
   }
 
@@ -95,7 +101,7 @@ function CheckoutContent({ session }) {
         variant="secondary"
         isCompact
         isBusy={isApprovalBusy}
-        onPress={createHandler(requestApproval)}
+        onPress={startApproval}
       />
       <Button
         label={joinDetails(['Check out now', session.cart.rows.length])}
