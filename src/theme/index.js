@@ -77,12 +77,12 @@ export const sizes = {
   signaturePad: 156,
   column: 128,
   wideColumn: 150,
-  dateColumn: 118,
   narrowColumn: 110,
   progressBar: 8,
   dialog: 360,
   menu: 220,
   content: 720,
+  compactWindow: 480,
 };
 
 export const shadows = {

@@ -105,3 +105,44 @@ test('the Undo toast covers no control', async ({ app, page }) => {
   expect(toast.x + toast.width).toBeLessThanOrEqual(menu.x);
   expect(toast.y + toast.height).toBeLessThanOrEqual(actionCard.y);
 });
+
+test('a long due date takes one line, and the opened details are in view', async ({
+  app,
+  page,
+}) => {
+  await app.callDevApi('setTime', '2037-09-23T10:00:00');
+  await app.fillCart('Field team B', ...ASSET_TAGS.slice(0, 4));
+
+  await app.pressControl('Details');
+
+  const dueDate = await page.getByText(/^Wed,? 30 Sep/).boundingBox();
+  const itemName = await page
+    .getByText('Laptop 14in', { exact: true })
+    .last()
+    .boundingBox();
+  expect(dueDate.height).toBe(itemName.height);
+  for (const name of ['Borrower', 'Purpose', 'Location']) {
+    await expectWholeInView(app.getControl(name, 'textbox'));
+  }
+});
+
+test('a phone in landscape shows the details, the result and the rows', async ({
+  app,
+  page,
+}) => {
+  await app.fillCart('Field team B', 'T-11');
+
+  await page.setViewportSize({ width: 640, height: 360 });
+
+  await expectWholeInView(app.getControl('Details'));
+  await expectWholeInView(page.getByText('Added Laptop 14in · T-11'));
+  await expectWholeInView(app.getControl('Remove Laptop 14in T-11'));
+  await app.pressControl('Manual', 'tab');
+  await app.sendBurst('T-12');
+  await expectWholeInView(app.getControl('Details'));
+  await expectWholeInView(page.getByText('Added Laptop 14in · T-12'));
+  await expectWholeInView(page.getByRole('checkbox').nth(2));
+  await expect(app.getControl('Borrower', 'textbox')).toHaveValue(
+    'Field team B',
+  );
+});

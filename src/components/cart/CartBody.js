@@ -1,5 +1,10 @@
 import { useCallback, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { isCartWaiting } from '../../domain/carts';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { sizes, spacing } from '../../theme';
@@ -13,6 +18,11 @@ import { ScanResult } from '../ScanResult';
 import { useCartEditor } from './CartContext';
 import { CartList } from './CartList';
 import { ManualPicker } from './ManualPicker';
+
+function useIsCompactLandscape() {
+  const { width, height } = useWindowDimensions();
+  return height < sizes.compactWindow && width > sizes.compactWindow;
+}
 
 /** The camera and its result. The keyboard takes the camera's room. */
 function CameraCard({ result, isPaused }) {
@@ -78,23 +88,42 @@ export function CartBody({ session, details, children, ...listProps }) {
   // Manual opens on rows that were in the cart before this visit.
   const [hasUnseenRows] = useState(mode === 'manual' && isCartWaiting(cart));
   const cartList = <CartList cart={cart} {...listProps} />;
+  const panels = [
+    <DetailsPanel
+      key="details"
+      details={details}
+      isCameraDenied={isCameraDenied}
+    />,
+    mode === 'scan' && (
+      <CameraCard key="camera" result={result} isPaused={action.isRunning} />
+    ),
+  ].filter(Boolean);
+  // A phone in landscape has no room for the list below all of the panels.
+  const sidePanel =
+    useIsCompactLandscape() &&
+    (mode === 'scan' || cart.cartType !== 'check_in') &&
+    panels.pop();
   return (
     <>
       <Fill style={styles.body}>
-        <DetailsPanel details={details} isCameraDenied={isCameraDenied} />
-        {mode === 'scan' ? (
-          <>
-            <CameraCard result={result} isPaused={action.isRunning} />
-            {cartList}
-          </>
-        ) : (
-          <ManualPicker
-            cart={cart}
-            result={result}
-            cartList={cartList}
-            isCartInitiallyShown={hasUnseenRows}
-          />
+        {sidePanel && (
+          <Fill style={mode === 'scan' && styles.paddedColumn}>
+            {sidePanel}
+          </Fill>
         )}
+        <Fill style={panels.length === 0 && styles.paddedColumn}>
+          {panels}
+          {mode === 'scan' ? (
+            cartList
+          ) : (
+            <ManualPicker
+              cart={cart}
+              result={result}
+              cartList={cartList}
+              isCartInitiallyShown={hasUnseenRows}
+            />
+          )}
+        </Fill>
       </Fill>
       <ActionBar
         action={action}
@@ -107,7 +136,8 @@ export function CartBody({ session, details, children, ...listProps }) {
 }
 
 const styles = StyleSheet.create({
-  body: { overflow: 'hidden' },
+  body: { flexDirection: 'row', overflow: 'hidden' },
+  paddedColumn: { paddingTop: spacing.sm },
   details: { flexGrow: 0, marginVertical: spacing.sm },
   controls: { gap: spacing.sm },
   // One field stays in view over the keyboard of a small phone.

@@ -1,6 +1,6 @@
 import { memo, useState } from 'react';
 import { useController, useFormState, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { formatWeekdayDate } from '../../domain/dateLabels';
 import { toBorrowerKey } from '../../domain/textKeys';
@@ -8,7 +8,7 @@ import { useDialogs } from '../../hooks/useDialogs';
 import { hideKeyboard } from '../../hooks/useIsKeyboardVisible';
 import { selectDefaultDueDate, selectToday } from '../../store/deviceSlice';
 import { useBorrowerHintsQuery } from '../../store/subjects/carts';
-import { sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { formatNumber, joinDetails, truncateText } from '../../utils/text';
 import { AppText } from '../AppText';
 import { BorrowerChips } from '../BorrowerChips';
@@ -49,19 +49,17 @@ function DueDateField({ control }) {
   );
 }
 
-/** What a commit stores and the collapsed card would not otherwise show. */
-function useDetailsSummary(control) {
+/** What a commit stores and the card's fields do not show. */
+function useDetailsSummary(control, isExpanded) {
   const [borrower, purpose, locationText] = useWatch({
     control,
     name: ['borrower', 'purpose', 'locationText'],
   });
+  const purposeLine = purpose.trim().replace(/\s+/g, ' ');
   return joinDetails([
     borrower.length > MAX_FIELD_NAME_LENGTH && borrower,
-    truncateText(
-      purpose.trim().replace(/\s+/g, ' '),
-      MAX_SUMMARY_PURPOSE_LENGTH,
-    ),
-    locationText.trim(),
+    !isExpanded && truncateText(purposeLine, MAX_SUMMARY_PURPOSE_LENGTH),
+    !isExpanded && locationText.trim(),
     useLocationHint(locationText),
   ]);
 }
@@ -78,7 +76,7 @@ export const LoanDetailsCard = memo(function LoanDetailsCard({ control }) {
   const hasChips =
     names.length > 0 &&
     !names.some(name => toBorrowerKey(name) === borrowerKey);
-  const summaryText = useDetailsSummary(control);
+  const summaryText = useDetailsSummary(control, isExpanded);
   const summary = summaryText !== '' && (
     <AppText variant="detail" color="secondary" style={styles.summary}>
       {summaryText}
@@ -115,9 +113,9 @@ export const LoanDetailsCard = memo(function LoanDetailsCard({ control }) {
             }
           />
         </Column>
-        <Column minWidth={sizes.dateColumn}>
+        <View style={styles.dueDate}>
           <DueDateField control={control} />
-        </Column>
+        </View>
       </Columns>
       <Row>
         <Row canWrap={!hasChips} style={styles.hints}>
@@ -144,9 +142,16 @@ export const LoanDetailsCard = memo(function LoanDetailsCard({ control }) {
             control={control}
             name="purpose"
             label="Purpose"
+            isLabelHidden
+            icon="ClipboardList"
+            placeholder="Purpose"
             multiline
           />
-          <LocationField control={control} />
+          <LocationField
+            control={control}
+            isLabelHidden
+            placeholder="Location"
+          />
         </Stack>
       )}
     </Card>
@@ -160,6 +165,8 @@ const styles = StyleSheet.create({
     paddingBottom: 0,
     paddingHorizontal: spacing.sm + spacing.xxs,
   },
+  // Sized by its text, whose width depends on the date and the locale.
+  dueDate: { flexGrow: 1, flexShrink: 1 },
   clear: { marginLeft: -spacing.md },
   hints: { flex: 1 },
   summary: { paddingVertical: spacing.xs },

@@ -13,6 +13,7 @@ export function LocationField(props) {
     <FormTextField
       name="locationText"
       label="Location"
+      icon="MapPin"
       placeholder="Room, site or store"
       {...props}
     />

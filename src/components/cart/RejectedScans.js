@@ -40,13 +40,14 @@ function RejectedHeading({ scans }) {
 function HandoverButton({ scans }) {
   const { editCart } = useCartEditor();
   return (
-    <TextButton
-      label={`Check in and add all · ${scans.length}`}
-      isUnderlined
-      onPress={() =>
-        editCart('acceptRejectedScans', { scanIds: getIds(scans) })
-      }
-    />
+    <Row style={styles.handovers}>
+      <TextButton
+        label={`Check in and add all · ${scans.length}`}
+        onPress={() =>
+          editCart('acceptRejectedScans', { scanIds: getIds(scans) })
+        }
+      />
+    </Row>
   );
 }
 
@@ -171,5 +172,6 @@ export function listRejectedSegments({ cartType, rejectedScans }) {
 }
 
 const styles = StyleSheet.create({
+  handovers: { marginVertical: -spacing.xs - spacing.xxs },
   actions: { flexShrink: 1, columnGap: spacing.lg },
 });

@@ -52,7 +52,7 @@ function CheckinContent({ session }) {
       extraCards={remainingLoanCards}
       details={
         hasField ? (
-          <LocationField control={control} icon="MapPin" autoFocus />
+          <LocationField control={control} autoFocus />
         ) : (
           locationLine && <IconText icon="MapPin">{locationLine}</IconText>
         )
