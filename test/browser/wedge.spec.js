@@ -52,6 +52,20 @@ test('a burst answers no question that is open', async ({ app }) => {
   await expect(app.getControl('Check out now · 2')).toBeEnabled();
 });
 
+test('a burst closes the Discard dialog, whose count it outdates', async ({
+  app,
+  page,
+}) => {
+  await app.sendBurst('T-1');
+  await app.pressButtons('In cart · 1', 'Discard');
+  await app.expectText('Discard 1 item?');
+
+  await app.sendBurst('T-2');
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(app.getControl('Check out now · 2')).toBeVisible();
+});
+
 test('with Manual remembered, bursts need no tap to go out, come back or look up', async ({
   app,
 }) => {

@@ -83,9 +83,7 @@ export function CartScreen({ cartType, sheetId, title, Content }) {
 
   function handleBurst(code) {
     // An open question is about the cart as it was before this read.
-    if (action.isRunning) {
-      dismissDialog();
-    }
+    dismissDialog();
     editor.editCart('scanIntoCart', { code });
   }
 
