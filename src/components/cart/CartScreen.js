@@ -17,8 +17,10 @@ import { WedgeScope } from '../WedgeScope';
 import { CartContext } from './CartContext';
 import { ModeSwitch } from './ModeSwitch';
 
+/** `readTime` is when the read of `data` started, or 0 during a reread. */
 function selectCartState(query) {
-  return { ...selectScreenState(query), loadedAt: query.fulfilledTimeStamp };
+  const readTime = query.status === 'fulfilled' ? query.startedTimeStamp : 0;
+  return { ...selectScreenState(query), readTime };
 }
 
 /** The value of CartContext, and the `{ tone, message }` of the latest edit. */
@@ -108,7 +110,7 @@ export function CartScreen({ cartType, sheetId, title, Content }) {
                   isCameraDenied,
                   result,
                   action,
-                  loadedAt: query.loadedAt,
+                  readTime: query.readTime,
                 }}
               />
             )}

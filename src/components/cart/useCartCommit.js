@@ -14,11 +14,11 @@ import { formatCount, formatList } from '../../utils/text';
  * The form of a cart's details, stored on every change. Its `dueDate` stays
  * null until the custodian chooses one, and is submitted as `defaultDueDate`.
  */
-function useCartForm({ cart: { cartType, details }, loadedAt }, schema) {
+function useCartForm({ cart: { cartType, details }, readTime }, schema) {
   const { saveCartDetails } = useOperations();
   const today = useSelector(selectToday);
   const defaultDueDate = useSelector(selectDefaultDueDate);
-  const appliedLoadTime = useRef(loadedAt);
+  const formUpdateTime = useRef(readTime);
 
   const form = useForm({
     defaultValues: details,
@@ -33,12 +33,13 @@ function useCartForm({ cart: { cartType, details }, loadedAt }, schema) {
   const { reset, subscribe } = form;
 
   // A reread follows whatever replaces the stored details, such as Discard.
+  // One that started before the latest edit does not have that edit.
   useEffect(() => {
-    if (appliedLoadTime.current !== loadedAt) {
-      appliedLoadTime.current = loadedAt;
+    if (readTime > formUpdateTime.current) {
+      formUpdateTime.current = readTime;
       reset(details, { keepDefaultValues: true });
     }
-  }, [reset, details, loadedAt]);
+  }, [reset, details, readTime]);
 
   useEffect(
     () =>
@@ -46,6 +47,7 @@ function useCartForm({ cart: { cartType, details }, loadedAt }, schema) {
         formState: { values: true },
         callback({ values, type }) {
           if (type === 'change') {
+            formUpdateTime.current = Date.now();
             saveCartDetails({ cartType, details: { ...values } }).catch(
               showErrorToast,
             );

@@ -34,6 +34,15 @@ export function DraftSheet({ sheet }) {
   }
 
   async function editDraft() {
+    // There is one `draft` cart, so only one editor can be in the stack.
+    const openEditor = navigation
+      .getState()
+      .routes.find(route => route.name === ROUTES.draftEdit);
+    if (openEditor) {
+      const editedNumber = openEditor.params.number;
+      showToast(`Go back and finish editing ${editedNumber} first.`, 'warning');
+      return;
+    }
     await operations.loadDraftIntoCart(sheetId);
     navigation.navigate(ROUTES.draftEdit, { sheetId, number });
   }
