@@ -47,3 +47,14 @@ test('text typed while the cart is reread stays in the form', async () => {
 
   expect(screen.getByLabelText('Borrower')).toHaveDisplayValue('Anna');
 });
+
+test('a field error stays when the cart is reread', async () => {
+  const context = await startApp({ items: ['A'] });
+  await pressControl('Check out');
+  await scanCodes(context, 'A');
+  await pressControl('Check out now · 1');
+
+  await runInApp(context.services.appState.emitForeground);
+
+  expectText('Enter the borrower.');
+});

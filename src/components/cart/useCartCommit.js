@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { getRejectedScanName } from '../../domain/cartLabels';
 import { formatItemLabel } from '../../domain/itemStatus';
 import { useDialogs } from '../../hooks/useDialogs';
@@ -30,16 +30,19 @@ function useCartForm({ cart: { cartType, details }, readTime }, schema) {
         options,
       ),
   });
-  const { reset, subscribe } = form;
+  const { getValues, reset, subscribe } = form;
 
   // A reread follows whatever replaces the stored details, such as Discard.
   // One that started before the latest edit does not have that edit.
   useEffect(() => {
     if (readTime > formUpdateTime.current) {
       formUpdateTime.current = readTime;
-      reset(details, { keepDefaultValues: true });
+      // A reset also clears the errors, so an unchanged form skips it.
+      if (!shallowEqual(details, getValues())) {
+        reset(details, { keepDefaultValues: true });
+      }
     }
-  }, [reset, details, readTime]);
+  }, [getValues, reset, details, readTime]);
 
   useEffect(
     () =>
