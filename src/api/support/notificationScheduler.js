@@ -7,7 +7,7 @@ import {
 
 // The `{ id, fireAt }` of the last delivered notification and of each scheduled
 // one, by date. The system keeps no record of a notification once it is cleared.
-const SLOTS_PROPERTY = 'notificationSlots';
+export const SLOTS_PROPERTY = 'notificationSlots';
 
 async function recordSlots({ database }, fireTimesById, previousSlots) {
   const slots = [...fireTimesById.keys()]

@@ -1,6 +1,7 @@
 import { readFileSync } from 'fs';
 import { createContext } from '../../../src/api/context';
 import { createBackup, getLastBackupAt } from '../../../src/api/data/backups';
+import { reconcileReminders } from '../../../src/api/loans/reminders';
 import { updateSettings } from '../../../src/api/preferences/settings';
 import { MAX_BACKUP_BYTES } from '../../../src/config/backup';
 import { createFakeDatabaseFile } from '../../fakes/database';
@@ -50,6 +51,7 @@ test.each([
     );
 
     await restoreBytes(target, bytes);
+    await reconcileReminders(target);
 
     assertEqual(dumpDatabase(target), dumpDatabase(source));
     expect((await createContext(target.services)).state.settings).toEqual(

@@ -137,6 +137,19 @@ test('settings that load on a retry move the reminders to their hour', async () 
   expect(getReminderHour()).toBe(18);
 });
 
+test("a restore does not count the other phone's notification as delivered on this one", async () => {
+  // The backup has a notification scheduled for 18:00 today.
+  const context = await createSeededContext([], {
+    startTime: '2027-01-07T19:00',
+  });
+  const app = await launchApp(context);
+  await app.runOperation('restoreBackup', await chooseBackup(context));
+  await app.runOperation('updateSettings', { reminderHour: 20 });
+  expect(context.services.notifications.listScheduled()[0].fireAt).toBe(
+    Date.parse('2027-01-07T20:00'),
+  );
+});
+
 test.each(FILE_REPLACEMENTS)(
   '$name closes the screens of the earlier records',
   async ({ name, prepareArgument }) => {

@@ -49,7 +49,12 @@ export function dumpDatabase(context) {
   return Object.fromEntries(
     tables.map(({ name }) => [
       name,
-      queryRows(context, `SELECT * FROM ${name}`),
+      queryRows(
+        context,
+        name === 'properties'
+          ? 'SELECT * FROM properties ORDER BY name'
+          : `SELECT * FROM ${name}`,
+      ),
     ]),
   );
 }
