@@ -77,7 +77,7 @@ describe('search', () => {
           note: 'Cracked hood',
         });
         await checkOutTags(context, ['A-2']);
-        await markItemLost(context, getItemId(context, 'A-2'));
+        await markItemLost(context, { itemId: getItemId(context, 'A-2') });
       },
     });
 

@@ -87,10 +87,11 @@ export function changeCondition(context, { itemId, ...values }) {
   });
 }
 
-/** Ends the loan with no check-in, and retires the item as lost. */
-export function markItemLost(context, itemId) {
+/** Ends each loan with no check-in, and retires its item as lost. */
+export function markItemLost(context, { itemId, isWholeCheckout }) {
   return runItemWrite(context, itemId, async (execute, item, timestamp) => {
-    const change = { items: [item], timestamp };
+    const items = await selectScope(execute, item, isWholeCheckout);
+    const change = { items, timestamp };
     await recordCorrection(execute, 'markLost', change);
     await closeLoans(execute, 'markLost', {
       ...change,

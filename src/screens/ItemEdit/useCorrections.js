@@ -80,17 +80,25 @@ export function useCorrections(item) {
   }
 
   async function markLost() {
+    const scope = await chooseScope('What was lost?');
+    if (!scope) {
+      return;
+    }
+    const allItems =
+      scope.isWholeCheckout && `all ${item.checkoutLoanCount} items`;
     const isConfirmed = await confirmAction({
       title: 'Mark as lost?',
-      message: `This ends the loan of ${formatItemLabel(item)} to ${
+      message: `This ends the loan of ${allItems || formatItemLabel(item)} to ${
         item.borrower
-      } without a check-in. Restore it if it turns up.`,
+      } without a check-in. Restore ${
+        allItems ? 'any that turn' : 'it if it turns'
+      } up.`,
       confirmLabel: 'Mark as lost',
       isDestructive: true,
     });
     if (isConfirmed) {
-      await operations.markItemLost(itemId);
-      showToast(`Marked ${item.name} as lost.`);
+      await operations.markItemLost({ itemId, ...scope });
+      showToast(`Marked ${allItems || item.name} as lost.`);
     }
   }
 

@@ -174,7 +174,7 @@ describe('a loss', () => {
   beforeEach(() => checkOutTags(context, ['A']));
 
   test('is exported on its check-out, also after the item is found', async () => {
-    await markItemLost(context, itemId);
+    await markItemLost(context, { itemId });
     await restoreItem(context, itemId);
     expect(await exportRecords()).toMatchObject([
       { type: 'check_out', lostAt: '2027-01-07T09:00:00.000Z' },
@@ -187,14 +187,27 @@ describe('a loss', () => {
 
   test('that was a mistake gives the loan back as it was', async () => {
     const loan = await getItem(context, itemId);
-    await markItemLost(context, itemId);
+    await markItemLost(context, { itemId });
     await undoLoss(context, itemId);
     expect(await getItem(context, itemId)).toEqual(loan);
     expect(await exportRecords()).toMatchObject([{ lostAt: null }]);
   });
 
+  test('of a whole check-out leaves the loans of another', async () => {
+    await checkOutTags(context, ['B', 'C']);
+    await markItemLost(context, {
+      itemId: getItemId(context, 'B'),
+      isWholeCheckout: true,
+    });
+    expect(getStatuses(context, ['A', 'B', 'C'])).toEqual([
+      'checked_out',
+      'retired',
+      'retired',
+    ]);
+  });
+
   test('allows no change of condition, which its undo would discard', async () => {
-    await markItemLost(context, itemId);
+    await markItemLost(context, { itemId });
     await expectRefusal(
       context,
       () => changeCondition(context, { itemId, condition: 'damaged' }),
@@ -203,7 +216,7 @@ describe('a loss', () => {
   });
 
   test('cannot be undone on an item that was found and then retired', async () => {
-    await markItemLost(context, itemId);
+    await markItemLost(context, { itemId });
     await restoreItem(context, itemId);
     await retireItem(context, itemId);
     await expectRefusal(context, () => undoLoss(context, itemId), /is retired/);
@@ -231,7 +244,7 @@ test.each([
     'changeBorrower',
     () => changeBorrower(context, { itemId, borrower: 'Ana' }),
   ],
-  ['markItemLost', () => markItemLost(context, itemId)],
+  ['markItemLost', () => markItemLost(context, { itemId })],
 ])('%s needs a loan', (_, runOperation) =>
   expectRefusal(context, runOperation, /is available/),
 );

@@ -195,17 +195,29 @@ export const CORRECTION_COMMANDS = {
     },
   ),
 
-  markItemLost: defineItemCommand(isLent, ({ model }, item, at) => ({
-    argument: item.id,
-    apply() {
-      const { loan } = item;
-      const borrower = model.borrowerNames[loan.borrowerId];
-      addCorrection(model, item, { type: 'lost', at, previousValue: borrower });
-      loan.lostAt = at;
-      endLoan(model, item);
-      Object.assign(item, { isRetired: true, loss: { loan, borrower } });
-    },
-  })),
+  markItemLost: defineItemCommand(isLent, ({ model, random }, item, at) => {
+    const isWholeCheckout = random.getBoolean(30);
+    return {
+      argument: { itemId: item.id, isWholeCheckout },
+      apply() {
+        for (const lostItem of listLoanScope(model, item, isWholeCheckout)) {
+          const { loan } = lostItem;
+          const borrower = model.borrowerNames[loan.borrowerId];
+          addCorrection(model, lostItem, {
+            type: 'lost',
+            at,
+            previousValue: borrower,
+          });
+          loan.lostAt = at;
+          endLoan(model, lostItem);
+          Object.assign(lostItem, {
+            isRetired: true,
+            loss: { loan, borrower },
+          });
+        }
+      },
+    };
+  }),
 
   undoLoss: defineItemCommand(
     item => item.loss !== null,

@@ -62,13 +62,9 @@ async function seedCorrections(context) {
   const lostId = getItemId(context, 'LOST');
   await undoCommit(context, await checkOutTags(context, ['LOST']));
   await checkOutTags(context, ['HANDED-OVER', 'LOST'], { borrower: 'Zoë' });
-  for (const runOperation of [
-    markItemLost,
-    undoLoss,
-    markItemLost,
-    restoreItem,
-  ]) {
-    await runOperation(context, lostId);
+  for (const reverseLoss of [undoLoss, restoreItem]) {
+    await markItemLost(context, { itemId: lostId });
+    await reverseLoss(context, lostId);
   }
   await changeCondition(context, {
     itemId: lostId,
@@ -76,7 +72,7 @@ async function seedCorrections(context) {
     note: 'Dented',
   });
   await checkOutTags(context, ['LOST'], { borrower: 'Zoë' });
-  await markItemLost(context, lostId);
+  await markItemLost(context, { itemId: lostId });
 
   await acceptTags(context, ['HANDED-OVER']);
   await checkOutTags(context, [], { borrower: 'Lba 2' });

@@ -72,7 +72,7 @@ async function commitHandover(context) {
 
 async function createLostItem(context) {
   const itemId = getItemId(context, 'OVERDUE');
-  await markItemLost(context, itemId);
+  await markItemLost(context, { itemId });
   return itemId;
 }
 
@@ -136,7 +136,10 @@ const CORRECTION_CASES = {
     isWholeCheckout: true,
   }),
   changeCondition: selectItem('DAMAGED', { condition: 'ok', note: 'Repaired' }),
-  markItemLost: selectItem('LENT-1'),
+  'markItemLost, one item': selectItem('LENT-1', {}),
+  'markItemLost, whole check-out': selectItem('LENT-1', {
+    isWholeCheckout: true,
+  }),
   undoLoss: createLostItem,
 };
 
