@@ -99,7 +99,7 @@ describe('undo', () => {
 
   test('of a loss restores the imported loan', async () => {
     const importedItem = await readItem('T-2');
-    await markItemLost(context, getId('T-2'));
+    await markItemLost(context, { itemId: getId('T-2') });
     expect(await listTags(context, 'retired', 'lost media')).toEqual(['T-2']);
 
     await undoLoss(context, getId('T-2'));
