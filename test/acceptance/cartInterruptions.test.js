@@ -19,7 +19,7 @@ test('a second draft cannot be edited over an open editor', async () => {
       await seedSheet(seedContext, 'draft', ['A'], { borrower: 'First' });
       await seedSheet(seedContext, 'draft', ['B'], { borrower: 'Second' });
       await checkOutTags(seedContext, ['B']);
-      await markItemLost(seedContext, getItemId(seedContext, 'B'));
+      await markItemLost(seedContext, { itemId: getItemId(seedContext, 'B') });
     },
   });
   await pressControl(/^Requests/, 'tab');
