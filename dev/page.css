@@ -105,3 +105,8 @@ html,
     pointer-events: none;
   }
 }
+
+/* A phone's multiline input grows with its text. */
+#app textarea {
+  field-sizing: content;
+}

@@ -12,3 +12,9 @@ export const DialogContext = createContext(null);
 export function useDialogs() {
   return useContext(DialogContext);
 }
+
+export const DialogOpenContext = createContext(false);
+
+export function useIsDialogOpen() {
+  return useContext(DialogOpenContext);
+}

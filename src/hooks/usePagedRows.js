@@ -1,4 +1,5 @@
 import { useDeferredValue, useMemo } from 'react';
+import { PAGE_SIZE } from '../config/limits';
 import { getIds } from '../utils/arrays';
 
 const NO_ROWS = [];
@@ -32,6 +33,10 @@ export function usePagedRows(query) {
   return {
     rows,
     loadNextPage,
-    pagingProps: { onEndReached: loadNextPage, onEndReachedThreshold: 1 },
+    pagingProps: {
+      initialNumToRender: PAGE_SIZE,
+      onEndReached: loadNextPage,
+      onEndReachedThreshold: 1,
+    },
   };
 }

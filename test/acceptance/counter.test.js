@@ -240,3 +240,14 @@ test('"Get approval" is the only busy button while its dialog is open', async ()
   await pressControl('Close');
   expect(queryBusyButton()).toBeNull();
 });
+
+test('the camera adds nothing under a question about the cart', async () => {
+  const context = await startApp({ items: ['T-1', 'T-2'] });
+  await fillCart(context, 'T-1');
+  await pressControl('Discard');
+
+  await scanCodes(context, 'T-2');
+
+  expectText('Discard 1 item?');
+  expect(queryRows(context, 'SELECT * FROM cart_items')).toHaveLength(1);
+});

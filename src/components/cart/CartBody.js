@@ -6,6 +6,7 @@ import {
   View,
 } from 'react-native';
 import { isCartWaiting } from '../../domain/carts';
+import { useIsDialogOpen } from '../../hooks/useDialogs';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { sizes, spacing } from '../../theme';
 import { ActionBar } from '../ActionBar';
@@ -28,6 +29,7 @@ function useIsCompactLandscape() {
 function CameraCard({ result, isPaused }) {
   const { editCart } = useCartEditor();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isDialogOpen = useIsDialogOpen();
   const handleRead = useCallback(
     code => editCart('scanIntoCart', { code }),
     [editCart],
@@ -37,7 +39,7 @@ function CameraCard({ result, isPaused }) {
       <View style={[cardStyles.surface, styles.camera]}>
         <ScanPanel
           onRead={handleRead}
-          isPaused={isPaused || isKeyboardVisible}
+          isPaused={isPaused || isDialogOpen || isKeyboardVisible}
           style={isKeyboardVisible && styles.collapsed}
         />
         <ScanResult

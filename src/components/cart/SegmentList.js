@@ -1,10 +1,8 @@
 import { memo } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { sizes } from '../../theme';
 import { CardSegment } from '../CardSegment';
 import { layoutStyles } from '../layout';
-
-const INITIAL_SEGMENT_COUNT = 8;
 
 const Segment = memo(function Segment({
   Component,
@@ -29,6 +27,7 @@ function renderSegment({ item: { key, ...props } }) {
  * Component, tone, ...props }`; each re-renders only when a prop changes.
  */
 export function SegmentList({ cards, ...listProps }) {
+  const { height } = useWindowDimensions();
   const segments = cards.flatMap(card =>
     card.map((segment, index) => ({
       ...segment,
@@ -40,7 +39,7 @@ export function SegmentList({ cards, ...listProps }) {
     <FlatList
       data={segments}
       renderItem={renderSegment}
-      initialNumToRender={INITIAL_SEGMENT_COUNT}
+      initialNumToRender={Math.ceil(height / sizes.listRow)}
       strictMode
       windowSize={3}
       keyboardShouldPersistTaps="handled"

@@ -4,7 +4,7 @@ import {
   toLocalDate,
   toTimeOfDay,
 } from '../../domain/dueDates';
-import { DialogContext } from '../../hooks/useDialogs';
+import { DialogContext, DialogOpenContext } from '../../hooks/useDialogs';
 import { hideKeyboard } from '../../hooks/useIsKeyboardVisible';
 import { showToast } from '../../shell/toasts';
 import { Fill } from '../layout';
@@ -86,7 +86,9 @@ export function DialogProvider({ services, children }) {
         collapsable={false}
         importantForAccessibility={dialog ? 'no-hide-descendants' : 'auto'}
       >
-        {children}
+        <DialogOpenContext value={dialog !== null}>
+          {children}
+        </DialogOpenContext>
       </Fill>
       {dialog}
     </DialogContext>
