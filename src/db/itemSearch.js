@@ -82,20 +82,20 @@ export function createSubstringCondition(bind, substring) {
  * are scanned only if the vocabulary has it and leads to none that still does.
  */
 export async function hasItemWithWord(execute, word) {
+  const isStateWord = STATE_WORDS.some(entry => entry.includes(word));
   const rows = await executeWithBinder(execute, bind => {
     const condition = createSubstringCondition(bind, word);
-    const prefixRange = `BETWEEN ${bind(word)} AND ${bind(
-      word + MAX_CODE_POINT,
-    )}`;
+    const [start, end] = [bind(word), bind(word + MAX_CODE_POINT)];
+    const prefixRange = `BETWEEN ${start} AND ${end}`;
+    const vocabularyMatch = isStateWord
+      ? 'SELECT 1'
+      : `SELECT 1 FROM search_words WHERE instr(word, ${start}) LIMIT 1`;
     return `SELECT 1 AS found FROM search_words
         CROSS JOIN items ON items.id = item_id
         WHERE word ${prefixRange} AND ${condition}
       UNION ALL SELECT 1 FROM items WHERE asset_tag_key ${prefixRange}
       UNION ALL SELECT 1 FROM items WHERE serial_key ${prefixRange}
-      UNION ALL SELECT 1
-        FROM (SELECT 1 FROM search_words WHERE instr(word, ${bind(
-          word,
-        )}) LIMIT 1)
+      UNION ALL SELECT 1 FROM (${vocabularyMatch})
         CROSS JOIN items INDEXED BY items_for_search WHERE ${condition}
       LIMIT 1`;
   });

@@ -76,14 +76,17 @@ describe('search', () => {
     },
   );
 
-  test("a word of a condition's note is a correction", async () => {
-    await changeCondition(context, {
-      itemId: getItemId(context, 'T1'),
-      condition: 'damaged',
-      note: 'Scorched corner',
-    });
-    expect(await listTags(context, 'all', 'skorched')).toEqual(['T1']);
-  });
+  test.each(['skorched', 'damagd', 'damaged cottun'])(
+    '%j is corrected with the words of a condition and its note',
+    async search => {
+      await changeCondition(context, {
+        itemId: getItemId(context, 'T1'),
+        condition: 'damaged',
+        note: 'Scorched corner',
+      });
+      expect(await listTags(context, 'all', search)).toEqual(['T1']);
+    },
+  );
 
   test('a tag of letters that is outside the filter is not corrected', async () => {
     await saveItem(context, {
