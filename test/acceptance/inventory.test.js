@@ -129,8 +129,8 @@ describe('search', () => {
     await runInApp(resumeDatabase);
 
     expect(getListedTags()).toEqual(['A-123']);
-    expect(parameters).toContain('123');
-    expect(parameters).not.toContain('12');
+    expect(parameters).toContain('*123*');
+    expect(parameters).not.toContain('*12*');
   });
 });
 
