@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
@@ -46,12 +47,14 @@ function AppContent({ services }) {
 
 /** `services` is the app's only route to the device; see docs/services.md. */
 export default function App({ services }) {
+  // A new services object restarts the runtime.
+  const guardedServices = useMemo(() => guardServices(services), [services]);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar barStyle="light-content" />
         <DoubleTapGuard>
-          <AppContent services={guardServices(services)} />
+          <AppContent services={guardedServices} />
         </DoubleTapGuard>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,5 +1,9 @@
+import { screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
+import App from '../../App';
 import { SQL_TIMEOUT_MS } from '../../src/config/timing';
+import { createFakeDatabaseFile } from '../fakes/database';
+import { createFakeServices } from '../fakes/services';
 import {
   createDevice,
   enterText,
@@ -53,6 +57,20 @@ test('corruption found by a later query offers a confirmed "Start again" that ke
   await pressButtons('Start again', 'Cancel');
   expect(databaseFile.archives).toHaveLength(0);
   await pressButtons('Start again', 'Start again');
+
+  expectText('No items yet');
+  expect(databaseFile.archives).toHaveLength(1);
+});
+
+test('a render of App after "Start again" does not archive the new database', async () => {
+  const databaseFile = createFakeDatabaseFile({
+    bytes: new Uint8Array(4096).fill(1),
+  });
+  const services = createFakeServices({ databaseFile });
+  await launchApp({ services });
+  await pressButtons('Start again', 'Start again');
+
+  await runInApp(() => screen.rerender(<App services={services} />));
 
   expectText('No items yet');
   expect(databaseFile.archives).toHaveLength(1);

@@ -31,13 +31,13 @@ export async function runInApp(task) {
   await waitForIdle();
 }
 
+function SafeAreaWrapper(props) {
+  return <SafeAreaProvider initialMetrics={SAFE_AREA_METRICS} {...props} />;
+}
+
 async function renderRoot(element) {
   jest.useFakeTimers();
-  render(
-    <SafeAreaProvider initialMetrics={SAFE_AREA_METRICS}>
-      {element}
-    </SafeAreaProvider>,
-  );
+  render(element, { wrapper: SafeAreaWrapper });
   await waitForIdle();
 }
 
