@@ -61,6 +61,7 @@ function readDamagedBytes(entry) {
 export function createFakeDatabaseFile({
   bytes,
   loadEngine = loadCurrentEngine,
+  bindParameters = (sql, parameters) => [sql, parameters],
 } = {}) {
   const entries = new Map(bytes ? [[DATABASE_FILE_NAME, { bytes }]] : []);
 
@@ -116,7 +117,10 @@ export function createFakeDatabaseFile({
           file.callCount += 1;
           await file.beforeExecute?.(sql, parameters);
           const { connection, pragmas } = getEntry(fileName);
-          const rows = selectRows(connection, sql, parameters);
+          const rows = selectRows(
+            connection,
+            ...bindParameters(sql, parameters),
+          );
           if (CONNECTION_PRAGMA.test(sql)) {
             pragmas.add(sql);
           }

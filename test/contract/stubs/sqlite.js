@@ -2,32 +2,9 @@ import fs from 'fs';
 import path from 'path';
 import { DATABASE_FILE_NAME } from '../../../src/db/databaseFiles';
 import { createFakeDatabaseFile } from '../../fakes/database';
+import { bindAsAndroid, bindAsIos } from '../../fakes/parameterBinding';
 
 const DIRECTORY_NAMES = { android: 'databases', ios: 'Library/LocalDatabase' };
-
-// Only three verbs bind typed values. Others go through rawQuery(String[]).
-function bindAsAndroid(sql, parameters) {
-  return /^\s*(insert|update|delete)\s/i.test(sql)
-    ? [sql, parameters]
-    : [sql, parameters.map(value => String(value ?? ''))];
-}
-
-// Every number is a double. sql.js binds whole numbers as integers, so their
-// placeholders become REAL expressions, which likewise have no affinity.
-function bindAsIos(sql, parameters) {
-  let highestPosition = 0;
-  const realSql = sql.replace(/'[^']*'|\?(\d*)/g, (token, digits) => {
-    if (digits === undefined) {
-      return token;
-    }
-    const position = Number(digits) || highestPosition + 1;
-    highestPosition = Math.max(highestPosition, position);
-    return typeof parameters[position - 1] === 'number'
-      ? `(${token} + 0.0)`
-      : token;
-  });
-  return [realSql, parameters];
-}
 
 /**
  * The SQLite module with the project's patch, on sql.js. As in WAL mode, a file

@@ -27,6 +27,7 @@ import {
 import { DATABASE_FILE_NAME } from '../../../src/db/databaseFiles';
 import * as ids from '../../../src/utils/ids';
 import { createFakeDatabaseFile } from '../../fakes/database';
+import { bindAsAndroid, bindAsIos } from '../../fakes/parameterBinding';
 import { restoreBytes, saveBackup } from '../../support/backups';
 import {
   createTags,
@@ -212,14 +213,27 @@ test('the legacy engine is SQLite 3.8.7', async () => {
   ).toMatch(/^3\.8\.7/);
 });
 
-test('every function of src/db gives the same results on SQLite 3.8.7', async () => {
-  const expected = await runScenarios({});
-  const spies = spyOnDatabaseFunctions();
-  const actual = await runScenarios(LEGACY_ENGINE);
-  for (const name of Object.keys(expected)) {
-    assertEqual({ [name]: actual[name] }, { [name]: expected[name] });
-  }
-  const uncalledSpies = spies.filter(spy => spy.mock.calls.length === 0);
-  expect(spies).not.toHaveLength(0);
-  expect(uncalledSpies.map(spy => spy.getMockName())).toEqual([]);
+describe('every function of src/db gives the same results', () => {
+  let expected;
+  beforeAll(async () => {
+    expected = await runScenarios({});
+  });
+  afterEach(() => jest.restoreAllMocks());
+
+  test.each([
+    [
+      "on SQLite 3.8.7 with Android's parameter types",
+      { ...LEGACY_ENGINE, bindParameters: bindAsAndroid },
+    ],
+    ["with iOS's parameter types", { bindParameters: bindAsIos }],
+  ])('%s', async (_, engineOptions) => {
+    const spies = spyOnDatabaseFunctions();
+    const actual = await runScenarios(engineOptions);
+    for (const name of Object.keys(expected)) {
+      assertEqual({ [name]: actual[name] }, { [name]: expected[name] });
+    }
+    const uncalledSpies = spies.filter(spy => spy.mock.calls.length === 0);
+    expect(spies).not.toHaveLength(0);
+    expect(uncalledSpies.map(spy => spy.getMockName())).toEqual([]);
+  });
 });
