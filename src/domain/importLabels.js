@@ -1,3 +1,4 @@
+import { groupValues } from '../utils/arrays';
 import {
   formatCount,
   formatList,
@@ -116,13 +117,7 @@ function formatRowRanges(rowNumbers) {
  * with one row quotes its value and has no `rowRanges`.
  */
 export function groupRowErrors(errors) {
-  const errorsByCause = new Map();
-  for (const error of errors) {
-    if (!errorsByCause.has(error.groupMessage)) {
-      errorsByCause.set(error.groupMessage, []);
-    }
-    errorsByCause.get(error.groupMessage).push(error);
-  }
+  const errorsByCause = groupValues(errors, error => error.groupMessage);
   return [...errorsByCause].map(([message, group]) =>
     group.length === 1
       ? { label: `Row ${group[0].rowNumber}`, message: group[0].message }

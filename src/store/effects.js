@@ -15,7 +15,7 @@ export function updateReminders({ context }) {
   return reconcileReminders(context);
 }
 
-/** For an operation that can start a loan: prompts once something is out. */
+/** Prompts only once an item is checked out. */
 export async function requestNotificationPermission({ context }) {
   if (
     context.state.permissions.notifications === 'undetermined' &&
@@ -25,6 +25,14 @@ export async function requestNotificationPermission({ context }) {
     await reconcileReminders(context);
   }
 }
+
+/** For an operation that can change what a notification says. */
+export const LOAN_CHANGE_EFFECTS = [invalidateRecords, updateReminders];
+
+export const LOAN_START_EFFECTS = [
+  ...LOAN_CHANGE_EFFECTS,
+  requestNotificationPermission,
+];
 
 export function resetScreens({ dispatch, hasSucceeded }) {
   if (hasSucceeded) {

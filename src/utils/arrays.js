@@ -10,6 +10,10 @@ export function getIds(records) {
   return records.map(record => record.id);
 }
 
+export function indexById(records) {
+  return new Map(records.map(record => [record.id, record]));
+}
+
 /** A Map from each `getKey(value)` to its values, in their order. */
 export function groupValues(values, getKey) {
   const groups = new Map();

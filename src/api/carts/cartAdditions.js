@@ -14,7 +14,7 @@ import { selectSheetItems } from '../../db/sheetItems';
 import { selectSheet } from '../../db/sheets';
 import { acceptPrerequisite, SCAN_OUTCOME_HAPTICS } from '../../domain/carts';
 import { toBorrowerKey } from '../../domain/textKeys';
-import { getIds } from '../../utils/arrays';
+import { getIds, indexById } from '../../utils/arrays';
 import { storeScans } from '../steps/cartEdits';
 import { resolveScannedCode } from '../steps/codeResolution';
 import { requireItem } from '../steps/itemTransitions';
@@ -126,7 +126,7 @@ export function copySheetToCart(context, { cartType, sheetId }) {
       sheetId,
     );
     const items = await selectItemViews(execute, getIds(sheetItems));
-    const itemsById = new Map(items.map(item => [item.id, item]));
+    const itemsById = indexById(items);
     return sheetItems.map(({ id, assetTag }) => ({
       code: assetTag,
       item: itemsById.get(id),

@@ -10,6 +10,7 @@ import {
   selectRejectedScans,
 } from '../../db/rejectedScans';
 import { getScanOutcome } from '../../domain/carts';
+import { indexById } from '../../utils/arrays';
 
 /** What the store needs to update a cached cart after an edit of `itemIds`. */
 export async function readCartChange(execute, cartType, itemIds) {
@@ -29,7 +30,7 @@ export async function readCartChange(execute, cartType, itemIds) {
 export async function storeScans(execute, { cartType, scans, timestamp }) {
   const itemIds = scans.flatMap(({ item }) => item?.id ?? []);
   const cartRows = await selectCartRowsByItem(execute, cartType, itemIds);
-  const cartRowsById = new Map(cartRows.map(row => [row.id, row]));
+  const cartRowsById = indexById(cartRows);
   const { rowCount, rejectedCount } = await countCartRows(execute, cartType);
   const addedItems = [];
   const rejectedScans = [];

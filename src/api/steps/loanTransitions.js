@@ -10,7 +10,7 @@ import { AppError } from '../../domain/AppError';
 import { applyConditionReport } from '../../domain/conditions';
 import { formatItemLabel } from '../../domain/itemStatus';
 import { parseValues, returnNoteSchema } from '../../domain/schemas';
-import { getIds, groupValues } from '../../utils/arrays';
+import { getIds, groupValues, indexById } from '../../utils/arrays';
 import { createId } from '../../utils/ids';
 import { transitionItems } from './itemTransitions';
 
@@ -117,7 +117,7 @@ export async function reopenLoans(
   transitionName,
   { items, timestamp },
 ) {
-  const itemsById = new Map(items.map(item => [item.id, item]));
+  const itemsById = indexById(items);
   const checkouts = await selectLatestTransactions(execute, getIds(items));
   const lentItems = checkouts.map(checkout => ({
     ...itemsById.get(checkout.itemId),

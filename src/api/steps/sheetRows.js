@@ -3,10 +3,7 @@ import {
   selectSheetCheckouts,
   selectSheetItems,
 } from '../../db/sheetItems';
-
-function indexById(records) {
-  return new Map(records.map(record => [record.id, record]));
-}
+import { indexById } from '../../utils/arrays';
 
 /**
  * The sheet with its rows as `items`. A row has the sheet's copy of the name

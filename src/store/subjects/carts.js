@@ -3,11 +3,7 @@ import * as cartAdditions from '../../api/carts/cartAdditions';
 import { checkInItems, checkOutItems } from '../../api/carts/cartCommits';
 import * as carts from '../../api/carts/carts';
 import { getBorrowerHints } from '../../api/loans/borrowers';
-import {
-  invalidateRecords,
-  requestNotificationPermission,
-  updateReminders,
-} from '../effects';
+import { LOAN_CHANGE_EFFECTS, LOAN_START_EFFECTS } from '../effects';
 import { defineQuery, queries } from '../queries';
 
 const CART_TAG = 'Cart';
@@ -55,13 +51,8 @@ export const CART_OPERATIONS = {
   saveCartDetails: [carts.saveCartDetails],
   saveInputMode: [carts.saveInputMode],
   discardCart: [carts.discardCart, invalidateCarts],
-  checkOutItems: [
-    checkOutItems,
-    invalidateRecords,
-    updateReminders,
-    requestNotificationPermission,
-  ],
-  checkInItems: [checkInItems, invalidateRecords, updateReminders],
+  checkOutItems: [checkOutItems, ...LOAN_START_EFFECTS],
+  checkInItems: [checkInItems, ...LOAN_CHANGE_EFFECTS],
 };
 
 export const {

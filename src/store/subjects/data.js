@@ -5,9 +5,8 @@ import * as dataExports from '../../api/data/dataExports';
 import * as inventoryImport from '../../api/data/inventoryImport';
 import {
   invalidateRecords,
-  requestNotificationPermission,
+  LOAN_START_EFFECTS,
   resetScreens,
-  updateReminders,
 } from '../effects';
 import { defineQuery, queries } from '../queries';
 
@@ -17,12 +16,6 @@ export {
   prepareRestore,
 } from '../../api/data/backupRestore';
 
-const LOAN_EFFECTS = [
-  invalidateRecords,
-  updateReminders,
-  requestNotificationPermission,
-];
-
 function skipUnlessRestored(runEffect) {
   return call => call.result?.isRestored && runEffect(call);
 }
@@ -30,7 +23,7 @@ function skipUnlessRestored(runEffect) {
 export const DATA_OPERATIONS = {
   pickInventoryFile: [inventoryImport.pickInventoryFile],
   previewImport: [inventoryImport.previewImport],
-  importItems: [inventoryImport.importItems, ...LOAN_EFFECTS],
+  importItems: [inventoryImport.importItems, ...LOAN_START_EFFECTS],
   dismissImportSummary: [inventoryImport.dismissImportSummary],
   exportInventory: [dataExports.exportInventory],
   exportHistory: [dataExports.exportHistory],
@@ -38,7 +31,7 @@ export const DATA_OPERATIONS = {
   createBackup: [createBackup, invalidateRecords],
   restoreBackup: [
     restoreBackup,
-    ...[resetScreens, ...LOAN_EFFECTS].map(skipUnlessRestored),
+    ...[resetScreens, ...LOAN_START_EFFECTS].map(skipUnlessRestored),
   ],
   deleteAllData: [deleteAllData, invalidateRecords, resetScreens],
 };

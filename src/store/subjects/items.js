@@ -2,30 +2,22 @@ import * as items from '../../api/items/items';
 import { lookUpCode } from '../../api/items/scanning';
 import * as corrections from '../../api/loans/corrections';
 import { listUndoableItems, undoCommit } from '../../api/loans/undo';
-import { invalidateRecords, updateReminders } from '../effects';
+import { invalidateRecords, LOAN_CHANGE_EFFECTS } from '../effects';
 import { definePagedQuery, defineQuery, DETAIL_TAG, queries } from '../queries';
 
 export const ITEM_OPERATIONS = {
-  saveItem: [items.saveItem, invalidateRecords, updateReminders],
+  saveItem: [items.saveItem, ...LOAN_CHANGE_EFFECTS],
   retireItem: [items.retireItem, invalidateRecords],
   restoreItem: [items.restoreItem, invalidateRecords],
   deleteItem: [items.deleteItem, invalidateRecords],
   lookUpCode: [lookUpCode],
-  changeDueDate: [
-    corrections.changeDueDate,
-    invalidateRecords,
-    updateReminders,
-  ],
-  changeBorrower: [
-    corrections.changeBorrower,
-    invalidateRecords,
-    updateReminders,
-  ],
+  changeDueDate: [corrections.changeDueDate, ...LOAN_CHANGE_EFFECTS],
+  changeBorrower: [corrections.changeBorrower, ...LOAN_CHANGE_EFFECTS],
   changeCondition: [corrections.changeCondition, invalidateRecords],
-  markItemLost: [corrections.markItemLost, invalidateRecords, updateReminders],
-  undoLoss: [corrections.undoLoss, invalidateRecords, updateReminders],
+  markItemLost: [corrections.markItemLost, ...LOAN_CHANGE_EFFECTS],
+  undoLoss: [corrections.undoLoss, ...LOAN_CHANGE_EFFECTS],
   listUndoableItems: [listUndoableItems],
-  undoCommit: [undoCommit, invalidateRecords, updateReminders],
+  undoCommit: [undoCommit, ...LOAN_CHANGE_EFFECTS],
 };
 
 export const { useItemQuery, useItemHistoryInfiniteQuery } =

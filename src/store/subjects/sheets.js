@@ -4,18 +4,16 @@ import * as sheetExports from '../../api/sheets/sheetExports';
 import * as sheetLists from '../../api/sheets/sheetLists';
 import {
   invalidateRecords,
-  requestNotificationPermission,
-  updateReminders,
+  LOAN_CHANGE_EFFECTS,
+  LOAN_START_EFFECTS,
 } from '../effects';
 import { definePagedQuery, defineQuery, DETAIL_TAG, queries } from '../queries';
 
 // Saving a cart as a sheet applies its handovers, which end loans.
-const CART_COMMIT_EFFECTS = [invalidateRecords, updateReminders];
-
 export const SHEET_OPERATIONS = {
-  createDraftSheet: [draftSheets.createDraftSheet, ...CART_COMMIT_EFFECTS],
+  createDraftSheet: [draftSheets.createDraftSheet, ...LOAN_CHANGE_EFFECTS],
   loadDraftIntoCart: [draftSheets.loadDraftIntoCart],
-  updateDraftSheet: [draftSheets.updateDraftSheet, ...CART_COMMIT_EFFECTS],
+  updateDraftSheet: [draftSheets.updateDraftSheet, ...LOAN_CHANGE_EFFECTS],
   discardDraftSheet: [draftSheets.discardDraftSheet, invalidateRecords],
   submitSheet: [draftSheets.submitSheet, invalidateRecords],
   removeSheetItems: [approvals.removeSheetItems, invalidateRecords],
@@ -26,13 +24,8 @@ export const SHEET_OPERATIONS = {
     invalidateRecords,
   ],
   releaseSheet: [approvals.releaseSheet, invalidateRecords],
-  fulfillSheet: [
-    approvals.fulfillSheet,
-    invalidateRecords,
-    updateReminders,
-    requestNotificationPermission,
-  ],
-  createRequest: [sheetExports.createRequest, ...CART_COMMIT_EFFECTS],
+  fulfillSheet: [approvals.fulfillSheet, ...LOAN_START_EFFECTS],
+  createRequest: [sheetExports.createRequest, ...LOAN_CHANGE_EFFECTS],
   exportRequests: [sheetExports.exportRequests, invalidateRecords],
   shareSheetPdf: [sheetExports.shareSheetPdf],
 };
