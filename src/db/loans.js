@@ -9,16 +9,12 @@ const INSERT_LOANS = `INSERT INTO active_loans (item_id, transaction_sequence,
     due_date, sort_key
   FROM item_transactions checkouts CROSS JOIN items ON items.id = item_id`;
 
-/** Stores `checkouts`, which are item transactions with a `checkoutId`. */
+/** Stores `checkouts`, which are item transactions, and their active loans. */
 export async function insertLoans(execute, checkouts) {
   if (checkouts.length === 0) {
     return;
   }
-  await insertItemTransactions(
-    execute,
-    'check_out',
-    checkouts.map(checkout => ({ ...checkout, commitId: checkout.checkoutId })),
-  );
+  await insertItemTransactions(execute, 'check_out', checkouts);
   await execute(
     `${INSERT_LOANS} WHERE checkouts.sequence >
       (SELECT MAX(sequence) FROM item_transactions) - ${checkouts.length}`,

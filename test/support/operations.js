@@ -120,7 +120,10 @@ export function signSheet(context, sheetId) {
 const OPERATIONS_BY_SHEET_STATE = {
   draft: [],
   pending: [submitSheet],
-  rejected: [submitSheet, rejectSheet],
+  rejected: [
+    submitSheet,
+    (context, sheetId) => rejectSheet(context, { sheetId }),
+  ],
   approved: [submitSheet, signSheet],
   released: [submitSheet, signSheet, releaseSheet],
   fulfilled: [

@@ -12,7 +12,7 @@ import {
   STAGED_FILE_NAME,
   syncDatabaseFile,
 } from '../../db/databaseFiles';
-import { replaceProperty } from '../../db/properties';
+import { replaceNotificationSlots } from '../../db/notificationSlots';
 import { selectRecordCounts } from '../../db/recordCounts';
 import { AppError, describeRemedy } from '../../domain/AppError';
 import { createBackupRefusal } from '../../domain/backupRefusals';
@@ -20,7 +20,6 @@ import { parseValues, settingsSchema } from '../../domain/schemas';
 import { attemptTask } from '../../utils/async';
 import { applyBackupSettings } from '../preferences/settings';
 import { replaceDatabaseFile } from '../support/databaseReplacement';
-import { SLOTS_PROPERTY } from '../support/notificationScheduler';
 
 /** Returns `{ backupAt, settings }`; both are null in a plain database file. */
 async function readProperties(execute) {
@@ -44,8 +43,8 @@ async function prepareStagedFile(services, execute, byteCount) {
   await migrateDatabase(execute, services.logger);
   const { backupAt, settings } = await readProperties(execute);
   await replaceBackupSettings(execute, settings);
-  // That record describes the scheduler at the time of the backup.
-  await replaceProperty(execute, SLOTS_PROPERTY, null);
+  // The slots describe the scheduler at the time of the backup.
+  await replaceNotificationSlots(execute, []);
   await syncDatabaseFile(execute);
   return { backupAt, counts: await selectRecordCounts(execute) };
 }

@@ -14,7 +14,7 @@ import { splitIntoChunks } from '../../utils/arrays';
 import { createId } from '../../utils/ids';
 import { getTimestamp } from '../support/time';
 
-// Five full INSERT statements of items, with little JavaScript between awaits.
+// Limits the JavaScript that runs between two awaits.
 const CHUNK_ITEM_COUNT = 330;
 
 // A matching tag can differ only in spelling, and the stored one is kept.
@@ -111,8 +111,8 @@ export async function previewImport(
   return { items, errors, ...counts };
 }
 
-/** `checkoutIds` groups the loans that one borrower took at one time. */
-async function restoreLoans(execute, items, checkoutIds) {
+/** `commitIds` groups the loans that one borrower took at one time. */
+async function restoreLoans(execute, items, commitIds) {
   const findStoredName = await insertBorrowers(execute, [
     ...new Set(items.map(({ loan }) => loan.borrower)),
   ]);
@@ -120,13 +120,13 @@ async function restoreLoans(execute, items, checkoutIds) {
     const { checkedOutAt, dueDate, locationText, purpose } = item.loan;
     const borrower = findStoredName(item.loan.borrower);
     const checkoutKey = `${checkedOutAt} ${borrower}`;
-    if (!checkoutIds.has(checkoutKey)) {
-      checkoutIds.set(checkoutKey, createId());
+    if (!commitIds.has(checkoutKey)) {
+      commitIds.set(checkoutKey, createId());
     }
     return {
       id: createId(),
       item,
-      checkoutId: checkoutIds.get(checkoutKey),
+      commitId: commitIds.get(checkoutKey),
       borrower,
       dueDate,
       at: checkedOutAt,
@@ -146,7 +146,7 @@ async function restoreLoans(execute, items, checkoutIds) {
 
 function writeItems(context, { items, duplicatePolicy, onProgress }) {
   const timestamp = getTimestamp(context);
-  const checkoutIds = new Map();
+  const commitIds = new Map();
   return context.database.runTransaction(execute =>
     processItems(execute, items, async (match, fraction) => {
       const newItems = match.newItems.map(item => ({
@@ -155,7 +155,7 @@ function writeItems(context, { items, duplicatePolicy, onProgress }) {
       }));
       const lentItems = newItems.filter(item => item.loan);
       await insertItems(execute, newItems, timestamp);
-      await restoreLoans(execute, lentItems, checkoutIds);
+      await restoreLoans(execute, lentItems, commitIds);
       if (duplicatePolicy === 'update') {
         await updateItemFields(execute, match.changedItems, timestamp);
       }

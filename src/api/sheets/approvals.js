@@ -35,7 +35,7 @@ export async function approveSheet(context, { sheetId, values }) {
   );
 }
 
-export async function rejectSheet(context, sheetId, values = {}) {
+export async function rejectSheet(context, { sheetId, values = {} }) {
   const rejection = parseValues(rejectionSchema, values);
   await context.database.runTransaction(async execute => {
     const rejectedAt = getTimestamp(context);

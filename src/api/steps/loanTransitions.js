@@ -32,7 +32,7 @@ export async function startLoans(
     items.map(item => ({
       id: createId(),
       item,
-      checkoutId: commitId,
+      commitId,
       borrower,
       dueDate,
       at: timestamp,

@@ -1,13 +1,12 @@
-import { replaceProperty, selectProperty } from '../../db/properties';
+import {
+  replaceNotificationSlots,
+  selectNotificationSlots,
+} from '../../db/notificationSlots';
 import {
   findLastDelivered,
   planSchedulerChanges,
   planTrayChanges,
 } from '../../domain/notificationPlan';
-
-// The `{ id, fireAt }` of the last delivered notification and of each scheduled
-// one, by date. The system keeps no record of a notification once it is cleared.
-export const SLOTS_PROPERTY = 'notificationSlots';
 
 async function recordSlots({ database }, fireTimesById, previousSlots) {
   const slots = [...fireTimesById.keys()]
@@ -15,7 +14,7 @@ async function recordSlots({ database }, fireTimesById, previousSlots) {
     .map(id => ({ id, fireAt: fireTimesById.get(id) }));
   if (JSON.stringify(slots) !== JSON.stringify(previousSlots)) {
     await database.runTransaction(execute =>
-      replaceProperty(execute, SLOTS_PROPERTY, slots.length > 0 ? slots : null),
+      replaceNotificationSlots(execute, slots),
     );
   }
 }
@@ -23,10 +22,9 @@ async function recordSlots({ database }, fireTimesById, previousSlots) {
 /** Returns false if the time of a notification passed before it was scheduled. */
 async function applyPlan(context, reminderDays) {
   const { clock, notifications } = context.services;
-  const recordedSlots =
-    (await context.database.runQuery(execute =>
-      selectProperty(execute, SLOTS_PROPERTY),
-    )) ?? [];
+  const recordedSlots = await context.database.runQuery(
+    selectNotificationSlots,
+  );
   const scheduled = await notifications.getScheduledNotifications();
   const now = clock.getTime();
   const lastDelivered = findLastDelivered(recordedSlots, scheduled, now);

@@ -18,11 +18,7 @@ export const SHEET_OPERATIONS = {
   submitSheet: [draftSheets.submitSheet, invalidateRecords],
   removeSheetItems: [approvals.removeSheetItems, invalidateRecords],
   approveSheet: [approvals.approveSheet, invalidateRecords],
-  rejectSheet: [
-    (context, { sheetId, values }) =>
-      approvals.rejectSheet(context, sheetId, values),
-    invalidateRecords,
-  ],
+  rejectSheet: [approvals.rejectSheet, invalidateRecords],
   releaseSheet: [approvals.releaseSheet, invalidateRecords],
   fulfillSheet: [approvals.fulfillSheet, ...LOAN_START_EFFECTS],
   createRequest: [sheetExports.createRequest, ...LOAN_CHANGE_EFFECTS],

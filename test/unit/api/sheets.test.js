@@ -46,7 +46,7 @@ describe('state transitions', () => {
       removeSheetItems(context, { sheetId, itemIds: [itemId] }),
     submit: sheetId => submitSheet(context, sheetId),
     approve: sheetId => signSheet(context, sheetId),
-    reject: sheetId => rejectSheet(context, sheetId),
+    reject: sheetId => rejectSheet(context, { sheetId }),
     fulfill: sheetId => fulfillSheet(context, { sheetId }),
     release: sheetId => releaseSheet(context, sheetId),
     print: sheetId => shareSheetPdf(context, sheetId),
@@ -116,7 +116,7 @@ describe('a pending sheet of A and B', () => {
 
   test('frees A but not a retired B when rejected', async () => {
     await retireItem(context, itemId);
-    await rejectSheet(context, sheetId);
+    await rejectSheet(context, { sheetId });
     expect(getStatuses(context, ['A', 'B'])).toEqual(['available', 'retired']);
   });
 
@@ -150,7 +150,11 @@ describe('a pending sheet of A and B', () => {
   test('is not rejected with a reason over the limit', () =>
     expectRefusal(
       context,
-      () => rejectSheet(context, sheetId, { rejectionReason: 'x'.repeat(201) }),
+      () =>
+        rejectSheet(context, {
+          sheetId,
+          values: { rejectionReason: 'x'.repeat(201) },
+        }),
       /reason can be at most 200/,
     ));
 });
