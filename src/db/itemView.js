@@ -6,7 +6,7 @@ const NOTES_PREVIEW_LENGTH = 120;
 export const ITEM_VIEW_COLUMNS = `items.id AS id, items.name AS name,
   items.asset_tag AS assetTag, items.home_location AS homeLocation,
   items.status AS status, items.condition AS condition,
-  items.sort_key AS sortKey, loans.due_date AS dueDate,
+  loans.due_date AS dueDate,
   items.condition_note AS conditionNote, items.lost_by AS lostBy,
   substr(items.notes, 1, ${NOTES_PREVIEW_LENGTH}) AS notesPreview,
   loans.transaction_sequence AS loanSequence, loans.borrower_key AS borrowerKey,

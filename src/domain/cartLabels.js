@@ -12,7 +12,7 @@ import { describeReservation } from './sheetLabels';
 
 const MAX_QUOTE_LENGTH = 60;
 
-export function formatCode(code) {
+function formatCode(code) {
   return truncateText(code, MAX_QUOTE_LENGTH) || '(blank)';
 }
 

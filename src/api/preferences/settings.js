@@ -69,13 +69,9 @@ export function updateSettings(context, changes) {
  */
 export function applyBackupSettings(context) {
   return context.settingsMutex.runExclusive(async () => {
-    const changes = await context.database.runQuery(selectBackupSettings);
-    context.hasBackupSettings = changes !== null;
-    // A backup without settings must not put defaults over unread ones.
-    const areSettingsKnown =
-      context.state.areSettingsLoaded || Object.keys(changes ?? {}).length > 0;
-    if (changes && areSettingsKnown) {
-      const settings = { ...context.state.settings, ...changes };
+    const settings = await context.database.runQuery(selectBackupSettings);
+    context.hasBackupSettings = settings !== null;
+    if (settings) {
       setSettings(context, settings);
       await attemptTask(context.services.logger, 'storeSettings', () =>
         storeSettings(context, settings),

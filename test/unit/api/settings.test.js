@@ -1,7 +1,8 @@
 import { createContext } from '../../../src/api/context';
 import { updateSettings } from '../../../src/api/preferences/settings';
-import { replaceBackupSettings } from '../../../src/db/backupProperties';
+import { restoreBytes } from '../../support/backups';
 import { createTestContext } from '../../support/operations';
+import { readFixture } from '../support/fixtures';
 import { expectRefusal } from '../support/queries';
 
 const DEFAULT_SETTINGS = { defaultLoanDays: 7, reminderHour: 9, haptics: true };
@@ -65,14 +66,14 @@ test.each(['{', '[]', '{"reminderHour":99}'])(
 
 test('a restored backup without settings leaves unreadable ones as they are stored', async () => {
   await updateSettings(context, { reminderHour: 17 });
-  await context.database.runTransaction(execute =>
-    replaceBackupSettings(execute, {}),
-  );
   jest
     .spyOn(context.services.settingsStorage, 'getItem')
     .mockRejectedValueOnce(new Error('Storage is locked'));
 
-  await createContext(context.services);
+  const relaunchedContext = await createContext(context.services);
 
+  expect(await restoreBytes(relaunchedContext, readFixture(1))).toEqual({
+    isRestored: true,
+  });
   await expectSettings({ ...DEFAULT_SETTINGS, reminderHour: 17 });
 });
