@@ -11,7 +11,7 @@ export async function hasWebcam() {
 }
 
 /** Of the labels whose center is visible, the one nearest the middle. */
-function findAimedLabel(labels, video) {
+function findCenteredLabel(labels, video) {
   // The video's rectangle includes its zoom transform; its parent clips it.
   const { width, height } = video.getBoundingClientRect();
   const viewfinder = video.parentElement.getBoundingClientRect();
@@ -35,7 +35,7 @@ async function decodeFrames({ video, signal, onFrame }) {
   while (!signal.aborted) {
     const bitmap = await createImageBitmap(video);
     const labels = await decoder.decodeFrame(transfer(bitmap, [bitmap]));
-    const label = findAimedLabel(labels, video);
+    const label = findCenteredLabel(labels, video);
     if (label && !signal.aborted) {
       onFrame(label.code);
     }

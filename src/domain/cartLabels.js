@@ -117,10 +117,10 @@ export function describeWaitingCart(
     ...rows.map(row => row.name),
     ...rejectedScans.map(scan => `${getRejectedScanName(scan)} (not added)`),
   ];
-  const returners = [...new Set(rows.map(row => row.borrower))];
+  const rowBorrowers = [...new Set(rows.map(row => row.borrower))];
   const borrowerClause =
     cartType === 'check_in'
-      ? rows.length > 0 && `returned by ${formatList(returners)}`
+      ? rows.length > 0 && `returned by ${formatList(rowBorrowers)}`
       : details.borrower.trim() && `for ${details.borrower.trim()}`;
   const [startedAt] = [...rows, ...rejectedScans]
     .map(row => row.addedAt)

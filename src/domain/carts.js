@@ -27,7 +27,7 @@ export function getSourceStatus(cartType) {
 
 /**
  * What a commit must do before it can take `item`: `none`, `handover` (check it
- * in) or `sheetRemoval`; null if nothing would do.
+ * in) or `sheetRemoval`; null if it cannot take the item.
  */
 export function getPrerequisite(cartType, item) {
   if (canTransition(CART_TRANSITIONS[cartType], item)) {

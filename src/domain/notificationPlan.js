@@ -103,7 +103,7 @@ export function findLastDelivered(recorded, scheduled, now) {
 }
 
 /**
- * Returns the earliest notifications, at most one a day. Today's has a past
+ * Returns the earliest notifications, at most one per day. Today's has a past
  * `fireAt` if its hour has come while the system still holds it in `scheduled`.
  */
 function planNotifications({ reminderDays, scheduled, ...inputs }) {

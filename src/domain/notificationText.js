@@ -6,7 +6,7 @@ export const MAX_NAMED_COUNT = 12;
 
 // About the four lines that the iOS lock screen shows.
 const MAX_BODY_LENGTH = 170;
-const MAX_NAME_LENGTH = 40;
+const MAX_SHOWN_NAME_LENGTH = 40;
 
 /** Independent of the loans, so that a commit never has to rewrite it. */
 export const FIXED_CONTENT = {
@@ -41,7 +41,7 @@ function formatEntries(prefix, entries, loanCount) {
 }
 
 function truncateName(name) {
-  return truncateText(name, MAX_NAME_LENGTH);
+  return truncateText(name, MAX_SHOWN_NAME_LENGTH);
 }
 
 function formatBody({ dueCount, overdueCount, borrowers, items }) {

@@ -3,7 +3,7 @@ import { readFileSync } from 'fs';
 import { getSheet } from '../../src/api/sheets/sheetLists';
 import { MAX_BACKUP_BYTES } from '../../src/config/backup';
 import {
-  createDevice,
+  createAppContext,
   expectNoText,
   expectText,
   launchApp,
@@ -76,7 +76,7 @@ describe('"Back up everything"', () => {
   test.each([
     ['is cancelled', { isSaveCancelled: true }, 0],
     ['fails', { saveError: new Error('ENOSPC') }, 1],
-  ])('counts for nothing when the save %s', async (_, behavior, errorCount) => {
+  ])('records no backup when the save %s', async (_, behavior, errorCount) => {
     const { services } = await startApp({ items });
     await pressButtons('Menu', 'Export', 'Back up everything');
     await runInApp(() => services.clock.setTime('2027-01-08T09:00'));
@@ -213,7 +213,7 @@ describe('the damaged-database screen', () => {
   const DAMAGED_BYTES = Buffer.from('damaged '.repeat(200));
 
   async function startDamagedApp() {
-    const context = await createDevice();
+    const context = await createAppContext();
     const { databaseFiles, files } = context.services;
     await databaseFiles.moveFromCache(
       await files.writeFile('damaged.db', DAMAGED_BYTES),

@@ -46,7 +46,7 @@ async function expectReleasedAndCopied(context) {
   expect(getStatuses(context, [TAG_A])).toEqual(['pending']);
 }
 
-test('a closed sheet results from "Release items", and starts again without a scan', async () => {
+test('a closed sheet results from "Release items", and is copied to the cart without a scan', async () => {
   const context = await openSheet('approved', options);
   await pressButtons('Release items', 'Release');
   expectText(/^Items released today/);

@@ -39,7 +39,7 @@ function listReminders({ services }) {
   return services.notifications.listScheduled();
 }
 
-test('Undo on the toast takes back a check-out of five', async () => {
+test('Undo on the toast reverts a check-out of five items', async () => {
   const context = await startApp({ items });
   await fillCart(context, ...items.slice(0, 5));
 
@@ -56,7 +56,7 @@ test('Undo on the toast takes back a check-out of five', async () => {
 test.each([
   ['after 8 s', () => act(() => jest.advanceTimersByTimeAsync(1000))],
   ['when another screen opens', () => pressControl(/^Requests/, 'tab')],
-])('the toast withdraws Undo %s', async (_, endToast) => {
+])('the toast stops offering Undo %s', async (_, endToast) => {
   const context = await startApp({ items });
   await fillCart(context, TAG_A);
   await pressControl(CHECK_OUT_NOW);
@@ -99,7 +99,7 @@ test("Undo in an item's history applies to that item or to its whole commit", as
   expect(getStatuses(context, items)).toEqual(Array(6).fill('available'));
 });
 
-test('a misspelled borrower of six items is corrected in 4 taps', async () => {
+test('a misspelled borrower is corrected on all six items of a check-out', async () => {
   const context = await startWithLoans(
     items,
     { borrower: 'Wrokshop' },
@@ -169,7 +169,7 @@ test('a lost item has no check-in and no reminder, and Restore records that it w
   expectText('Found and restored');
 });
 
-test('a condition changes on the shelf without a loan', async () => {
+test('the condition of an available item changes without a loan', async () => {
   const context = await startApp({ items });
   await pressButtons(ITEM_A, 'More', 'Change condition');
   await pressControl('Damaged', 'radio');

@@ -208,7 +208,7 @@ test('a scan that cannot be stored says so in place of the previous result', asy
   expectNoText(/^Added/);
 });
 
-test('the keyboard takes the room of the camera, which reads nothing meanwhile', async () => {
+test('the camera is collapsed and paused while the keyboard is open', async () => {
   const context = await startApp({ items });
   const emitKeyboardEvent = (eventName, height) =>
     runInApp(() =>

@@ -11,7 +11,7 @@ import {
 import { checkOutTags, createTags, queryRows } from '../support/operations';
 
 const items = createTags(2);
-const seedRecords = device => checkOutTags(device, items);
+const seedRecords = seedContext => checkOutTags(seedContext, items);
 
 test('a failed export shows an error and shares nothing', async () => {
   const { services } = await startApp({ items, seedRecords });

@@ -10,7 +10,7 @@ import {
 import { createFakeDatabaseFile } from '../fakes/database';
 import {
   CHECK_OUT_NOW,
-  createDevice,
+  createAppContext,
   expectNoText,
   expectText,
   fillCart,
@@ -50,7 +50,7 @@ describe('settings', () => {
   let context, settingsStorage;
 
   beforeEach(async () => {
-    context = await createDevice({ items });
+    context = await createAppContext({ items });
     ({ settingsStorage } = context.services);
     await updateSettings(context, STORED_SETTINGS);
     await checkOutTags(context, [items[0]]);
@@ -138,7 +138,7 @@ describe('settings', () => {
 });
 
 test('permissions that never answer at launch let the app start, and are not shown as denied', async () => {
-  const context = await createDevice({ items });
+  const context = await createAppContext({ items });
   const { appState, clock, permissions } = context.services;
   const restoreRead = replaceMember(
     permissions,
@@ -159,7 +159,7 @@ test('permissions that never answer at launch let the app start, and are not sho
 test('a database that never opens shows Retry', async () => {
   const databaseFile = createFakeDatabaseFile();
   const openSpy = jest.spyOn(databaseFile, 'openDatabase');
-  const context = await createDevice({ items, databaseFile });
+  const context = await createAppContext({ items, databaseFile });
   openSpy.mockImplementationOnce(createPendingPromise);
   await launchApp(context);
   await advanceTimers(SQL_TIMEOUT_MS);

@@ -53,8 +53,10 @@ function expectNoPrivateValue(context) {
 test('failures with a named borrower and a signature log each cause once, and neither value', async () => {
   const context = await startApp({
     items,
-    seedRecords: device =>
-      seedSheet(device, 'pending', [ITEM.assetTag], { borrower: BORROWER }),
+    seedRecords: seedContext =>
+      seedSheet(seedContext, 'pending', [ITEM.assetTag], {
+        borrower: BORROWER,
+      }),
   });
   const { databaseFile, files, notifications, pdf } = context.services;
   files.writeFile = createEchoingFailure('EACCES');

@@ -39,7 +39,7 @@ async function retryReads(context) {
 test('a failed read after Submit shows Retry in place of the draft', async () => {
   const context = await startApp({
     items,
-    seedRecords: device => seedSheet(device, 'draft', items),
+    seedRecords: seedContext => seedSheet(seedContext, 'draft', items),
   });
   await pressControl(/^Requests/, 'tab');
   await pressControl(/SH-0001/);

@@ -57,7 +57,7 @@ test('a failed save shows a message and keeps what was typed', async () => {
 test('Delete is blocked while the item is out, and confirmed after its return', async () => {
   const context = await startApp({
     items,
-    seedRecords: device => checkOutTags(device, ['SUR-1']),
+    seedRecords: seedContext => checkOutTags(seedContext, ['SUR-1']),
   });
 
   await pressButtons(/Tripod/, 'More', 'Delete');
@@ -77,7 +77,7 @@ test('Delete is blocked while the item is out, and confirmed after its return', 
 test('retiring an item on a sheet names the sheet, and Restore reverses it', async () => {
   const context = await startApp({
     items,
-    seedRecords: device => seedSheet(device, 'pending', ['SUR-1']),
+    seedRecords: seedContext => seedSheet(seedContext, 'pending', ['SUR-1']),
   });
 
   await pressButtons(/Tripod/, 'More', 'Retire');

@@ -28,10 +28,10 @@ import {
 const items = createTags(5);
 const [TAG_A, TAG_B, TAG_C] = items;
 
-test('five items go out in 3 taps and come back in 2', async () => {
+test('five items are checked out to a recent borrower and checked in without typing', async () => {
   const context = await startApp({
     items: [...items, 'OLD-1'],
-    seedRecords: device => checkOutTags(device, ['OLD-1']),
+    seedRecords: seedContext => checkOutTags(seedContext, ['OLD-1']),
   });
 
   await pressButtons('Check out', 'Field team B');
@@ -63,7 +63,7 @@ test('40 codes in one tick give 40 rows, which one commit records', async () => 
 
 test.each([
   ['Check out', undefined],
-  ['Check in', device => checkOutTags(device, items)],
+  ['Check in', seedContext => checkOutTags(seedContext, items)],
 ])('a scan in %s re-renders no other row', async (buttonName, seedRecords) => {
   const renderSpy = jest.spyOn(listRowModule, 'ListRow');
   const context = await startApp({ items, seedRecords });
@@ -123,7 +123,7 @@ test('an item retired while in the cart is named, and nothing is written', async
   expect(listTransactions(context)).toMatchObject([{ asset_tag: TAG_A }]);
 });
 
-test('the cart survives Back and a restart, and its default due date moves on', async () => {
+test('the cart survives Back and a restart, and its default due date follows today', async () => {
   const context = await startApp({ items });
   await fillCart(context, ...items.slice(0, 4));
   await pressButtons(
@@ -164,9 +164,9 @@ test('a chosen due date is kept with the cart, and refused once it has passed', 
 test('recent borrowers complete what is typed', async () => {
   await startApp({
     items,
-    async seedRecords(device) {
-      await checkOutTags(device, [TAG_A], { borrower: 'Workshop' });
-      await checkOutTags(device, [TAG_B], { borrower: 'Science dept' });
+    async seedRecords(seedContext) {
+      await checkOutTags(seedContext, [TAG_A], { borrower: 'Workshop' });
+      await checkOutTags(seedContext, [TAG_B], { borrower: 'Science dept' });
     },
   });
   await pressControl('Check out');
@@ -182,8 +182,8 @@ test('an open Inventory turns "Due today" into overdue at midnight', async () =>
   const { services } = await startApp({
     items,
     startTime: '2027-09-12T09:00',
-    seedRecords: device =>
-      checkOutTags(device, [TAG_A], { dueDate: '2027-09-12' }),
+    seedRecords: seedContext =>
+      checkOutTags(seedContext, [TAG_A], { dueDate: '2027-09-12' }),
   });
 
   expectText('Due today');
@@ -199,7 +199,7 @@ test('of a class set of 30, 28 return with one damaged, and two are extended', a
   const assetTags = createTags(30);
   const context = await startApp({
     items: assetTags,
-    seedRecords: device => checkOutTags(device, assetTags),
+    seedRecords: seedContext => checkOutTags(seedContext, assetTags),
   });
 
   await pressControl('Check in');
@@ -235,7 +235,7 @@ test('of a class set of 30, 28 return with one damaged, and two are extended', a
 test('a condition that could not be saved is not shown as chosen', async () => {
   const context = await startApp({
     items,
-    seedRecords: device => checkOutTags(device, [TAG_A]),
+    seedRecords: seedContext => checkOutTags(seedContext, [TAG_A]),
   });
   await pressControl('Check in');
   await pressControl('Manual', 'tab');

@@ -5,7 +5,7 @@ import { SQL_TIMEOUT_MS } from '../../src/config/timing';
 import { createFakeDatabaseFile } from '../fakes/database';
 import { createFakeServices } from '../fakes/services';
 import {
-  createDevice,
+  createAppContext,
   enterText,
   expectNoText,
   expectText,
@@ -23,7 +23,7 @@ const items = createTags(1);
 const CORRUPTION_MESSAGE = 'database disk image is malformed';
 
 test('a database that cannot open blocks the app until Retry succeeds', async () => {
-  const context = await createDevice({ items });
+  const context = await createAppContext({ items });
   const { databaseFile } = context.services;
   databaseFile.openError = new Error('unable to open database file');
   await launchApp(context);
@@ -40,7 +40,8 @@ test('a database that cannot open blocks the app until Retry succeeds', async ()
 test('a database from a newer release asks for an update', async () => {
   await startApp({
     items,
-    seedRecords: device => queryRows(device, 'PRAGMA user_version = 99'),
+    seedRecords: seedContext =>
+      queryRows(seedContext, 'PRAGMA user_version = 99'),
   });
 
   expectText('LendTag needs an update');

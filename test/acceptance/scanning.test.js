@@ -90,9 +90,9 @@ test("an item's serial is offered as a suggestion and not accepted silently", as
 test('a pending item can be taken off an unsigned sheet only', async () => {
   const context = await startApp({
     items,
-    async seedRecords(device) {
-      await seedSheet(device, 'approved', [TAG_A]);
-      await seedSheet(device, 'pending', [TAG_B]);
+    async seedRecords(seedContext) {
+      await seedSheet(seedContext, 'approved', [TAG_A]);
+      await seedSheet(seedContext, 'pending', [TAG_B]);
     },
   });
 

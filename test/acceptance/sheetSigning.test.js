@@ -127,7 +127,7 @@ test("a dot on the borrower's pad is neither stored nor dropped unasked", async 
   ]);
 });
 
-test('a pad that restarts during a stroke says so, frees the scroll and takes a signature', async () => {
+test('a pad that restarts during a stroke says so, unlocks scrolling and accepts a signature', async () => {
   const context = await openSheet('pending');
   const emitPadEvent = (...event) =>
     runInApp(() => fireEvent(screen.getByLabelText('Signature'), ...event));

@@ -31,7 +31,7 @@ const seedLoan = context => checkOutTags(context, [LAPTOP.assetTag]);
 async function openPendingSheet() {
   const context = await startApp({
     items,
-    seedRecords: device => seedSheet(device, 'pending', assetTags),
+    seedRecords: seedContext => seedSheet(seedContext, 'pending', assetTags),
   });
   await pressControl('Requests, 1 pending', 'tab');
   await pressControl(/SH-0001/);

@@ -1,12 +1,12 @@
-import { installNativeStubs } from './phone';
+import { installNativeStubs } from './nativeStubs';
 
 const TODAY = new Date(2027, 0, 7);
 const DUE_DATE = new Date(2027, 0, 14);
 const SELECTED_DATE = new Date(2027, 0, 21, 8);
 
 function renderPicker(platform, props) {
-  const phone = installNativeStubs(platform);
-  const { render, fireEvent, act } = phone.loadTestingLibrary();
+  const nativeStubs = installNativeStubs(platform);
+  const { render, fireEvent, act } = nativeStubs.loadTestingLibrary();
   const {
     initialWindowMetrics,
     SafeAreaProvider,
@@ -31,8 +31,8 @@ function renderPicker(platform, props) {
   const screen = render(createElement());
 
   return {
-    dateDialog: phone.modules.RNCDatePicker,
-    timeDialog: phone.modules.RNCTimePicker,
+    dateDialog: nativeStubs.modules.RNCDatePicker,
+    timeDialog: nativeStubs.modules.RNCTimePicker,
     results,
     rerenderPicker: () => screen.rerender(createElement()),
     unmountPicker: () => act(async () => screen.unmount()),
@@ -40,7 +40,7 @@ function renderPicker(platform, props) {
       act(async () => dialog.resolveDialog(result)),
     pressButton: name => fireEvent.press(screen.getByRole('button', { name })),
     selectDate: date =>
-      phone.emitViewEvent('RNDateTimePicker', 'onChange', {
+      nativeStubs.emitViewEvent('RNDateTimePicker', 'onChange', {
         timestamp: date.getTime(),
       }),
   };

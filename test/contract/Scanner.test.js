@@ -1,6 +1,6 @@
 import fs from 'fs';
 import path from 'path';
-import { installNativeStubs, PLATFORMS } from './phone';
+import { installNativeStubs, PLATFORMS } from './nativeStubs';
 
 const COMMON_TYPES =
   'codabar code-128 code-39 code-93 data-matrix ean-13 ean-8 qr upc-e';
@@ -14,11 +14,11 @@ const TYPE_ENUM_PATHS = {
 };
 
 describe.each(PLATFORMS)('Scanner on %s', platform => {
-  let phone, camera, onRead, onError, setProps;
+  let nativeStubs, camera, onRead, onError, setProps;
 
   beforeEach(async () => {
     jest.useFakeTimers();
-    phone = installNativeStubs(platform);
+    nativeStubs = installNativeStubs(platform);
     const { Scanner } = require('../../src/device/Scanner');
     onRead = jest.fn();
     onError = jest.fn();
@@ -31,11 +31,11 @@ describe.each(PLATFORMS)('Scanner on %s', platform => {
         {...props}
       />
     );
-    const { rerenderAsync } = await phone
+    const { rerenderAsync } = await nativeStubs
       .loadTestingLibrary()
       .renderAsync(createScanner());
     setProps = props => rerenderAsync(createScanner(props));
-    camera = await phone.findNativeView('CKCamera');
+    camera = await nativeStubs.findNativeView('CKCamera');
   });
 
   test('covers its view and has no native frame, as the patch requires', () => {
@@ -62,12 +62,12 @@ describe.each(PLATFORMS)('Scanner on %s', platform => {
 
   test('reads a label held in view once, and another label at once', async () => {
     for (let frameIndex = 0; frameIndex < 20; frameIndex += 1) {
-      await phone.emitCameraRead('LAP-0142');
+      await nativeStubs.emitCameraRead('LAP-0142');
       jest.advanceTimersByTime(camera.props.scanThrottleDelay);
     }
-    await phone.emitCameraRead('CAM-0003');
+    await nativeStubs.emitCameraRead('CAM-0003');
     jest.advanceTimersByTime(1500);
-    await phone.emitCameraRead('LAP-0142');
+    await nativeStubs.emitCameraRead('LAP-0142');
     expect(onRead.mock.calls.flat()).toEqual([
       'LAP-0142',
       'CAM-0003',
@@ -76,59 +76,63 @@ describe.each(PLATFORMS)('Scanner on %s', platform => {
   });
 
   test('ignores a code that has no text', async () => {
-    await phone.emitCameraRead(platform === 'android' ? null : '');
+    await nativeStubs.emitCameraRead(platform === 'android' ? null : '');
     expect(onRead).not.toHaveBeenCalled();
   });
 
   test('sends the torch mode once the camera accepts it', async () => {
     expect(camera.props.torchMode).toBe(platform === 'android' ? 'off' : 'on');
-    await phone.emitViewEvent('CKCamera', 'onZoom', { zoom: 1 });
+    await nativeStubs.emitViewEvent('CKCamera', 'onZoom', { zoom: 1 });
     expect(camera.props.torchMode).toBe('on');
   });
 
   test('sends the torch and zoom again on return to the foreground', async () => {
-    const { act } = phone.loadTestingLibrary();
-    await phone.emitViewEvent('CKCamera', 'onZoom', { zoom: 1 });
+    const { act } = nativeStubs.loadTestingLibrary();
+    await nativeStubs.emitViewEvent('CKCamera', 'onZoom', { zoom: 1 });
     await setProps({ zoomFactor: 2 });
     expect(camera.props).toMatchObject({ torchMode: 'on', zoom: 2 });
-    act(() => phone.emitAppState('background'));
+    act(() => nativeStubs.emitAppState('background'));
     expect(camera.props).toMatchObject({ torchMode: 'off', zoom: 1 });
-    act(() => phone.emitAppState('active'));
+    act(() => nativeStubs.emitAppState('active'));
     expect(camera.props).toMatchObject({ torchMode: 'on', zoom: 2 });
   });
 
   test('a pause keeps the camera mounted, and neither repeats nor loses a held label', async () => {
-    await phone.emitCameraRead('LAP-0142');
+    await nativeStubs.emitCameraRead('LAP-0142');
     await setProps({ isPaused: true });
     for (let frameIndex = 0; frameIndex < 4; frameIndex += 1) {
       jest.advanceTimersByTime(500);
-      await phone.emitCameraRead('LAP-0142');
-      await phone.emitCameraRead('CAM-0003');
+      await nativeStubs.emitCameraRead('LAP-0142');
+      await nativeStubs.emitCameraRead('CAM-0003');
     }
     expect(onRead.mock.calls.flat()).toEqual(['LAP-0142']);
     await setProps({ isPaused: false });
-    await phone.emitCameraRead('LAP-0142');
-    await phone.emitCameraRead('CAM-0003');
+    await nativeStubs.emitCameraRead('LAP-0142');
+    await nativeStubs.emitCameraRead('CAM-0003');
     expect(onRead.mock.calls.flat()).toEqual(['LAP-0142', 'CAM-0003']);
-    expect((await phone.findNativeView('CKCamera')) === camera).toBe(true);
+    expect((await nativeStubs.findNativeView('CKCamera')) === camera).toBe(
+      true,
+    );
   });
 
   test('a rotation mounts a new camera and does not repeat a held label', async () => {
     const { Dimensions } = require('react-native');
     const { width, height, ...metrics } = Dimensions.get('window');
-    await phone.emitCameraRead('LAP-0142');
-    phone.loadTestingLibrary().act(() =>
+    await nativeStubs.emitCameraRead('LAP-0142');
+    nativeStubs.loadTestingLibrary().act(() =>
       Dimensions.set({
         window: { ...metrics, width: height, height: width },
       }),
     );
-    expect((await phone.findNativeView('CKCamera')) === camera).toBe(false);
-    await phone.emitCameraRead('LAP-0142');
+    expect((await nativeStubs.findNativeView('CKCamera')) === camera).toBe(
+      false,
+    );
+    await nativeStubs.emitCameraRead('LAP-0142');
     expect(onRead).toHaveBeenCalledTimes(1);
   });
 
   test('reports a camera failure as an Error', async () => {
-    await phone.emitViewEvent('CKCamera', 'onError', {
+    await nativeStubs.emitViewEvent('CKCamera', 'onError', {
       errorMessage: 'in use',
     });
     expect(onError).toHaveBeenCalledWith(

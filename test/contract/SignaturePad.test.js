@@ -1,17 +1,17 @@
 import { PAGE_SCRIPT } from '../../src/device/signaturePage';
 import { FAKE_SIGNATURE_PNG } from '../fakes/services';
-import { installNativeStubs, PLATFORMS } from './phone';
+import { installNativeStubs, PLATFORMS } from './nativeStubs';
 
 const DATA_URL = `data:image/png;base64,${FAKE_SIGNATURE_PNG}`;
 const STROKES = [{ points: [{ x: 30, y: 90, time: 1 }] }];
 
 describe.each(PLATFORMS)('SignaturePad on %s', platform => {
   const padRef = { current: null };
-  let phone, screen, strokeEvents, errors, dispatchCommand;
+  let nativeStubs, screen, strokeEvents, errors, dispatchCommand;
 
   beforeEach(() => {
     jest.useFakeTimers();
-    phone = installNativeStubs(platform);
+    nativeStubs = installNativeStubs(platform);
     dispatchCommand = jest
       .spyOn(
         jest.requireMock('react-native/Libraries/ReactNative/RendererProxy'),
@@ -21,7 +21,7 @@ describe.each(PLATFORMS)('SignaturePad on %s', platform => {
     const { SignaturePad } = require('../../src/device/SignaturePad');
     strokeEvents = [];
     errors = [];
-    screen = phone
+    screen = nativeStubs
       .loadTestingLibrary()
       .render(
         <SignaturePad
@@ -35,7 +35,7 @@ describe.each(PLATFORMS)('SignaturePad on %s', platform => {
   });
 
   const finishLoading = () =>
-    phone.emitViewEvent('RNCWebView', 'onLoadingFinish', {
+    nativeStubs.emitViewEvent('RNCWebView', 'onLoadingFinish', {
       url: 'about:blank',
     });
 
@@ -47,7 +47,7 @@ describe.each(PLATFORMS)('SignaturePad on %s', platform => {
   });
 
   const postMessage = data =>
-    phone.emitViewEvent('RNCWebView', 'onMessage', { data });
+    nativeStubs.emitViewEvent('RNCWebView', 'onMessage', { data });
 
   test.each([
     ['a drawing', DATA_URL, { png: FAKE_SIGNATURE_PNG, strokes: STROKES }],
@@ -66,22 +66,22 @@ describe.each(PLATFORMS)('SignaturePad on %s', platform => {
   });
 
   test('injects the script that limits the image size', async () => {
-    const { props } = await phone.findNativeView('RNCWebView');
+    const { props } = await nativeStubs.findNativeView('RNCWebView');
     expect(props.injectedJavaScript).toBe(PAGE_SCRIPT);
   });
 
   test('works again, in a new WebView, after its process has ended', async () => {
     const isAndroid = platform === 'android';
     await finishLoading();
-    const firstView = await phone.findNativeView('RNCWebView');
+    const firstView = await nativeStubs.findNativeView('RNCWebView');
     jest.spyOn(console, 'warn').mockImplementation(() => {});
 
-    await phone.emitViewEvent(
+    await nativeStubs.emitViewEvent(
       'RNCWebView',
       isAndroid ? 'onRenderProcessGone' : 'onContentProcessDidTerminate',
       { didCrash: false },
     );
-    expect((await phone.findNativeView('RNCWebView')) === firstView).toBe(
+    expect((await nativeStubs.findNativeView('RNCWebView')) === firstView).toBe(
       false,
     );
     expect(errors).toHaveLength(isAndroid ? 1 : 0);
@@ -100,7 +100,7 @@ describe.each(PLATFORMS)('SignaturePad on %s', platform => {
   });
 
   test.each(['touchEnd', 'touchCancel'])('ends a stroke on %s', eventName => {
-    const { fireEvent } = phone.loadTestingLibrary();
+    const { fireEvent } = nativeStubs.loadTestingLibrary();
     const pad = screen.getByLabelText('Approver signature');
     fireEvent(pad, 'touchStart');
     fireEvent(pad, eventName);

@@ -1,6 +1,6 @@
 import { createPopulatedBackup } from '../support/backups';
 import { installApp, readData } from './installation';
-import { PLATFORMS } from './phone';
+import { PLATFORMS } from './nativeStubs';
 
 const STORAGE_METHODS = {
   ReactNativeFs: ['exists', 'stat', 'unlink', 'moveFile', 'copyFile', 'mkdir'],

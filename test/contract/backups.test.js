@@ -5,7 +5,7 @@ import { createRefusedFiles, VERSION_1_PATH } from '../support/backupFiles';
 import { createTags, createTestContext } from '../support/operations';
 import { dumpDatabase } from '../unit/support/queries';
 import { installApp, readData } from './installation';
-import { PLATFORMS } from './phone';
+import { PLATFORMS } from './nativeStubs';
 
 let backup;
 

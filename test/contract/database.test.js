@@ -1,17 +1,21 @@
 import fs from 'fs';
 import path from 'path';
-import { getRejectionAfter, installNativeStubs, PLATFORMS } from './phone';
+import {
+  getRejectionAfter,
+  installNativeStubs,
+  PLATFORMS,
+} from './nativeStubs';
 
 const TIMEOUT_MS = 60000;
 
 describe.each(PLATFORMS)('database on %s', platform => {
-  let phone, sqlite, filePath, services;
+  let nativeStubs, sqlite, filePath, services;
 
   beforeEach(() => {
     // The library keeps the setImmediate that it finds when it loads.
     jest.useFakeTimers({ advanceTimers: 1 });
-    phone = installNativeStubs(platform);
-    sqlite = phone.modules.SQLite;
+    nativeStubs = installNativeStubs(platform);
+    sqlite = nativeStubs.modules.SQLite;
     filePath = path.join(sqlite.directory, 'lendtag.db');
     services = require('../../src/api/support/guardedServices').guardServices({
       ...require('../../src/device/clock'),
@@ -135,7 +139,7 @@ describe.each(PLATFORMS)('database on %s', platform => {
     await expect(openDatabase()).rejects.toThrow('not a database');
 
     await services.databaseFiles.archiveFile('lendtag.db');
-    expect(phone.listFiles()).toEqual(
+    expect(nativeStubs.listFiles()).toEqual(
       suffixes.map(suffix =>
         expect.stringMatching(`/archives/\\d+/lendtag.db${suffix}$`),
       ),

@@ -1,16 +1,16 @@
 import fs from 'fs';
 import path from 'path';
-import { installNativeStubs, PLATFORMS } from './phone';
+import { installNativeStubs, PLATFORMS } from './nativeStubs';
 
 const SUFFIXES = ['', '-journal', '-shm', '-wal'];
 
 describe.each(PLATFORMS)('databaseFiles on %s', platform => {
-  let phone, fileSystem, directory, databaseFiles;
+  let nativeStubs, fileSystem, directory, databaseFiles;
 
   beforeEach(() => {
-    phone = installNativeStubs(platform);
-    fileSystem = phone.modules.ReactNativeFs;
-    ({ directory } = phone.modules.SQLite);
+    nativeStubs = installNativeStubs(platform);
+    fileSystem = nativeStubs.modules.ReactNativeFs;
+    ({ directory } = nativeStubs.modules.SQLite);
     ({ databaseFiles } = require('../../src/device/databaseFiles'));
   });
 
@@ -37,7 +37,9 @@ describe.each(PLATFORMS)('databaseFiles on %s', platform => {
   test('leaves no journal of a file that moves to the cache', async () => {
     writeDatabase('staged.db');
     await databaseFiles.moveToCache('staged.db', 'a.lendtag');
-    expect(phone.listFiles()).toEqual([expect.stringMatching(/a\.lendtag$/)]);
+    expect(nativeStubs.listFiles()).toEqual([
+      expect.stringMatching(/a\.lendtag$/),
+    ]);
   });
 
   test('rejects a deletion that left the file, and keeps its journals', async () => {

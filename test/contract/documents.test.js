@@ -1,13 +1,13 @@
 import fs from 'fs';
 import path from 'path';
-import { installNativeStubs, PLATFORMS } from './phone';
+import { installNativeStubs, PLATFORMS } from './nativeStubs';
 
 describe.each(PLATFORMS)('documents on %s', platform => {
-  let phone, modules, files, filePicker, share, pdf;
+  let nativeStubs, modules, files, filePicker, share, pdf;
 
   beforeEach(() => {
-    phone = installNativeStubs(platform);
-    ({ modules } = phone);
+    nativeStubs = installNativeStubs(platform);
+    ({ modules } = nativeStubs);
     ({ files } = require('../../src/device/files'));
     ({ filePicker } = require('../../src/device/filePicker'));
     ({ share } = require('../../src/device/share'));
@@ -37,7 +37,9 @@ describe.each(PLATFORMS)('documents on %s', platform => {
       await files.writeFile('new.csv', 'a');
       fs.utimesSync(path.dirname(oldPath), 1000, 1000);
       await files.clearCache(Date.now() - 60000);
-      expect(phone.listFiles()).toEqual([expect.stringMatching('new.csv')]);
+      expect(nativeStubs.listFiles()).toEqual([
+        expect.stringMatching('new.csv'),
+      ]);
     });
 
     test('writes, appends to and deletes a UTF-8 file', async () => {
@@ -45,7 +47,7 @@ describe.each(PLATFORMS)('documents on %s', platform => {
       await files.appendFile(filePath, ',📷');
       expect(fs.readFileSync(filePath, 'utf8')).toBe('\uFEFFZoë,📷');
       await files.deleteFile(filePath);
-      expect(phone.listFiles()).toEqual([]);
+      expect(nativeStubs.listFiles()).toEqual([]);
     });
 
     test('passes 5 MB of text as base64, in one call each way', async () => {
@@ -81,7 +83,7 @@ describe.each(PLATFORMS)('documents on %s', platform => {
     test("clears exports and interrupted work, but not the system's cache", async () => {
       const { CachesDirectoryPath } = modules.ReactNativeFs.getConstants();
       fs.writeFileSync(path.join(CachesDirectoryPath, 'WebView'), '');
-      const systemFiles = phone.listFiles();
+      const systemFiles = nativeStubs.listFiles();
 
       await files.writeFile('SH-0007.json', '{}');
       await pickFile({ name: 'large.csv', content: 'x'.repeat(21) });
@@ -96,7 +98,7 @@ describe.each(PLATFORMS)('documents on %s', platform => {
       );
 
       await files.clearCache();
-      expect(phone.listFiles()).toEqual(systemFiles);
+      expect(nativeStubs.listFiles()).toEqual(systemFiles);
     });
   });
 
@@ -121,7 +123,7 @@ describe.each(PLATFORMS)('documents on %s', platform => {
     test('resolves and keeps the file when reported as cancelled', async () => {
       modules.RNShare.result = { success: false, message: 'CANCELED' };
       await shareRequests(['SH-0001.json']);
-      expect(phone.listFiles()).toEqual([
+      expect(nativeStubs.listFiles()).toEqual([
         expect.stringMatching('SH-0001.json'),
       ]);
     });
@@ -150,7 +152,7 @@ describe.each(PLATFORMS)('documents on %s', platform => {
           text: '<p>',
         },
       ]);
-      expect(phone.listFiles()).toHaveLength(1);
+      expect(nativeStubs.listFiles()).toHaveLength(1);
     });
 
     test('rejects a failed write instead of giving the previous file', async () => {

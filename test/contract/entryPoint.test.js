@@ -1,4 +1,4 @@
-import { installNativeStubs, PLATFORMS } from './phone';
+import { installNativeStubs, PLATFORMS } from './nativeStubs';
 import { GPS_POSITION } from './stubs/geolocation';
 
 const ASSET_TAGS = ['LAP-0142'];
@@ -6,7 +6,7 @@ const ASSET_TAGS = ['LAP-0142'];
 describe.each(PLATFORMS)(
   "operations on index.js's services on %s",
   platform => {
-    let phone, services, context, operations;
+    let nativeStubs, services, context, operations;
 
     beforeEach(async () => {
       jest.useFakeTimers({
@@ -14,8 +14,8 @@ describe.each(PLATFORMS)(
         advanceTimers: true,
         doNotFake: ['setImmediate'],
       });
-      phone = installNativeStubs(platform);
-      ({ services } = phone.loadApp()().props);
+      nativeStubs = installNativeStubs(platform);
+      ({ services } = nativeStubs.loadApp()().props);
       operations = require('../support/operations');
       context = await require('../../src/api/context').createContext(services);
       await operations.seedItems(context, ASSET_TAGS);
@@ -39,7 +39,7 @@ describe.each(PLATFORMS)(
       await operations.checkInTags(context, ASSET_TAGS);
       expect(await getReconciledReminders()).toEqual([]);
       expect(
-        phone.modules.SQLite.query(
+        nativeStubs.modules.SQLite.query(
           'SELECT type, lat, lng FROM item_transactions',
         ),
       ).toEqual([
@@ -58,7 +58,7 @@ describe.each(PLATFORMS)(
         context,
         sheetId,
       );
-      expect(phone.modules.RNShare.sharedFiles).toEqual([
+      expect(nativeStubs.modules.RNShare.sharedFiles).toEqual([
         {
           fileName: 'SH-0001.pdf',
           mimeType: 'application/pdf',
@@ -67,7 +67,7 @@ describe.each(PLATFORMS)(
       ]);
 
       await require('../../src/api/data/dataDeletion').deleteAllData(context);
-      expect(phone.listFiles()).toEqual([
+      expect(nativeStubs.listFiles()).toEqual([
         expect.stringMatching(/lendtag\.db$/),
       ]);
     });

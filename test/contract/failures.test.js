@@ -1,5 +1,9 @@
 import { createPendingPromise } from '../support/failures';
-import { getRejectionAfter, installNativeStubs, PLATFORMS } from './phone';
+import {
+  getRejectionAfter,
+  installNativeStubs,
+  PLATFORMS,
+} from './nativeStubs';
 
 const PERMISSION_NAMES = ['camera', 'location', 'notifications'];
 const ONE_HOUR_MS = 3600000;
@@ -16,15 +20,15 @@ afterEach(() => {
   consoleSpy.mockRestore();
 });
 
-function breakSettingsStorage({ modules }, replacement) {
+function replaceSettingsStorage({ modules }, replacement) {
   for (const methodName of Object.keys(modules.RNAsyncStorage)) {
     modules.RNAsyncStorage[methodName] = replacement;
   }
 }
 
-function loadGuardedServices(phone) {
+function loadGuardedServices(nativeStubs) {
   const { guardServices } = require('../../src/api/support/guardedServices');
-  return guardServices(phone.loadApp()().props.services);
+  return guardServices(nativeStubs.loadApp()().props.services);
 }
 
 describe.each(PLATFORMS)('on %s', platform => {
@@ -35,9 +39,9 @@ describe.each(PLATFORMS)('on %s', platform => {
     let system, permissions;
 
     beforeEach(() => {
-      const phone = installNativeStubs(platform);
-      breakSettingsStorage(phone, replacement);
-      system = phone.modules.RNPermissions;
+      const nativeStubs = installNativeStubs(platform);
+      replaceSettingsStorage(nativeStubs, replacement);
+      system = nativeStubs.modules.RNPermissions;
       ({ permissions } = require('../../src/device/permissions'));
     });
 
@@ -56,7 +60,7 @@ describe.each(PLATFORMS)('on %s', platform => {
   });
 
   test('a permission that was never asked stays so while the settings storage fails', async () => {
-    breakSettingsStorage(installNativeStubs(platform), rejectCall);
+    replaceSettingsStorage(installNativeStubs(platform), rejectCall);
     const { permissions } = require('../../src/device/permissions');
     expect(await permissions.getStatus('camera')).toBe('undetermined');
   });
@@ -77,12 +81,12 @@ test('a refusal on Android is read from the storage after a relaunch', async () 
 });
 
 test('a picked file whose provider never delivers it times out', async () => {
-  const phone = installNativeStubs('android');
-  Object.assign(phone.modules.RNDocumentPicker, {
+  const nativeStubs = installNativeStubs('android');
+  Object.assign(nativeStubs.modules.RNDocumentPicker, {
     pick: async () => [{ uri: 'content://drive/1', name: 'items.csv' }],
     keepLocalCopy: createPendingPromise,
   });
-  const { filePicker } = loadGuardedServices(phone);
+  const { filePicker } = loadGuardedServices(nativeStubs);
   jest.useFakeTimers();
 
   const call = filePicker.pickFile({ maxBytes: 100 });

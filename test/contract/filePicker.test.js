@@ -1,11 +1,11 @@
-import { installNativeStubs, PLATFORMS } from './phone';
+import { installNativeStubs, PLATFORMS } from './nativeStubs';
 
 describe.each(PLATFORMS)('filePicker on %s', platform => {
-  let phone, modules, files, filePicker;
+  let nativeStubs, modules, files, filePicker;
 
   beforeEach(() => {
-    phone = installNativeStubs(platform);
-    ({ modules } = phone);
+    nativeStubs = installNativeStubs(platform);
+    ({ modules } = nativeStubs);
     ({ files } = require('../../src/device/files'));
     ({ filePicker } = require('../../src/device/filePicker'));
   });
@@ -28,7 +28,7 @@ describe.each(PLATFORMS)('filePicker on %s', platform => {
       header: '\xC3\xA9'.repeat(8),
       text: content,
     });
-    expect(phone.listFiles()).toEqual([]);
+    expect(nativeStubs.listFiles()).toEqual([]);
   });
 
   test.each([21, null])(
@@ -102,7 +102,7 @@ describe.each(PLATFORMS)('filePicker on %s', platform => {
     await expect(pickFile({ name: 'a.csv', content: 'a' })).rejects.toThrow(
       'ENOSPC',
     );
-    expect(phone.listFiles()).toEqual([]);
+    expect(nativeStubs.listFiles()).toEqual([]);
   });
 
   test('calls onPick between the dialog and the copy', async () => {

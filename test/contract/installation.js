@@ -1,12 +1,12 @@
 import { createFakeLogger } from '../fakes/logger';
 import { dumpDatabase } from '../unit/support/queries';
-import { installNativeStubs } from './phone';
+import { installNativeStubs } from './nativeStubs';
 
 /** An installation on index.js's services. */
 export function installApp(platform) {
-  const phone = installNativeStubs(platform);
-  const { modules } = phone;
-  const { services } = phone.loadApp()().props;
+  const nativeStubs = installNativeStubs(platform);
+  const { modules } = nativeStubs;
+  const { services } = nativeStubs.loadApp()().props;
   const api = {
     ...require('../../src/api/context'),
     ...require('../../src/api/data/backupRestore'),
@@ -18,7 +18,7 @@ export function installApp(platform) {
     ...require('../support/operations'),
   };
   return {
-    ...phone,
+    ...nativeStubs,
     api,
     services,
     /** As a new process, which has none of the last one's connections. */

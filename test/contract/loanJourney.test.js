@@ -1,4 +1,4 @@
-import { installNativeStubs, PLATFORMS } from './phone';
+import { installNativeStubs, PLATFORMS } from './nativeStubs';
 import { GPS_POSITION } from './stubs/geolocation';
 
 const ASSET_TAG = 'LAP-0142';
@@ -9,12 +9,12 @@ global.IS_REACT_ACT_ENVIRONMENT = false;
 test.each(PLATFORMS)(
   'the app that index.js registers checks an item out and in on %s',
   async platform => {
-    const phone = installNativeStubs(platform);
-    const { NotifeeApiModule, RNHapticFeedback, SQLite } = phone.modules;
+    const nativeStubs = installNativeStubs(platform);
+    const { NotifeeApiModule, RNHapticFeedback, SQLite } = nativeStubs.modules;
     const { configure, fireEvent, render, waitFor } =
-      phone.loadTestingLibrary();
+      nativeStubs.loadTestingLibrary();
     configure({ asyncUtilTimeout: 15000 });
-    const PhoneApp = phone.loadApp();
+    const PhoneApp = nativeStubs.loadApp();
     const screen = render(<PhoneApp />);
 
     const pressButton = async name =>
@@ -35,7 +35,7 @@ test.each(PLATFORMS)(
     await pressButton('Save');
 
     await pressButton('Check out');
-    await phone.emitCameraRead(ASSET_TAG);
+    await nativeStubs.emitCameraRead(ASSET_TAG);
     await screen.findByText('Cart · 1 item');
     await fillField('Borrower', 'Field team B');
     await pressButton('Check out now · 1');
@@ -46,7 +46,7 @@ test.each(PLATFORMS)(
     );
 
     await pressButton('Check in');
-    await phone.emitCameraRead(ASSET_TAG);
+    await nativeStubs.emitCameraRead(ASSET_TAG);
     await pressButton('Check in 1 item');
     await waitFor(() => expect(getReminderBodies()).toEqual([]));
     await screen.findByRole('button', { name: 'Check in' });

@@ -1,4 +1,8 @@
-import { getRejectionAfter, installNativeStubs, PLATFORMS } from './phone';
+import {
+  getRejectionAfter,
+  installNativeStubs,
+  PLATFORMS,
+} from './nativeStubs';
 import { GPS_POSITION, NETWORK_POSITION } from './stubs/geolocation';
 
 const OPTIONS = { timeoutMs: 5000, maxAgeMs: 60000 };

@@ -1,4 +1,4 @@
-import { installNativeStubs, PLATFORMS } from './phone';
+import { installNativeStubs, PLATFORMS } from './nativeStubs';
 
 const EVENT_TYPES = { dismissed: 0, press: 1, delivered: 3 };
 

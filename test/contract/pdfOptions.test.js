@@ -1,4 +1,4 @@
-import { installNativeStubs } from './phone';
+import { installNativeStubs } from './nativeStubs';
 
 test('the PDF adapter omits the option that calls WebKit off the main thread', async () => {
   const { modules } = installNativeStubs('ios');

@@ -1,4 +1,4 @@
-import { installNativeStubs, PLATFORMS } from './phone';
+import { installNativeStubs, PLATFORMS } from './nativeStubs';
 
 function loadPermissions(platform, options) {
   const { modules } = installNativeStubs(platform, options);

@@ -1,4 +1,4 @@
-import { installNativeStubs, PLATFORMS } from './phone';
+import { installNativeStubs, PLATFORMS } from './nativeStubs';
 
 describe.each(PLATFORMS)('share on %s', platform => {
   const subject = 'Check-out request SH-0007';

@@ -1,12 +1,12 @@
-import { installNativeStubs, PLATFORMS } from './phone';
+import { installNativeStubs, PLATFORMS } from './nativeStubs';
 
 const HOUR_MS = 3600000;
 
 describe.each(PLATFORMS)('system services on %s', platform => {
-  let phone;
+  let nativeStubs;
 
   beforeEach(() => {
-    phone = installNativeStubs(platform);
+    nativeStubs = installNativeStubs(platform);
   });
 
   test('settingsStorage stores text and gives null for a missing key', async () => {
@@ -23,7 +23,7 @@ describe.each(PLATFORMS)('system services on %s', platform => {
     ['error', 'notificationError'],
   ])('haptics plays %s, with a silent ringer too', (type, nativeType) => {
     require('../../src/device/haptics').haptics.playHaptic(type);
-    expect(phone.modules.RNHapticFeedback.trigger).toHaveBeenCalledWith(
+    expect(nativeStubs.modules.RNHapticFeedback.trigger).toHaveBeenCalledWith(
       nativeType,
       expect.objectContaining({ ignoreAndroidSystemSettings: true }),
     );
@@ -33,9 +33,9 @@ describe.each(PLATFORMS)('system services on %s', platform => {
     const { appState } = require('../../src/device/appState');
     const listener = jest.fn();
     const unsubscribe = appState.subscribeToForeground(listener);
-    ['inactive', 'background', 'active'].forEach(phone.emitAppState);
+    ['inactive', 'background', 'active'].forEach(nativeStubs.emitAppState);
     unsubscribe();
-    phone.emitAppState('active');
+    nativeStubs.emitAppState('active');
     expect(listener).toHaveBeenCalledTimes(1);
   });
 });

@@ -42,7 +42,7 @@ async function renderRoot(element) {
 }
 
 /** A context for set-up and assertions, on fakes that the App will share. */
-export async function createDevice({ items = [], ...options } = {}) {
+export async function createAppContext({ items = [], ...options } = {}) {
   const context = await createTestContext(options);
   Object.assign(context.services, createFakeComponents(context.services.clock));
   await seedItems(context, items);
@@ -54,9 +54,9 @@ export function launchApp({ services }) {
   return renderRoot(<App services={services} />);
 }
 
-/** Creates a device, runs `seedRecords(context)` on it and launches the App. */
+/** Creates a context, runs `seedRecords(context)` on it and launches the App. */
 export async function startApp({ seedRecords, ...options } = {}) {
-  const context = await createDevice(options);
+  const context = await createAppContext(options);
   await seedRecords?.(context);
   await launchApp(context);
   return context;

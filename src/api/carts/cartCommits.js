@@ -3,7 +3,7 @@ import { endLoans, startLoans } from '../steps/loanTransitions';
 import { commitCart } from '../support/cartCommit';
 import { parseCheckoutDetails } from '../support/loanDetails';
 
-/** Lends every item in the check-out cart, or none. */
+/** Checks out every item in the check-out cart, or none. */
 export async function checkOutItems(context, values) {
   const details = parseCheckoutDetails(context, values);
   return commitCart(context, 'check_out', (execute, items, commit) =>
@@ -11,7 +11,7 @@ export async function checkOutItems(context, values) {
   );
 }
 
-/** Takes back every item on the return list, or none. */
+/** Checks in every item on the return list, or none. */
 export async function checkInItems(context, values = {}) {
   const { locationText } = parseValues(locationSchema, values);
   return commitCart(context, 'check_in', async (execute, items, commit) => {

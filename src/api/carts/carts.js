@@ -42,8 +42,8 @@ export function getRejectedScans({ database }, cartType) {
 }
 
 /**
- * What the return list's borrowers have out besides: `{ borrower, loanCount,
- * items }`. The borrowers share MAX_NAMED_LOAN_COUNT `items`.
+ * The other active loans of each borrower on the return list: `{ borrower,
+ * loanCount, items }`, with at most MAX_NAMED_LOAN_COUNT `items` in total.
  */
 export function getRemainingLoans({ database }) {
   return database.runQuery(async execute => {

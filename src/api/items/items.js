@@ -8,7 +8,7 @@ import {
   updateItemFields,
 } from '../../db/items';
 import {
-  selectLastSighting,
+  selectLastLocation,
   selectLatestTransactions,
 } from '../../db/itemTransactions';
 import { pruneAllRejectedScans } from '../../db/rejectedScans';
@@ -44,7 +44,7 @@ export function getItem({ database }, itemId) {
     return {
       ...item,
       undoableTransactionId: canUndo ? latest.id : null,
-      lastSighting: await selectLastSighting(execute, itemId),
+      lastLocation: await selectLastLocation(execute, itemId),
     };
   });
 }

@@ -64,7 +64,7 @@ function parseReturnNote(item) {
   }
 }
 
-/** Returns `items`, each in its `returnCondition` or else as it went out. */
+/** Checks in `items`, each in its `returnCondition` or else its `condition`. */
 export async function endLoans(
   execute,
   { items, locationText, timestamp, commitId },

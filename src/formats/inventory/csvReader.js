@@ -60,7 +60,7 @@ function isRepeatedHeader(cells, headerCells) {
 
 /** `titleCount` counts the rows above the header and those that repeat it. */
 export async function readCsv(fileText) {
-  // papaparse accepts one line ending a file, and guesses it slowly on Hermes.
+  // papaparse accepts one line ending per file, and guesses it slowly on Hermes.
   const text = fileText
     .replaceAll('\r\n', '\n')
     .replaceAll('\r', '\n')

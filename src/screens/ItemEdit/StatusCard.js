@@ -73,7 +73,7 @@ function LoanFields({ item, itemActions, today }) {
 export const StatusCard = memo(function StatusCard({ item, runTask }) {
   const itemActions = useItemActions({ item, runTask });
   const today = useSelector(selectToday);
-  const { lastSighting, loanSequence } = item;
+  const { lastLocation, loanSequence } = item;
   const defect = describeDefect(item);
   return (
     <Card style={styles.card}>
@@ -106,11 +106,11 @@ export const StatusCard = memo(function StatusCard({ item, runTask }) {
           </LabeledValue>
         </Columns>
       )}
-      {lastSighting && (
+      {lastLocation && (
         <IconText icon="MapPin">
-          Last seen at {describeLocation(lastSighting)}
-          {lastSighting.sequence !== loanSequence &&
-            ` · ${formatDateTime(lastSighting.at, today)}`}
+          Last seen at {describeLocation(lastLocation)}
+          {lastLocation.sequence !== loanSequence &&
+            ` · ${formatDateTime(lastLocation.at, today)}`}
         </IconText>
       )}
       {loanSequence && <NextReminder dueDate={item.dueDate} />}

@@ -203,7 +203,7 @@ test('a database over the restore limit is not saved as a backup', async () => {
   expectNoTemporaryFiles(context);
 });
 
-test('restored settings that cannot be stored apply, and yield to a later change', async () => {
+test('restored settings that cannot be stored apply until a later change overrides them', async () => {
   const { bytes } = await createPopulatedBackup();
   const context = await createTestContext();
   const { settingsStorage } = context.services;

@@ -185,7 +185,7 @@ describe('a loss', () => {
     });
   });
 
-  test('that was a mistake gives the loan back as it was', async () => {
+  test('that is undone restores the loan unchanged', async () => {
     const loan = await getItem(context, itemId);
     await markItemLost(context, { itemId });
     await undoLoss(context, itemId);

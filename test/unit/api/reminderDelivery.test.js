@@ -11,7 +11,7 @@ import {
   DEFAULT_TIMES,
   deliverUntil,
   expectSchedule,
-  lendAndSchedule,
+  scheduleLoanReminders,
 } from '../support/reminders';
 
 let context;
@@ -25,7 +25,7 @@ beforeEach(async () => {
 
 describe('late delivery', () => {
   beforeEach(async () => {
-    await lendAndSchedule(context, ['A', 'B']);
+    await scheduleLoanReminders(context, ['A', 'B']);
     clock.setTime('2027-01-14T09:02');
   });
 
@@ -113,7 +113,7 @@ test.each([
 
 describe('the tray', () => {
   test('a delivered notification stops naming an item that is checked in', async () => {
-    await lendAndSchedule(context, ['A', 'B']);
+    await scheduleLoanReminders(context, ['A', 'B']);
     deliverUntil(context, '2027-01-14T10:00');
     const [delivered] = notifications.tray;
     await reconcileReminders(context);
@@ -132,7 +132,7 @@ describe('the tray', () => {
   });
 
   test('the notifications of several days become one that is current', async () => {
-    await lendAndSchedule(context, ['A', 'B']);
+    await scheduleLoanReminders(context, ['A', 'B']);
     deliverUntil(context, '2027-01-23T10:00');
     expect(notifications.tray).toHaveLength(8);
     await checkInTags(context, ['B']);
@@ -159,7 +159,7 @@ describe('recovery', () => {
   });
 
   test('a failed cancellation keeps the return, and a relaunch cancels the orphan', async () => {
-    await lendAndSchedule(context, ['A']);
+    await scheduleLoanReminders(context, ['A']);
     notifications.cancelError = new Error('Cancellation failed');
     await checkInTags(context, ['A']);
     expect(await reconcileReminders(context)).toBe(false);
@@ -182,7 +182,7 @@ describe('recovery', () => {
   });
 
   test('alarms that the system dropped but still lists fire after a relaunch', async () => {
-    await lendAndSchedule(context, ['A']);
+    await scheduleLoanReminders(context, ['A']);
     notifications.dropAlarms();
     await reconcileReminders(await createContext(context.services));
     expect(deliverUntil(context, '2027-01-16T00:00')).toEqual([
@@ -204,7 +204,7 @@ describe('recovery', () => {
   });
 
   test('a permission status that cannot be read is a failure and cancels nothing', async () => {
-    const scheduled = await lendAndSchedule(context, ['A']);
+    const scheduled = await scheduleLoanReminders(context, ['A']);
     context.services.permissions.getStatus = () =>
       Promise.reject(new Error('No activity'));
     expect(

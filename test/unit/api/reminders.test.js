@@ -19,7 +19,7 @@ import {
   DEFAULT_TIMES,
   deliverUntil,
   expectSchedule,
-  lendAndSchedule,
+  scheduleLoanReminders,
 } from '../support/reminders';
 
 let context;
@@ -35,7 +35,7 @@ const getReminderRows = () => queryRows(context, 'SELECT * FROM reminders');
 
 describe('the schedule', () => {
   test('a loan has one Reminder row, for the notification of its due date', async () => {
-    const [due, overdue] = await lendAndSchedule(context, ['A']);
+    const [due, overdue] = await scheduleLoanReminders(context, ['A']);
     expect([due.title, overdue.title]).toEqual([
       '1 item due today',
       '1 item overdue',
@@ -47,7 +47,7 @@ describe('the schedule', () => {
   });
 
   test('with the app closed for 100 days, a loan is notified on its due date, 7 days and 12 weeks', async () => {
-    await lendAndSchedule(context, ['A']);
+    await scheduleLoanReminders(context, ['A']);
     deliverUntil(context, '2027-04-24T10:00');
     const dayCounts = [0, 1, 2, 3, 4, 5, 6];
     for (let weekCount = 1; weekCount <= 13; weekCount += 1) {
@@ -67,7 +67,7 @@ describe('the schedule', () => {
   test('100 items share one notification, which is cancelled when the last is checked in', async () => {
     const tags = createTags(100);
     await seedItems(context, tags);
-    expect((await lendAndSchedule(context, tags))[0].title).toBe(
+    expect((await scheduleLoanReminders(context, tags))[0].title).toBe(
       '100 items due today',
     );
     expect(getReminderRows()).toHaveLength(100);
@@ -137,7 +137,7 @@ describe('the schedule', () => {
   });
 
   test('each use of the app starts the repeats of an overdue loan again', async () => {
-    await lendAndSchedule(context, ['A']);
+    await scheduleLoanReminders(context, ['A']);
     deliverUntil(context, '2027-01-20T08:00');
     await expectSchedule(context, ['2027-01-20T09:00']);
     deliverUntil(context, '2027-01-20T09:00');
@@ -169,7 +169,7 @@ describe('the schedule', () => {
   });
 
   test('a new due date, hour or time zone leaves nothing at the old time', async () => {
-    await lendAndSchedule(context, ['A']);
+    await scheduleLoanReminders(context, ['A']);
     await changeDueDate(context, {
       itemId: getItemId(context, 'A'),
       dueDate: '2027-02-01',
@@ -188,7 +188,7 @@ describe('the schedule', () => {
   });
 
   test('renaming an item rewrites its notification', async () => {
-    await lendAndSchedule(context, ['A']);
+    await scheduleLoanReminders(context, ['A']);
     await saveItem(context, {
       itemId: getItemId(context, 'A'),
       values: { name: 'Projector', assetTag: 'A' },

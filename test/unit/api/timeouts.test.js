@@ -29,7 +29,7 @@ function trackRejection(promise) {
   return outcome;
 }
 
-async function jumpClock(durationMs) {
+async function advanceFakeClock(durationMs) {
   await jest.advanceTimersByTimeAsync(0);
   context.services.clock.advanceTime(durationMs);
   await jest.advanceTimersByTimeAsync(0);
@@ -37,7 +37,7 @@ async function jumpClock(durationMs) {
 
 describe.each([
   ['timers', durationMs => jest.advanceTimersByTimeAsync(durationMs)],
-  ['a jump of the clock', jumpClock],
+  ['a jump of the clock', advanceFakeClock],
 ])('when time passes by %s', (_, advanceTime) => {
   test('an unanswered call rejects at its timeout and not before', async () => {
     const { files } = context.services;

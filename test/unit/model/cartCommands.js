@@ -47,9 +47,9 @@ const ADDITION_COMMANDS = {
   scanIntoCart(environment) {
     const { model, inputs, random } = environment;
     const cartType = inputs.pickCartType();
-    const takenItem = inputs.pickItem(item => item.loan || item.sheet);
+    const unavailableItem = inputs.pickItem(item => item.loan || item.sheet);
     const tag =
-      (random.getBoolean() && takenItem?.assetTag) || inputs.pickTag();
+      (random.getBoolean() && unavailableItem?.assetTag) || inputs.pickTag();
     // One more character makes an unknown code that suggests the tag's item.
     const code = random.getBoolean(85)
       ? tag
@@ -59,7 +59,7 @@ const ADDITION_COMMANDS = {
     return {
       item,
       argument: { cartType, code },
-      apply: result =>
+      updateModel: result =>
         applyScan(environment, cartType, { code, item, suggestion }, result),
     };
   },
@@ -70,7 +70,7 @@ const ADDITION_COMMANDS = {
     const item = findItem(environment.model, code);
     return {
       argument: { cartType, code },
-      apply: result =>
+      updateModel: result =>
         item
           ? applyScan(environment, cartType, { code, item }, result)
           : assertEqual(result, null),
@@ -87,7 +87,8 @@ const ADDITION_COMMANDS = {
       item && {
         item,
         argument: { cartType, itemId: item.id },
-        apply: result => applyScan(environment, cartType, { item }, result),
+        updateModel: result =>
+          applyScan(environment, cartType, { item }, result),
       }
     );
   },
@@ -112,7 +113,7 @@ const ADDITION_COMMANDS = {
     return (
       scanIds.length > 0 && {
         argument: { cartType, scanIds },
-        apply() {
+        updateModel() {
           location.takePosition();
           takeScans().forEach(acceptScan);
         },
@@ -125,7 +126,7 @@ const ADDITION_COMMANDS = {
     return (
       loan && {
         argument: { borrower: model.borrowerNames[loan.borrowerId] },
-        apply({ addedCount }) {
+        updateModel({ addedCount }) {
           const position = location.takePosition();
           const items = model.items.filter(
             item =>
@@ -147,7 +148,7 @@ const ADDITION_COMMANDS = {
       sheet && {
         sheet,
         argument: { cartType, sheetId: sheet.id },
-        apply() {
+        updateModel() {
           if (!details.borrower) {
             details.borrower = sheet.borrower;
             details.purpose ||= sheet.purpose;
@@ -175,7 +176,7 @@ const EDIT_COMMANDS = {
       item && {
         item,
         argument: { cartType, itemIds: [item.id] },
-        apply: () => removeFromCart(model, cartType, item),
+        updateModel: () => removeFromCart(model, cartType, item),
       }
     );
   },
@@ -184,7 +185,7 @@ const EDIT_COMMANDS = {
     const { takeScans, ...argument } = pickRejectedScans(environment, () =>
       environment.random.getBoolean(),
     );
-    return argument.scanIds.length > 0 && { argument, apply: takeScans };
+    return argument.scanIds.length > 0 && { argument, updateModel: takeScans };
   },
 
   updateReturnRow({ model, inputs, random }) {
@@ -194,7 +195,7 @@ const EDIT_COMMANDS = {
     return (
       row && {
         argument: { itemId: row.item.id, ...changes },
-        apply: () => Object.assign(row, changes),
+        updateModel: () => Object.assign(row, changes),
       }
     );
   },
@@ -204,7 +205,7 @@ const EDIT_COMMANDS = {
     const details = inputs.pickDetails();
     return {
       argument: { cartType, details },
-      apply: () => Object.assign(model.carts[cartType].details, details),
+      updateModel: () => Object.assign(model.carts[cartType].details, details),
     };
   },
 
@@ -212,7 +213,7 @@ const EDIT_COMMANDS = {
     const cartType = inputs.pickCartType();
     return {
       argument: { cartType },
-      apply: () => discardCart(model, cartType),
+      updateModel: () => discardCart(model, cartType),
     };
   },
 };
@@ -228,7 +229,7 @@ const COMMIT_COMMANDS = {
         isAllowed:
           canCommitCart(model, 'check_out') &&
           details.dueDate >= inputs.getToday(),
-        apply({ commitId, loanCount }) {
+        updateModel({ commitId, loanCount }) {
           const commit = { commitId, at: inputs.getTimestamp() };
           commitCart(model, 'check_out', commit);
           lendItems(model, rows, details, commit);
@@ -246,7 +247,7 @@ const COMMIT_COMMANDS = {
         item: rows[0]?.item,
         argument: { locationText },
         isAllowed: canCommitCart(model, 'check_in'),
-        apply({ commitId, returnCount }) {
+        updateModel({ commitId, returnCount }) {
           const commit = { commitId, at: inputs.getTimestamp() };
           rows.forEach(row => returnItem(model, row, locationText, commit));
           discardCart(model, 'check_in');

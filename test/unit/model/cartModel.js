@@ -8,7 +8,7 @@ import {
   removeFromCart,
   returnItem,
 } from './inventoryModel';
-import { takeOffSheet } from './sheetModel';
+import { removeFromSheet } from './sheetModel';
 
 /** A mark holds only for the loan or the pending sheet that the custodian saw. */
 function isHandover({ item, markedLoan }) {
@@ -104,7 +104,7 @@ export function commitCart(model, cartType, commit) {
   const removedItems = listRows('sheetRemoval').map(row => row.item);
   listRows('handover').forEach(row => returnItem(model, row, null, commit));
   for (const sheet of new Set(removedItems.map(item => item.sheet))) {
-    takeOffSheet(
+    removeFromSheet(
       sheet,
       removedItems.filter(item => item.sheet === sheet),
     );

@@ -82,7 +82,7 @@ export const CORRECTION_COMMANDS = {
     return (
       commitId && {
         argument: commitId,
-        apply: result =>
+        updateModel: result =>
           assertEqual(
             getSortedIds(result),
             getSortedIds(items.filter(isUndoable)),
@@ -112,7 +112,7 @@ export const CORRECTION_COMMANDS = {
       item: commit.item,
       argument: { commitId, itemIds: selection && getSortedIds(selection) },
       isAllowed: items.length > 0 && items.every(isUndoable),
-      apply: () =>
+      updateModel: () =>
         listValidTransactions(
           model,
           entry => entry.commitId === commitId && items.includes(entry.item),
@@ -132,7 +132,7 @@ export const CORRECTION_COMMANDS = {
       return {
         argument: { itemId: item.id, dueDate, isWholeCheckout },
         isAllowed: dueDate >= inputs.getToday(),
-        apply() {
+        updateModel() {
           for (const lentItem of listLoanScope(model, item, isWholeCheckout)) {
             recordLoanChange(model, lentItem, {
               type: 'due_date',
@@ -157,7 +157,7 @@ export const CORRECTION_COMMANDS = {
       const isWholeCheckout = random.getBoolean();
       return {
         argument: { itemId: item.id, borrower, isWholeCheckout },
-        apply() {
+        updateModel() {
           const previousValue = model.borrowerNames[item.loan.borrowerId];
           const borrowerId = correctBorrower(model, borrower, previousValue);
           for (const lentItem of listLoanScope(model, item, isWholeCheckout)) {
@@ -174,14 +174,14 @@ export const CORRECTION_COMMANDS = {
     },
   ),
 
-  // A lost item is not on the shelf, so nobody can see its condition.
+  // A lost item is not present, so its condition cannot be inspected.
   changeCondition: defineItemCommand(
     item => !item.loan && !item.loss,
     ({ model, inputs }, item, at) => {
       const { condition, note } = inputs.pickConditionReport();
       return {
         argument: { itemId: item.id, condition, note },
-        apply() {
+        updateModel() {
           addCorrection(model, item, {
             type: 'condition',
             at,
@@ -199,7 +199,7 @@ export const CORRECTION_COMMANDS = {
     const isWholeCheckout = random.getBoolean(30);
     return {
       argument: { itemId: item.id, isWholeCheckout },
-      apply() {
+      updateModel() {
         for (const lostItem of listLoanScope(model, item, isWholeCheckout)) {
           const { loan } = lostItem;
           const borrower = model.borrowerNames[loan.borrowerId];
@@ -223,7 +223,7 @@ export const CORRECTION_COMMANDS = {
     item => item.loss !== null,
     ({ model }, item, at) => ({
       argument: item.id,
-      apply() {
+      updateModel() {
         const { loan, borrower: previousValue } = item.loss;
         addCorrection(model, item, { type: 'loss_undone', at, previousValue });
         loan.lostAt = null;

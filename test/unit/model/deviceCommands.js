@@ -45,7 +45,7 @@ async function advanceTime({ appState, clock, notifications }, durationMs) {
 
 export const DEVICE_COMMANDS = {
   advanceClock: ({ services, random }) => ({
-    run: () =>
+    runOperation: () =>
       advanceTime(
         services,
         random.getBoolean()
@@ -56,7 +56,7 @@ export const DEVICE_COMMANDS = {
 
   deliverFix: ({ services, location, random }) =>
     location.hasUnansweredRequest() && {
-      async run() {
+      async runOperation() {
         await advanceTime(services, random.getInteger(1, 6) * 1000);
         location.deliverFix(
           random.getBoolean(80)
@@ -67,7 +67,7 @@ export const DEVICE_COMMANDS = {
     },
 
   restartApp: environment => ({
-    async run() {
+    async runOperation() {
       await environment.runtime.stopRuntime();
       await launchApp(environment);
     },
@@ -78,13 +78,13 @@ export const DEVICE_COMMANDS = {
     return {
       argument: { reminderHour },
       isAllowed: reminderHour <= 23,
-      apply: () => Object.assign(model, { reminderHour }),
+      updateModel: () => Object.assign(model, { reminderHour }),
     };
   },
 
   exportInventory: environment => ({
     argument: 'json',
-    apply() {
+    updateModel() {
       const { items, borrowerNames } = environment.model;
       const expectedRecords = items.map(item => ({
         assetTag: item.assetTag,
@@ -104,7 +104,7 @@ export const DEVICE_COMMANDS = {
   }),
 
   exportHistory: environment => ({
-    apply() {
+    updateModel() {
       const expectedRecords = listValidTransactions(environment.model).map(
         entry => getExportedTransaction(environment.model, entry),
       );
@@ -118,7 +118,7 @@ export const DEVICE_COMMANDS = {
   // These three are rare, so that most sequences build up a history.
   createBackup: environment =>
     environment.random.getBoolean(40) && {
-      apply() {
+      updateModel() {
         const { model, inputs, services } = environment;
         model.lastBackupAt = inputs.getTimestamp();
         environment.backup = {
@@ -131,11 +131,11 @@ export const DEVICE_COMMANDS = {
   restoreBackup: ({ backup, model, random, runtime, services }) =>
     backup &&
     random.getBoolean(40) && {
-      run() {
+      runOperation() {
         services.filePicker.nextFile = backup.file;
         return runtime.operations.restoreBackup(() => true);
       },
-      apply({ isRestored }) {
+      updateModel({ isRestored }) {
         assertEqual(isRestored, true);
         Object.assign(model, deserialize(backup.serializedModel));
       },
@@ -143,6 +143,6 @@ export const DEVICE_COMMANDS = {
 
   deleteAllData: ({ model, random }) =>
     random.getBoolean(10) && {
-      apply: () => Object.assign(model, createModel()),
+      updateModel: () => Object.assign(model, createModel()),
     },
 };

@@ -8,7 +8,7 @@ import {
   lendItems,
   removeFromCart,
 } from './inventoryModel';
-import { takeOffSheet } from './sheetModel';
+import { removeFromSheet } from './sheetModel';
 
 const IMPORTED_STATUSES = [
   ...Array(4).fill('available'),
@@ -25,15 +25,15 @@ function defineStatusCommand(allowedStatuses, applyChange) {
         item,
         argument: item.id,
         isAllowed: isAllowed(item),
-        apply: () => applyChange(item, environment),
+        updateModel: () => applyChange(item, environment),
       }
     );
   };
 }
 
-function leaveSheet(item) {
+function unassignItem(item) {
   if (item.sheet) {
-    takeOffSheet(item.sheet, [item]);
+    removeFromSheet(item.sheet, [item]);
   }
 }
 
@@ -68,13 +68,13 @@ export const ITEM_COMMANDS = {
       item,
       argument: { itemId: item?.id, values },
       isAllowed: (findItem(model, values.assetTag) ?? item) === item,
-      apply: id => Object.assign(item ?? addItem(model, { id }), values),
+      updateModel: id => Object.assign(item ?? addItem(model, { id }), values),
     };
   },
 
   retireItem: defineStatusCommand(['available', 'pending'], item => {
     item.isRetired = true;
-    leaveSheet(item);
+    unassignItem(item);
   }),
 
   restoreItem: defineStatusCommand(['retired'], (item, { model, inputs }) => {
@@ -91,7 +91,7 @@ export const ITEM_COMMANDS = {
   deleteItem: defineStatusCommand(
     ['available', 'retired'],
     (item, { model }) => {
-      leaveSheet(item);
+      unassignItem(item);
       for (const cartType of Object.keys(model.carts)) {
         removeFromCart(model, cartType, item);
       }
@@ -126,7 +126,7 @@ export const ITEM_COMMANDS = {
 
     return {
       argument: { items, duplicatePolicy },
-      apply: () => items.forEach(applyRow),
+      updateModel: () => items.forEach(applyRow),
     };
   },
 };

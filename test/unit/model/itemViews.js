@@ -79,7 +79,7 @@ function getExpectedHistoryRow(model, entry) {
     : { type, at, previousValue, value, note };
 }
 
-function findLastSighting(model, item) {
+function findLastLocation(model, item) {
   return listValidTransactions(model, entry => entry.item === item)
     .map(({ at, locationText, position }) => ({
       at,
@@ -127,7 +127,7 @@ export const ITEM_VIEWS = {
         ...getExpectedItem(model, item),
         checkedOutAt: item.loan && item.loan.at,
         isUndoOffered: canUndo(model, item, commitId),
-        lastSighting: findLastSighting(model, item) ?? null,
+        lastLocation: findLastLocation(model, item) ?? null,
       };
     },
   },

@@ -23,7 +23,7 @@ const FULL_COMPARISON_INTERVAL = 40;
 /**
  * Each returns a falsy value when it has nothing to act on, or a command.
  * `argument` goes to the bound operation of the same name, unless there is a
- * `run()`. `isAllowed` is the model's verdict, and `apply(result)` makes the
+ * `runOperation()`. `isAllowed` is whether the model accepts it, and `updateModel(result)` makes the
  * same change to the model. The screens of `item` and `sheet` are opened first.
  */
 const COMMAND_FACTORIES = {
@@ -66,11 +66,15 @@ function pickCommand(environment) {
   if (!command) {
     return pickCommand(environment);
   }
-  const run = () => environment.runtime.operations[name](command.argument);
-  return { name, run, isAllowed: true, ...command };
+  const runOperation = () =>
+    environment.runtime.operations[name](command.argument);
+  return { name, runOperation, isAllowed: true, ...command };
 }
 
-async function runCommand(environment, { item, sheet, isAllowed, run, apply }) {
+async function runCommand(
+  environment,
+  { item, sheet, isAllowed, runOperation, updateModel },
+) {
   const { model, screens } = environment;
   if (item) {
     screens.openItem(item.id);
@@ -80,12 +84,12 @@ async function runCommand(environment, { item, sheet, isAllowed, run, apply }) {
   }
   await waitUntilIdle();
   if (isAllowed) {
-    const result = await run();
-    apply?.(result);
+    const result = await runOperation();
+    updateModel?.(result);
     deleteResolvedScans(model);
     deleteUnusedBorrowers(model);
   } else {
-    await expect(run()).rejects.toBeInstanceOf(AppError);
+    await expect(runOperation()).rejects.toBeInstanceOf(AppError);
   }
   await assertStateMatches(environment);
 }

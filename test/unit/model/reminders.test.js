@@ -137,7 +137,7 @@ async function createStepRunner(random, observed) {
     },
   };
 
-  function expectsLateNotification() {
+  function isLateNotificationExpected() {
     const now = clock.getTime();
     return (
       getLocalTime(getToday(), reminderHour) <= now &&
@@ -148,7 +148,7 @@ async function createStepRunner(random, observed) {
 
   return async function runStep() {
     await actions[random.pickValue(ACTION_NAMES)]();
-    const hasLateNotification = expectsLateNotification();
+    const hasLateNotification = isLateNotificationExpected();
     const pickError = () =>
       random.getBoolean(8) ? new Error('Scheduler failed') : null;
     notifications.scheduleError = pickError();

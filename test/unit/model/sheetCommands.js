@@ -14,7 +14,7 @@ import {
   getDisplayState,
   isUnsigned,
   listAssignedRows,
-  takeOffSheet,
+  removeFromSheet,
   unassignRows,
 } from './sheetModel';
 
@@ -43,7 +43,7 @@ function defineCreationCommand(state) {
     const details = inputs.pickDetails();
     const [firstRow] = model.carts.check_out.rows;
 
-    function apply(result) {
+    function updateModel(result) {
       model.lastSheetNumber += 1;
       const sheet = {
         ...details,
@@ -70,7 +70,7 @@ function defineCreationCommand(state) {
         isAllowed:
           canAssignCart(model, 'check_out') &&
           details.dueDate >= inputs.getToday(),
-        apply,
+        updateModel,
       }
     );
   };
@@ -100,7 +100,7 @@ const DRAFT_COMMANDS = {
   loadDraftIntoCart: defineStateCommand(
     'draft',
     ({ model, screens }, sheet) => ({
-      apply() {
+      updateModel() {
         const { borrower, dueDate, purpose, locationText } = sheet;
         model.carts.draft = {
           rows: sheet.rows.map(({ item, position }) => ({ item, position })),
@@ -120,7 +120,7 @@ const DRAFT_COMMANDS = {
       isAllowed:
         canAssignCart(model, 'draft', sheet) &&
         values.dueDate >= inputs.getToday(),
-      apply() {
+      updateModel() {
         assignRows(sheet, commitCart(model, 'draft', readCommit(environment)));
         const borrowerId = correctBorrower(
           model,
@@ -135,7 +135,7 @@ const DRAFT_COMMANDS = {
   }),
 
   discardDraftSheet: defineStateCommand('draft', ({ model }, sheet) => ({
-    apply() {
+    updateModel() {
       unassignRows(sheet);
       model.sheets.splice(model.sheets.indexOf(sheet), 1);
     },
@@ -146,7 +146,7 @@ const DRAFT_COMMANDS = {
       sheet.rows.length > 0 &&
       sheet.rows.every(row => isAvailable(row.item)) &&
       sheet.dueDate >= inputs.getToday(),
-    apply() {
+    updateModel() {
       sheet.state = 'pending';
       assignRows(sheet, sheet.rows);
     },
@@ -165,14 +165,14 @@ const APPROVAL_COMMANDS = {
         sheet,
         argument: { sheetId: sheet.id, itemIds: [item.id] },
         isAllowed: isUnsigned(sheet),
-        apply: () => takeOffSheet(sheet, [item]),
+        updateModel: () => removeFromSheet(sheet, [item]),
       }
     );
   },
 
   approveSheet: defineStateCommand('pending', ({ inputs }, sheet) => ({
     argument: { sheetId: sheet.id, values: SIGN_OFF },
-    apply: () =>
+    updateModel: () =>
       Object.assign(sheet, SIGN_OFF, {
         state: 'approved',
         signedAt: inputs.getTimestamp(),
@@ -186,7 +186,7 @@ const APPROVAL_COMMANDS = {
     };
     return {
       argument: { sheetId: sheet.id, values },
-      apply() {
+      updateModel() {
         const rejectedAt = inputs.getTimestamp();
         Object.assign(sheet, values, { state: 'rejected', rejectedAt });
         unassignRows(sheet);
@@ -195,7 +195,7 @@ const APPROVAL_COMMANDS = {
   }),
 
   releaseSheet: defineStateCommand('approved', ({ inputs }, sheet) => ({
-    apply() {
+    updateModel() {
       sheet.releasedAt = inputs.getTimestamp();
       unassignRows(sheet);
     },
@@ -209,7 +209,7 @@ const APPROVAL_COMMANDS = {
       return {
         argument: { sheetId: sheet.id, dueDate: newDueDate },
         isAllowed: dueDate >= inputs.getToday(),
-        apply({ commitId, skippedItems }) {
+        updateModel({ commitId, skippedItems }) {
           const rows = listAssignedRows(sheet);
           assertEqual(skippedItems.length, sheet.rows.length - rows.length);
           sheet.state = 'fulfilled';
@@ -238,7 +238,8 @@ const APPROVAL_COMMANDS = {
         sheet: sheets[0],
         argument: { sheetIds: selection?.map(sheet => sheet.id) },
         isAllowed: sheets.length > 0,
-        apply: () => applyExport(environment, sheets, sheets.map(toRequest)),
+        updateModel: () =>
+          applyExport(environment, sheets, sheets.map(toRequest)),
       }
     );
   },

@@ -35,7 +35,7 @@ export function assignRows(sheet, rows) {
 }
 
 /** A signed sheet keeps its rows, and so does a pending one that loses its last. */
-export function takeOffSheet(sheet, items) {
+export function removeFromSheet(sheet, items) {
   const remainingRows = sheet.rows.filter(row => !items.includes(row.item));
   for (const item of items) {
     item.sheet = null;

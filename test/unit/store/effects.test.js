@@ -115,10 +115,10 @@ test("a fix that arrives after the commit reaches the item's open screen", async
   const [itemQuery] = app.screens.openItem(getItemId(context, 'A'));
   await app.runOperation('scanIntoCart', { cartType: 'check_out', code: 'A' });
   await app.runOperation('checkOutItems', DEFAULT_DETAILS);
-  expect(itemQuery.getCachedData().lastSighting).toBeNull();
+  expect(itemQuery.getCachedData().lastLocation).toBeNull();
   deliverFix(FAKE_POSITION);
   await waitUntilIdle();
-  expect(itemQuery.getCachedData().lastSighting).toMatchObject(FAKE_POSITION);
+  expect(itemQuery.getCachedData().lastLocation).toMatchObject(FAKE_POSITION);
 });
 
 test('settings that load on a retry move the reminders to their hour', async () => {

@@ -19,7 +19,7 @@ import {
 const STORED_ROW_COUNT = 5010;
 
 /** Copies the only row of `table` until it has STORED_ROW_COUNT. */
-function multiplyRow(context, table) {
+function duplicateRow(context, table) {
   const [row] = queryRows(context, `SELECT * FROM ${table}`);
   const columns = Object.keys(row).filter(
     name => !['id', 'sequence'].includes(name),
@@ -37,7 +37,7 @@ function multiplyRow(context, table) {
 async function seedHistory(context) {
   await seedItems(context, ['LAP-0001']);
   await checkOutTags(context, ['LAP-0001']);
-  multiplyRow(context, 'item_transactions');
+  duplicateRow(context, 'item_transactions');
   return { itemId: getItemId(context, 'LAP-0001') };
 }
 
@@ -49,7 +49,7 @@ async function seedInventory(context, itemCount = STORED_ROW_COUNT) {
 async function seedSheets(context) {
   await seedItems(context, ['LAP-0001']);
   await seedSheet(context, 'rejected', ['LAP-0001']);
-  multiplyRow(context, 'approval_sheets');
+  duplicateRow(context, 'approval_sheets');
 }
 
 /** Subscribes to `useQuery` with the argument that `seedRecords` returns. */

@@ -19,7 +19,7 @@ export async function expectSchedule(context, expectedTimes) {
   return scheduled;
 }
 
-export async function lendAndSchedule(context, assetTags) {
+export async function scheduleLoanReminders(context, assetTags) {
   await checkOutTags(context, assetTags);
   return expectSchedule(context, DEFAULT_TIMES);
 }

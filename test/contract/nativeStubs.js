@@ -109,7 +109,7 @@ export function installNativeStubs(platform, { apiLevel = 36 } = {}) {
   const modules = createNativeModules({ platform, apiLevel, rootDirectory });
   Object.assign(NativeModules, modules);
 
-  const phone = {
+  const nativeStubs = {
     modules,
 
     /** The paths of all files in the app's container, relative to it. */
@@ -135,19 +135,19 @@ export function installNativeStubs(platform, { apiLevel = 36 } = {}) {
 
     /** Waits for the mounted native view `viewName`. */
     findNativeView(viewName) {
-      const { screen, waitFor } = phone.loadTestingLibrary();
+      const { screen, waitFor } = nativeStubs.loadTestingLibrary();
       return waitFor(() => screen.UNSAFE_getByType(viewName));
     },
 
     async emitViewEvent(viewName, propName, nativeEvent) {
-      const view = await phone.findNativeView(viewName);
-      const { act } = phone.loadTestingLibrary();
+      const view = await nativeStubs.findNativeView(viewName);
+      const { act } = nativeStubs.loadTestingLibrary();
       act(() => view.props[propName]({ nativeEvent }));
     },
 
     /** One decoded camera frame. */
     emitCameraRead: code =>
-      phone.emitViewEvent('CKCamera', 'onReadCode', {
+      nativeStubs.emitViewEvent('CKCamera', 'onReadCode', {
         codeStringValue: code,
         codeFormat: 'code-128',
       }),
@@ -162,7 +162,7 @@ export function installNativeStubs(platform, { apiLevel = 36 } = {}) {
       });
     },
   };
-  return phone;
+  return nativeStubs;
 }
 
 /** Advances fake timers and returns the rejection of `promise`, or null. */
