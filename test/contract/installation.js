@@ -52,6 +52,10 @@ export function installApp(platform) {
 export function readData(context) {
   const tables = dumpDatabase(context);
   delete tables.android_metadata;
+  // A restore deletes this property, which describes one phone's scheduler.
+  tables.properties = tables.properties.filter(
+    ({ name }) => name !== 'notificationSlots',
+  );
   const settings = Object.entries(context.state.settings).sort();
   return JSON.stringify({ tables, settings }, null, 1);
 }

@@ -10,7 +10,6 @@ import {
   createSeededContext,
   createTags,
   getItemId,
-  getStatuses,
   queryRows,
   seedItems,
 } from '../../support/operations';
