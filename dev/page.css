@@ -110,3 +110,9 @@ html,
 #app textarea {
   field-sizing: content;
 }
+
+/* A covered screen keeps its layout, as it does on a phone. */
+#app [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+}

@@ -15,15 +15,23 @@ export const DoubleTapContext = createContext(null);
  */
 export function DoubleTapGuard({ children }) {
   const rootRef = useRef(null);
+  const rootOrigin = useRef({ x: 0, y: 0 });
   const [blockerPosition, setBlockerPosition] = useState(null);
+
+  // As a touch starts, so that the blocker needs no render after the press's own.
+  function measureRoot() {
+    rootRef.current.measure((left, top, width, height, x, y) => {
+      rootOrigin.current = { x, y };
+    });
+    return false;
+  }
 
   const blockSecondTap = useCallback(event => {
     const { pageX, pageY } = event?.nativeEvent ?? {};
     // A screen reader's activation has no coordinates.
     if (pageX !== undefined) {
-      rootRef.current.measure((x, y, width, height, rootX, rootY) =>
-        setBlockerPosition({ left: pageX - rootX, top: pageY - rootY }),
-      );
+      const { x, y } = rootOrigin.current;
+      setBlockerPosition({ left: pageX - x, top: pageY - y });
     }
   }, []);
 
@@ -39,7 +47,12 @@ export function DoubleTapGuard({ children }) {
   }, [blockerPosition]);
 
   return (
-    <Fill ref={rootRef} collapsable={false} style={styles.root}>
+    <Fill
+      ref={rootRef}
+      collapsable={false}
+      onStartShouldSetResponderCapture={measureRoot}
+      style={styles.root}
+    >
       <DoubleTapContext value={blockSecondTap}>{children}</DoubleTapContext>
       {blockerPosition && (
         <View collapsable={false} style={[styles.blocker, blockerPosition]} />

@@ -2,6 +2,9 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { showErrorToast } from '../shell/toasts';
 import { useServices } from './useRuntime';
 
+// A task that ends sooner never looks busy, which saves two renders and a flicker.
+const BUSY_DELAY_MS = 100;
+
 /**
  * Runs one async task at a time, so a double tap acts once. `error` is the
  * latest task's failure, for the ActionBar to show; a task that fails after its
@@ -10,7 +13,7 @@ import { useServices } from './useRuntime';
 export function useAction() {
   const { logger } = useServices();
   const isLocked = useRef(false);
-  const [isRunning, setIsRunning] = useState(false);
+  const [isBusy, setIsBusy] = useState(false);
   const [error, setError] = useState(null);
   const reportError = useRef(null);
 
@@ -21,6 +24,7 @@ export function useAction() {
     };
   }, []);
 
+  const isRunning = useCallback(() => isLocked.current, []);
   const clearError = useCallback(() => setError(null), []);
 
   const runTask = useCallback(
@@ -29,7 +33,7 @@ export function useAction() {
         return;
       }
       isLocked.current = true;
-      setIsRunning(true);
+      const timeoutId = setTimeout(() => setIsBusy(true), BUSY_DELAY_MS);
       setError(null);
       try {
         await task();
@@ -38,11 +42,12 @@ export function useAction() {
         reportError.current(taskError);
       } finally {
         isLocked.current = false;
-        setIsRunning(false);
+        clearTimeout(timeoutId);
+        setIsBusy(false);
       }
     },
     [logger],
   );
 
-  return { runTask, isRunning, error, clearError };
+  return { runTask, isRunning, isBusy, error, clearError };
 }

@@ -23,7 +23,7 @@ export function RestoreButton({ action, variant, onRestore }) {
     <Button
       label="Restore a backup"
       variant={variant}
-      isBusy={action.isRunning}
+      isBusy={action.isBusy}
       onPress={() => action.runTask(() => onRestore(confirmRestore))}
     />
   );

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -26,20 +26,20 @@ function useIsCompactLandscape() {
 }
 
 /** The camera and its result. The keyboard takes the camera's room. */
-function CameraCard({ result, isPaused }) {
+const CameraCard = memo(function CameraCard({ result, isCommitting }) {
   const { editCart } = useCartEditor();
   const isKeyboardVisible = useIsKeyboardVisible();
   const isDialogOpen = useIsDialogOpen();
   const handleRead = useCallback(
-    code => editCart('scanIntoCart', { code }),
-    [editCart],
+    code => !isCommitting() && editCart('scanIntoCart', { code }),
+    [editCart, isCommitting],
   );
   return (
     <View style={layoutStyles.content}>
       <View style={[cardStyles.surface, styles.camera]}>
         <ScanPanel
           onRead={handleRead}
-          isPaused={isPaused || isDialogOpen || isKeyboardVisible}
+          isPaused={isDialogOpen || isKeyboardVisible}
           style={isKeyboardVisible && styles.collapsed}
         />
         <ScanResult
@@ -53,7 +53,7 @@ function CameraCard({ result, isPaused }) {
       </View>
     </View>
   );
-}
+});
 
 /** Scrolls only when the keyboard or large text leaves too little room. */
 function DetailsPanel({ details, isCameraDenied }) {
@@ -97,7 +97,11 @@ export function CartBody({ session, details, children, ...listProps }) {
       isCameraDenied={isCameraDenied}
     />,
     mode === 'scan' && (
-      <CameraCard key="camera" result={result} isPaused={action.isRunning} />
+      <CameraCard
+        key="camera"
+        result={result}
+        isCommitting={action.isRunning}
+      />
     ),
   ].filter(Boolean);
   // A phone in landscape has no room for the list below all of the panels.

@@ -58,7 +58,7 @@ export const Checklist = memo(function Checklist({ cart, search }) {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [search]);
 
-  const segments = rows.flatMap(item => [
+  const segments = rows.flatMap((item, index) => [
     ...(search && item.isSectionStart && item.section.title
       ? [
           {
@@ -69,7 +69,8 @@ export const Checklist = memo(function Checklist({ cart, search }) {
         ]
       : []),
     {
-      key: item.id,
+      // Another search then updates the mounted rows instead of replacing them.
+      key: String(index),
       Component: ChecklistRow,
       item,
       cartRow: cartRowsById.get(item.id),

@@ -70,7 +70,7 @@ function CheckinContent({ session }) {
         label={`Check in ${
           rowCount > 0 ? formatCount(rowCount, 'item') : 'items'
         }`}
-        isBusy={session.action.isRunning}
+        isBusy={session.action.isBusy}
         onPress={createHandler(checkInList)}
       />
     </CartBody>

@@ -34,7 +34,7 @@ function CheckoutContent({ session }) {
   const operations = useOperations();
   const { chooseOption } = useDialogs();
   const { form, createHandler } = useCartCommit(session, checkoutSchema);
-  const [isApprovalBusy, setIsApprovalBusy] = useState(false);
+  const [isApproving, setIsApproving] = useState(false);
 
   async function checkOutCart(values) {
     const { commitId, loanCount, borrower } = await operations.checkOutItems(
@@ -82,10 +82,10 @@ function CheckoutContent({ session }) {
   }
 
   async function startApproval() {
-    if (!session.action.isRunning) {
-      setIsApprovalBusy(true);
+    if (!session.action.isRunning()) {
+      setIsApproving(true);
       await createHandler(requestApproval)();
-      setIsApprovalBusy(false);
+      setIsApproving(false);
     }
   }
 
@@ -100,12 +100,12 @@ function CheckoutContent({ session }) {
         label="Get approval"
         variant="secondary"
         isCompact
-        isBusy={isApprovalBusy}
+        isBusy={session.action.isBusy && isApproving}
         onPress={startApproval}
       />
       <Button
         label={joinDetails(['Check out now', session.cart.rows.length])}
-        isBusy={session.action.isRunning && !isApprovalBusy}
+        isBusy={session.action.isBusy && !isApproving}
         onPress={createHandler(checkOutCart)}
       />
     </CartBody>

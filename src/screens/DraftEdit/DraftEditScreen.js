@@ -39,7 +39,7 @@ function DraftEditContent({ session }) {
     >
       <Button
         label={joinDetails(['Save draft', rows.length])}
-        isBusy={session.action.isRunning}
+        isBusy={session.action.isBusy}
         onPress={createHandler(saveDraft)}
       />
     </CartBody>

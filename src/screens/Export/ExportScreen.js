@@ -43,8 +43,8 @@ export function ExportScreen() {
       <Button
         label={label}
         variant={variant}
-        disabled={action.isRunning}
-        isBusy={action.isRunning && label === pressedLabel}
+        disabled={action.isBusy}
+        isBusy={action.isBusy && label === pressedLabel}
         onPress={() => {
           setPressedLabel(label);
           action.runTask(task);

@@ -56,7 +56,7 @@ export function ImportScreen({ navigation }) {
             <Button
               label="Choose file"
               variant={file || summary ? 'secondary' : 'primary'}
-              isBusy={action.isRunning}
+              isBusy={action.isBusy}
               onPress={flow.chooseFile}
             />
             {file && (

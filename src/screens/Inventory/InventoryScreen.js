@@ -11,6 +11,7 @@ import { ROUTES } from '../../config/routes';
 import { getReminderFilter } from '../../domain/itemSections';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { usePagedRows } from '../../hooks/usePagedRows';
+import { usePreloadRecord } from '../../hooks/usePreloadRecord';
 import { selectToday } from '../../store/deviceSlice';
 import {
   useItemCountsQuery,
@@ -23,6 +24,9 @@ import { FilterTabs } from './FilterTabs';
 import { ItemRow } from './ItemRow';
 import { OverdueBanner } from './OverdueBanner';
 import { ScanButton } from './ScanButton';
+
+// Another filter or search then updates the mounted rows instead of replacing them.
+const getIndexKey = (item, index) => String(index);
 
 export function InventoryScreen({ navigation, route }) {
   const [filter, setFilter] = useState('all');
@@ -58,9 +62,13 @@ export function InventoryScreen({ navigation, route }) {
     previousItemCount.current = itemCount ?? previousItemCount.current;
   }, [itemCount, filter, showWholeFilter]);
 
+  const preloadRecord = usePreloadRecord();
   const openItem = useCallback(
-    itemId => navigation.navigate(ROUTES.itemEdit, { itemId }),
-    [navigation],
+    async itemId => {
+      await preloadRecord('item', itemId);
+      navigation.navigate(ROUTES.itemEdit, { itemId });
+    },
+    [navigation, preloadRecord],
   );
   const renderItem = useCallback(
     ({ item, index }) => (
@@ -113,6 +121,7 @@ export function InventoryScreen({ navigation, route }) {
         ref={listRef}
         data={rows}
         renderItem={renderItem}
+        keyExtractor={getIndexKey}
         strictMode
         windowSize={3}
         {...pagingProps}

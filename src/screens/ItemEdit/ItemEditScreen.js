@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ActionBar } from '../../components/ActionBar';
 import { Button, ButtonRow } from '../../components/buttons';
 import { RecordLoader } from '../../components/EmptyState';
@@ -16,6 +17,21 @@ const NEXT_ACTIONS = {
   retired: { label: 'Restore', actionName: 'restore' },
 };
 
+const ItemBody = memo(function ItemBody({ item, runTask, ...fieldProps }) {
+  return (
+    <HistoryList
+      item={item}
+      runTask={runTask}
+      header={
+        <>
+          <StatusCard item={item} runTask={runTask} />
+          <ItemFields {...fieldProps} />
+        </>
+      }
+    />
+  );
+});
+
 function ItemEditor({ item }) {
   const { form, action, hasChanges, exitScreen, submitForm } =
     useItemForm(item);
@@ -24,15 +40,11 @@ function ItemEditor({ item }) {
   const { label, actionName } = NEXT_ACTIONS[item.status];
   return (
     <>
-      <HistoryList
+      <ItemBody
         item={item}
         runTask={runTask}
-        header={
-          <>
-            <StatusCard item={item} runTask={runTask} />
-            <ItemFields control={form.control} setValue={form.setValue} />
-          </>
-        }
+        control={form.control}
+        setValue={form.setValue}
       />
       <ActionBar action={action}>
         <ButtonRow isPrimaryWide>

@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { itemSchema } from '../../domain/schemas';
 import { useAction } from '../../hooks/useAction';
@@ -13,8 +14,15 @@ import { showErrorToast, showToast } from '../../shell/toasts';
 export function useItemForm(item, cartTarget) {
   const operations = useOperations();
   const action = useAction();
+  const storedValues = useMemo(
+    () => itemSchema.cast(item, { stripUnknown: true }),
+    [item],
+  );
+  const [defaultValues] = useState(storedValues);
   const form = useForm({
-    values: itemSchema.cast(item, { stripUnknown: true }),
+    defaultValues,
+    // Passing `values` at mount would reset, and so render, every field again.
+    values: storedValues === defaultValues ? undefined : storedValues,
     resetOptions: { keepDirtyValues: true },
     resolver: yupResolver(itemSchema),
   });

@@ -11,6 +11,7 @@ import { ROUTES } from '../../config/routes';
 import { describeUnknownCode } from '../../domain/cartLabels';
 import { formatItemLabel } from '../../domain/itemStatus';
 import { trimCode } from '../../domain/textKeys';
+import { usePreloadRecord } from '../../hooks/usePreloadRecord';
 import { useOperations } from '../../hooks/useRuntime';
 import { useCodeField } from '../../hooks/useWedgeScanner';
 import { replaceScreen } from '../../shell/routing';
@@ -34,6 +35,7 @@ function TagField({ onRead }) {
 
 export function LookupScreen({ navigation }) {
   const { lookUpCode } = useOperations();
+  const preloadRecord = usePreloadRecord();
   const [unknownRead, setUnknownRead] = useState(null);
   const { code, suggestion } = unknownRead ?? {};
 
@@ -44,16 +46,19 @@ export function LookupScreen({ navigation }) {
 
   const handleRead = useCallback(
     rawCode =>
-      lookUpCode(rawCode).then(result => {
+      lookUpCode(rawCode).then(async result => {
         const { item } = result;
         if (!item) {
           setUnknownRead({ ...result, ...describeUnknownCode(result.code) });
-        } else if (navigation.isFocused()) {
+          return;
+        }
+        await preloadRecord('item', item.id);
+        if (navigation.isFocused()) {
           showToast(`Found ${formatItemLabel(item)}.`);
           openItem({ itemId: item.id });
         }
       }, showErrorToast),
-    [lookUpCode, navigation, openItem],
+    [lookUpCode, navigation, openItem, preloadRecord],
   );
 
   return (

@@ -42,7 +42,7 @@ export function ExportBar({ pendingCount, selectedIds, onSelectionEnd }) {
           <Button
             label={`Export ${selectedIds.length} selected`}
             disabled={selectedIds.length === 0}
-            isBusy={action.isRunning}
+            isBusy={action.isBusy}
             onPress={() => exportSheets({ sheetIds: selectedIds, layout })}
           />
         </ButtonRow>
@@ -65,7 +65,7 @@ export function ExportBar({ pendingCount, selectedIds, onSelectionEnd }) {
         }
         icon="Share2"
         disabled={pendingCount === 0}
-        isBusy={action.isRunning}
+        isBusy={action.isBusy}
         onPress={() => exportSheets()}
       />
     </ActionBar>

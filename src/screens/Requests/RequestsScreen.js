@@ -10,6 +10,7 @@ import { ROUTES } from '../../config/routes';
 import { getSheetGroup, SHEET_GROUP_LABELS } from '../../domain/sheetLabels';
 import { useOpenCart } from '../../hooks/useOpenCart';
 import { usePagedRows } from '../../hooks/usePagedRows';
+import { usePreloadRecord } from '../../hooks/usePreloadRecord';
 import { showErrorToast } from '../../shell/toasts';
 import {
   usePendingSheetIdsQuery,
@@ -54,9 +55,13 @@ export function RequestsScreen({ navigation }) {
   // Sheets change on other screens, so a selection ends with the visit.
   useFocusEffect(useCallback(() => () => setSelectedIds(null), []));
 
+  const preloadRecord = usePreloadRecord();
   const openSheet = useCallback(
-    sheetId => navigation.navigate(ROUTES.sheetDetail, { sheetId }),
-    [navigation],
+    async sheetId => {
+      await preloadRecord('sheet', sheetId);
+      navigation.navigate(ROUTES.sheetDetail, { sheetId });
+    },
+    [navigation, preloadRecord],
   );
   const toggleSheet = useCallback(
     sheetId =>

@@ -83,7 +83,7 @@ export function SettingsScreen() {
           <Button
             label="Delete all data"
             variant="danger"
-            disabled={action.isRunning}
+            disabled={action.isBusy}
             onPress={() => action.runTask(deleteAllData)}
           />
         </Card>

@@ -1,6 +1,4 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useCallback, useRef, useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { ActionBar } from '../../components/ActionBar';
 import { Button, ButtonRow, TextButton } from '../../components/buttons';
@@ -8,7 +6,6 @@ import {
   describeSheetRemoval,
   isLastSheetItem,
 } from '../../domain/sheetLabels';
-import { rejectionSchema } from '../../domain/sheetSchemas';
 import { useAction } from '../../hooks/useAction';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useOperations } from '../../hooks/useRuntime';
@@ -41,10 +38,7 @@ export function PendingSheet({ sheet }) {
   const listRef = useRef(null);
   const signOffRef = useRef(null);
   const [isDrawing, setIsDrawing] = useState(false);
-  const rejectionForm = useForm({
-    defaultValues: rejectionSchema.getDefault(),
-    resolver: yupResolver(rejectionSchema),
-  });
+  const rejectionValues = useRef({ approverName: '', rejectionReason: '' });
   const { runTask } = action;
   const { id: sheetId, number } = sheet;
 
@@ -87,11 +81,11 @@ export function PendingSheet({ sheet }) {
   function openRejectDialog() {
     const approverName = signOffRef.current.getApproverName();
     if (approverName) {
-      rejectionForm.setValue('approverName', approverName);
+      rejectionValues.current.approverName = approverName;
     }
     return openDialog(RejectDialog, {
       number,
-      form: rejectionForm,
+      valuesRef: rejectionValues,
       onReject: saveRejection,
     });
   }

@@ -1,3 +1,5 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { ActionError } from '../../components/ActionBar';
 import { AppText } from '../../components/AppText';
@@ -5,16 +7,26 @@ import { Button, ButtonRow } from '../../components/buttons';
 import { DialogFrame } from '../../components/dialogs/DialogFrame';
 import { FormTextField } from '../../components/fields';
 import { Stack } from '../../components/layout';
+import { rejectionSchema } from '../../domain/sheetSchemas';
 import { useAction } from '../../hooks/useAction';
 import { spacing } from '../../theme';
 
 /**
- * Stays open until `onReject(values)` succeeds. `form` belongs to the screen,
- * so what was typed outlasts a dismissal.
+ * Stays open until `onReject(values)` succeeds. `valuesRef` keeps what was typed
+ * after a dismissal.
  */
-export function RejectDialog({ number, form, onReject, onClose }) {
+export function RejectDialog({ number, valuesRef, onReject, onClose }) {
   const action = useAction();
-  const closeDialog = () => onClose(null);
+  const form = useForm({
+    defaultValues: valuesRef.current,
+    resolver: yupResolver(rejectionSchema),
+  });
+
+  function closeDialog() {
+    valuesRef.current = form.getValues();
+    onClose(null);
+  }
+
   const submitForm = form.handleSubmit(async values => {
     await onReject(values);
     closeDialog();
@@ -45,7 +57,7 @@ export function RejectDialog({ number, form, onReject, onClose }) {
           <Button
             label="Reject"
             variant="danger"
-            isBusy={action.isRunning}
+            isBusy={action.isBusy}
             onPress={() => action.runTask(submitForm)}
           />
         </ButtonRow>

@@ -72,13 +72,13 @@ function DamagedDatabaseScreen({ startup }) {
         <Button
           label="Start again"
           variant="secondary"
-          disabled={action.isRunning}
+          disabled={action.isBusy}
           onPress={confirmReplacement}
         />
         <Button
           label="Retry"
           variant="secondary"
-          disabled={action.isRunning}
+          disabled={action.isBusy}
           onPress={startup.retryStartup}
         />
       </EmptyState>
