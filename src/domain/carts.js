@@ -63,6 +63,13 @@ export function getAcceptedPrerequisite(cartType, row) {
   return acceptances[prerequisite] ? prerequisite : null;
 }
 
+/** The rows that the commit will take off their sheets. */
+export function listSheetRemovals({ cartType, rows }) {
+  return rows.filter(
+    row => getAcceptedPrerequisite(cartType, row) === 'sheetRemoval',
+  );
+}
+
 /** `cartRow` is the item's row if the cart, of `rowCount` rows, has one. */
 export function getScanOutcome({ cartType, item, cartRow, rowCount }) {
   if (!item) {

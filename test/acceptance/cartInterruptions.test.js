@@ -58,3 +58,19 @@ test('a field error stays when the cart is reread', async () => {
 
   expectText('Enter the borrower.');
 });
+
+test('a marked row warns once it has become the last item of its sheet', async () => {
+  const context = await startApp({
+    items: ['A', 'B'],
+    seedRecords: seedContext => seedSheet(seedContext, 'pending', ['A', 'B']),
+  });
+  await pressControl('Check out');
+  await scanCodes(context, 'A');
+  await pressControl('Take off the sheet and add');
+  expectNoText('Closes that sheet');
+
+  await scanCodes(context, 'B');
+  await pressButtons('Open sheet', 'Remove Item B', 'Back');
+
+  expectText('Closes that sheet');
+});

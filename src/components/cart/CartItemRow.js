@@ -17,7 +17,7 @@ export function useRowProps(row) {
 }
 
 /** An item that is about to be lent or put on a sheet. */
-export function CartItemRow({ row }) {
+export function CartItemRow({ row, isSheetClosing }) {
   const { cartType, sheetId } = useCartEditor();
   const isOnOtherDraft = row.sheetState === 'draft' && row.sheetId !== sheetId;
   return (
@@ -26,6 +26,7 @@ export function CartItemRow({ row }) {
       details={[row.assetTag, formatNotesPreview(row)]}
       highlights={[
         describeRowSource(cartType, row),
+        isSheetClosing && { tone: 'warning', text: 'Closes that sheet' },
         { tone: 'warning', text: describeRowDefect(row) },
         isOnOtherDraft && {
           tone: 'neutral',

@@ -1,5 +1,7 @@
 import { memo, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
+import { listSheetRemovals } from '../../domain/carts';
+import { isLastSheetItem } from '../../domain/sheetLabels';
 import { useDialogs } from '../../hooks/useDialogs';
 import { spacing } from '../../theme';
 import { formatCount } from '../../utils/text';
@@ -67,6 +69,7 @@ export const CartList = memo(function CartList({
     listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [newestScanId]);
 
+  const removedRows = listSheetRemovals(cart);
   const cartCard = [
     ...listRejectedSegments(cart),
     {
@@ -77,7 +80,13 @@ export const CartList = memo(function CartList({
       rejectedCount: rejectedScans.length,
     },
     ...rows
-      .map(row => ({ key: row.id, Component: RowComponent, row }))
+      .map(row => ({
+        key: row.id,
+        Component: RowComponent,
+        row,
+        isSheetClosing:
+          removedRows.includes(row) && isLastSheetItem(row, removedRows),
+      }))
       .reverse(),
     ...(rows.length === 0 ? [EMPTY_SEGMENT] : []),
   ];

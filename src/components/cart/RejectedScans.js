@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ROUTES } from '../../config/routes';
 import { describeStatus, getRejectedScanName } from '../../domain/cartLabels';
-import { getAcceptedPrerequisite, getPrerequisite } from '../../domain/carts';
+import { getPrerequisite, listSheetRemovals } from '../../domain/carts';
 import { describeDueDate } from '../../domain/dateLabels';
 import { formatItemLabel } from '../../domain/itemStatus';
 import {
@@ -62,10 +62,7 @@ function useScanActions({ id: scanId, code, item, suggestion }) {
     editCart('acceptRejectedScans', { scanIds: [scanId] });
 
   async function takeOffSheet() {
-    const { rows } = await getCart(cartType);
-    const removedItems = rows.filter(
-      row => getAcceptedPrerequisite(cartType, row) === 'sheetRemoval',
-    );
+    const removedItems = listSheetRemovals(await getCart(cartType));
     const isConfirmed =
       !isLastSheetItem(item, removedItems) ||
       (await confirmAction({
