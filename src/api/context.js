@@ -34,6 +34,7 @@ export async function createContext(deviceServices, onFatalError) {
       areSettingsLoaded: false,
       permissions: UNKNOWN_PERMISSIONS,
       haveRemindersFailed: false,
+      lastDeliveredId: undefined,
       importSummary: null,
     },
     onStateChange: null,

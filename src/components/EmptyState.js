@@ -58,7 +58,7 @@ export function QueryFallback({ query }) {
 }
 
 /** As QueryFallback, for a query whose result is null once its record is gone. */
-export function RecordFallback({ query }) {
+function RecordFallback({ query }) {
   return query.data === null ? (
     <EmptyState
       icon="Trash2"

@@ -1,5 +1,4 @@
 import Archive from 'lucide-react-native/icons/archive';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
@@ -33,15 +32,12 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import Tag from 'lucide-react-native/icons/tag';
-import ToggleLeft from 'lucide-react-native/icons/toggle-left';
-import ToggleRight from 'lucide-react-native/icons/toggle-right';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import User from 'lucide-react-native/icons/user';
 import Wrench from 'lucide-react-native/icons/wrench';
 import X from 'lucide-react-native/icons/x';
 import Zap from 'lucide-react-native/icons/zap';
-import ZapOff from 'lucide-react-native/icons/zap-off';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { sizes } from '../theme';
@@ -49,7 +45,6 @@ import { TEXT_COLORS } from './AppText';
 
 const ICONS = {
   Archive,
-  ArchiveRestore,
   ArrowLeft,
   Bell,
   BellOff,
@@ -83,15 +78,12 @@ const ICONS = {
   Square,
   SquareCheck,
   Tag,
-  ToggleLeft,
-  ToggleRight,
   Trash2,
   TriangleAlert,
   User,
   Wrench,
   X,
   Zap,
-  ZapOff,
 };
 
 /** Decorative: the text or the control beside it carries the meaning. */

@@ -20,6 +20,7 @@ export const deviceSlice = createSlice({
     selectAreSettingsLoaded: state => state.areSettingsLoaded,
     selectPermissions: state => state.permissions,
     selectImportSummary: state => state.importSummary,
+    selectLastDeliveredId: state => state.lastDeliveredId,
     /** `failed`, `denied`, or null while reminders work. */
     selectReminderProblem(state) {
       if (state.permissions.notifications === 'denied') {
@@ -39,6 +40,7 @@ export const {
   selectAreSettingsLoaded,
   selectPermissions,
   selectImportSummary,
+  selectLastDeliveredId,
   selectReminderProblem,
 } = deviceSlice.selectors;
 

@@ -32,7 +32,7 @@ export const tones = {
   neutral: { text: colors.secondaryText, background: '#F3F4F6' },
 };
 
-// One family a weight: Android synthesizes or ignores `fontWeight` on a bundled font.
+// One family per weight: Android synthesizes or ignores `fontWeight` on a bundled font.
 export const fonts = {
   regular: 'Mulish-Regular',
   semiBold: 'Mulish-SemiBold',
@@ -76,7 +76,6 @@ export const sizes = {
   borrowerChip: 140,
   signaturePad: 156,
   column: 128,
-  wideColumn: 150,
   narrowColumn: 110,
   progressBar: 8,
   dialog: 360,

@@ -6,6 +6,7 @@ import { STATUS_LABELS } from '../../domain/itemStatus';
 import { usePagedRows } from '../../hooks/usePagedRows';
 import { useItemsInfiniteQuery } from '../../store/subjects/itemLists';
 import { spacing } from '../../theme';
+import { indexById } from '../../utils/arrays';
 import { Checkbox } from '../Checkbox';
 import { QueryFallback } from '../EmptyState';
 import { ListRow } from '../ListRow';
@@ -51,7 +52,7 @@ export const Checklist = memo(function Checklist({ cart, search }) {
   const statusLabel = STATUS_LABELS[filter].toLowerCase();
   const query = useItemsInfiniteQuery({ filter, search });
   const { rows, pagingProps } = usePagedRows(query);
-  const cartRowsById = new Map(cart.rows.map(row => [row.id, row]));
+  const cartRowsById = indexById(cart.rows);
   const listRef = useRef(null);
 
   useEffect(() => {

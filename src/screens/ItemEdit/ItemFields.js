@@ -5,10 +5,15 @@ import { Card } from '../../components/Card';
 import { FormTextField, VERBATIM_INPUT_PROPS } from '../../components/fields';
 import { Column, Columns } from '../../components/layout';
 import { ScanPanel } from '../../components/ScanPanel';
+import { ITEM_FIELD_LABELS } from '../../domain/itemFields';
 import { parseScannedCode } from '../../domain/scannedCodes';
 import { useOperations } from '../../hooks/useRuntime';
 import { showToast } from '../../shell/toasts';
 import { radii } from '../../theme';
+
+function ItemField(props) {
+  return <FormTextField label={ITEM_FIELD_LABELS[props.name]} {...props} />;
+}
 
 export const ItemFields = memo(function ItemFields({ control, setValue }) {
   const { playHaptic } = useOperations();
@@ -27,11 +32,10 @@ export const ItemFields = memo(function ItemFields({ control, setValue }) {
 
   return (
     <Card>
-      <FormTextField control={control} name="name" label="Name" />
-      <FormTextField
+      <ItemField control={control} name="name" />
+      <ItemField
         control={control}
         name="assetTag"
-        label="Asset tag"
         accessory={
           <IconButton
             label={isScanning ? 'Close scanner' : 'Scan tag'}
@@ -42,25 +46,16 @@ export const ItemFields = memo(function ItemFields({ control, setValue }) {
         {...VERBATIM_INPUT_PROPS}
       />
       {isScanning && <ScanPanel onRead={handleRead} style={styles.camera} />}
-      <FormTextField
-        control={control}
-        name="serial"
-        label="Serial number"
-        {...VERBATIM_INPUT_PROPS}
-      />
+      <ItemField control={control} name="serial" {...VERBATIM_INPUT_PROPS} />
       <Columns>
         <Column>
-          <FormTextField control={control} name="category" label="Category" />
+          <ItemField control={control} name="category" />
         </Column>
         <Column>
-          <FormTextField
-            control={control}
-            name="homeLocation"
-            label="Home location"
-          />
+          <ItemField control={control} name="homeLocation" />
         </Column>
       </Columns>
-      <FormTextField control={control} name="notes" label="Notes" multiline />
+      <ItemField control={control} name="notes" multiline />
     </Card>
   );
 });

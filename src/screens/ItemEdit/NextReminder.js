@@ -7,12 +7,11 @@ import { formatDateTime } from '../../domain/dateLabels';
 import { getNextReminderTime } from '../../domain/notificationPlan';
 import { useServices } from '../../hooks/useRuntime';
 import {
+  selectLastDeliveredId,
   selectReminderProblem,
   selectSettings,
   selectToday,
 } from '../../store/deviceSlice';
-
-const selectLastDeliveredId = state => state.device.lastDeliveredId;
 
 export function NextReminder({ dueDate }) {
   const { clock } = useServices();
