@@ -20,37 +20,40 @@ export function ListRow({
 }) {
   const { fontScale } = useWindowDimensions();
   const detailText = joinDetails(details);
-  return (
-    <Row style={styles.row}>
-      <Row canWrap style={styles.content}>
-        <View style={[styles.text, { flexBasis: sizes.column * fontScale }]}>
-          <AppText variant="strong" style={titleStyle}>
-            {title}
-          </AppText>
-          <AppText variant="detail" color="secondary">
-            {detailText}
-            {highlights
-              .filter(highlight => highlight?.text)
-              .map(({ text, tone }, index) => [
-                (detailText || index > 0) && ' · ',
-                <AppText key={text} variant="detailStrong" color={tone}>
-                  {text}
-                </AppText>,
-              ])}
-          </AppText>
-        </View>
-        {children}
-      </Row>
-      {onRemove && (
-        <IconButton
-          label={removeLabel}
-          icon="X"
-          color="secondary"
-          onPress={onRemove}
-          style={styles.remove}
-        />
-      )}
+  const content = (
+    <Row canWrap style={onRemove ? styles.content : styles.row}>
+      <View style={[styles.text, { flexBasis: sizes.column * fontScale }]}>
+        <AppText variant="strong" style={titleStyle}>
+          {title}
+        </AppText>
+        <AppText variant="detail" color="secondary">
+          {detailText}
+          {highlights
+            .filter(highlight => highlight?.text)
+            .map(({ text, tone }, index) => [
+              (detailText || index > 0) && ' · ',
+              <AppText key={text} variant="detailStrong" color={tone}>
+                {text}
+              </AppText>,
+            ])}
+        </AppText>
+      </View>
+      {children}
     </Row>
+  );
+  return onRemove ? (
+    <Row style={[styles.row, styles.removableRow]}>
+      {content}
+      <IconButton
+        label={removeLabel}
+        icon="X"
+        color="secondary"
+        onPress={onRemove}
+        style={styles.remove}
+      />
+    </Row>
+  ) : (
+    content
   );
 }
 
@@ -58,10 +61,10 @@ const styles = StyleSheet.create({
   row: {
     flexGrow: 1,
     flexShrink: 1,
-    columnGap: 0,
     minHeight: sizes.listRow - sizes.border,
     marginVertical: -spacing.xs,
   },
+  removableRow: { columnGap: 0 },
   content: { flex: 1 },
   text: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
   remove: { marginRight: -spacing.md },

@@ -26,7 +26,8 @@ export function useOpenCart() {
 
   return async function openCart(cartType, { itemId, sheetId } = {}) {
     const { routeName, title } = CART_SCREENS[cartType];
-    const readCart = () => preloadQuery(store.dispatch, 'cart', cartType);
+    const readCart = maxAgeMs =>
+      preloadQuery(store.dispatch, 'cart', cartType, maxAgeMs);
     const cart = await readCart();
     let shouldDiscard = Object.values(cart.details).some(Boolean);
     if (isCartWaiting(cart)) {
@@ -51,7 +52,7 @@ export function useOpenCart() {
       await operations.copySheetToCart({ cartType, sheetId });
     }
     if (isCartWaiting(cart) || shouldDiscard || sheetId) {
-      await readCart();
+      await readCart(0);
     }
     navigation.navigate(routeName, undefined, { pop: true });
   };

@@ -5,8 +5,9 @@ import { preloadQuery } from '../store/queries';
 const MAX_WAIT_MS = 50;
 
 /**
- * Returns `preloadRecord(endpointName, id)`, to await before opening a record's
- * screen. After a slow or failed read, that screen shows its own fallback.
+ * Returns `preloadRecord(endpointName, id)`, to call as a press starts and to
+ * await before the record's screen opens. After a slow or failed read, that
+ * screen shows its own fallback.
  */
 export function usePreloadRecord() {
   const dispatch = useDispatch();

@@ -26,6 +26,8 @@ export function useStartup(services) {
       await previousShutdown.current;
       if (attempt.shouldArchive) {
         await archiveDamagedDatabase(services, attempt);
+        // A second run of this effect must not archive the new database.
+        attempt.shouldArchive = false;
       }
       const runtime = await startRuntime(services, reportError);
       reportOutcome({ runtime, isRestored: attempt.isRestoring });

@@ -12,6 +12,7 @@ export const RECORDS_TAG = 'Records';
 /** Provided by the record of a screen that covers the lists, to be reread first. */
 export const DETAIL_TAG = 'Detail';
 
+const PRELOAD_MAX_AGE_MS = 250;
 const PRELOAD_RETENTION_MS = 1000;
 
 async function runRead(
@@ -122,10 +123,20 @@ export const queries = createApi({
   endpoints: () => ({}),
 });
 
-/** Reads a query for a screen that is about to open, so its first render has data. */
-export function preloadQuery(dispatch, endpointName, argument) {
+/**
+ * Reads a query for a screen that is about to open, so its first render has
+ * data. By default it reuses a read that started with the same press.
+ */
+export function preloadQuery(
+  dispatch,
+  endpointName,
+  argument,
+  maxAgeMs = PRELOAD_MAX_AGE_MS,
+) {
   const subscription = dispatch(
-    queries.endpoints[endpointName].initiate(argument, { forceRefetch: true }),
+    queries.endpoints[endpointName].initiate(argument, {
+      forceRefetch: maxAgeMs / 1000 || true,
+    }),
   );
   return subscription
     .unwrap()

@@ -185,3 +185,22 @@ test('the condition of an available item changes without a loan', async () => {
   expect(screen.getAllByText('Condition changed')).toHaveLength(2);
   expect(listTransactions(context)).toEqual([]);
 });
+
+test('all that a borrower has from one check-out is marked as lost together', async () => {
+  const lostTags = ['T-1', 'T-2'];
+  const context = await startApp({
+    items: lostTags,
+    seedRecords: seedContext => checkOutTags(seedContext, lostTags),
+  });
+
+  await pressButtons(
+    /Item T-1/,
+    'More',
+    'Mark as lost',
+    'All 2 items',
+    'Mark as lost',
+  );
+
+  expectText('Lost while with Field team B');
+  expect(getStatuses(context, lostTags)).toEqual(['retired', 'retired']);
+});

@@ -251,3 +251,13 @@ test('the camera adds nothing under a question about the cart', async () => {
   expectText('Discard 1 item?');
   expect(queryRows(context, 'SELECT * FROM cart_items')).toHaveLength(1);
 });
+
+test('a cart with only refused scans asks for an item, not about them', async () => {
+  const context = await startApp({ items: ['T-1'] });
+  await fillCart(context, 'UNKNOWN');
+
+  await pressControl('Check out now');
+
+  expectText('Scan or pick at least one item first.');
+  expectText('Not added · 1');
+});

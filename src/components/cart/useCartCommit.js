@@ -71,7 +71,7 @@ export function useCartCommit(session, schema) {
   const { cart, action } = session;
   const { clearError } = action;
   const form = useCartForm(session, schema);
-  const { getRejectedScans } = useOperations();
+  const { getCart, getRejectedScans } = useOperations();
   const { confirmAction } = useDialogs();
 
   useEffect(clearError, [clearError, cart.rows.length]);
@@ -84,6 +84,8 @@ export function useCartCommit(session, schema) {
     );
     return (
       scans.length === 0 ||
+      // The commit itself refuses an empty cart.
+      (await getCart(cart.cartType)).rows.length === 0 ||
       confirmAction({
         title: `${formatCount(
           scans.length,

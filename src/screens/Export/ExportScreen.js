@@ -1,9 +1,9 @@
-import { useState } from 'react';
 import { ActionBar } from '../../components/ActionBar';
 import { AppText } from '../../components/AppText';
-import { Button, ButtonRow } from '../../components/buttons';
+import { ButtonRow } from '../../components/buttons';
 import { Card } from '../../components/Card';
 import { Screen, ScrollBody } from '../../components/Screen';
+import { TaskButton } from '../../components/TaskButton';
 import { useAction } from '../../hooks/useAction';
 import { useLastBackupLabel } from '../../hooks/useLastBackupLabel';
 import { useOperations } from '../../hooks/useRuntime';
@@ -21,7 +21,6 @@ export function ExportScreen() {
   const operations = useOperations();
   const lastBackupLabel = useLastBackupLabel();
   const action = useAction();
-  const [pressedLabel, setPressedLabel] = useState(null);
 
   async function createBackup() {
     const { isSaved } = await operations.createBackup();
@@ -40,15 +39,12 @@ export function ExportScreen() {
 
   function renderButton(label, task, variant = 'secondary') {
     return (
-      <Button
+      <TaskButton
         label={label}
         variant={variant}
+        action={action}
+        task={task}
         disabled={action.isBusy}
-        isBusy={action.isBusy && label === pressedLabel}
-        onPress={() => {
-          setPressedLabel(label);
-          action.runTask(task);
-        }}
       />
     );
   }

@@ -9,17 +9,18 @@ import { layoutStyles } from '../../components/layout';
 import { Touchable } from '../../components/Touchable';
 import { ROUTES } from '../../config/routes';
 import { useOpenCart } from '../../hooks/useOpenCart';
+import { usePreloadRecord } from '../../hooks/usePreloadRecord';
 import { showErrorToast } from '../../shell/toasts';
 import { useCartCountsQuery } from '../../store/subjects/carts';
 import { colors, radii, sizes, spacing, tones } from '../../theme';
 
-function ActionCard({ label, icon, badge, onPress }) {
+function ActionCard({ label, icon, badge, ...pressProps }) {
   const flexBasis = sizes.actionCardWidth * useWindowDimensions().fontScale;
   return (
     <Touchable
       aria-label={label}
       accessibilityHint={badge}
-      onPress={onPress}
+      {...pressProps}
       style={[cardStyles.surface, styles.card, { flexBasis }]}
     >
       <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -54,11 +55,13 @@ function describeCartCounts({ rowCount, rejectedCount } = {}, listName) {
 
 function CartCard({ cartType, listName, ...cardProps }) {
   const openCart = useOpenCart();
+  const preloadRecord = usePreloadRecord();
   const { data: counts } = useCartCountsQuery(cartType);
   return (
     <ActionCard
       {...cardProps}
       badge={describeCartCounts(counts, listName)}
+      onPressIn={() => preloadRecord('cart', cartType)}
       onPress={() => openCart(cartType).catch(showErrorToast)}
     />
   );

@@ -10,6 +10,7 @@ import { describeDefect } from '../../domain/conditions';
 import { describeDueDate } from '../../domain/dateLabels';
 import { formatSectionTitle } from '../../domain/itemSections';
 import { getDisplayStatus } from '../../domain/itemStatus';
+import { usePreloadRecord } from '../../hooks/usePreloadRecord';
 import { spacing } from '../../theme';
 import { truncateText } from '../../utils/text';
 import { ShareReminderButton } from './ShareReminderButton';
@@ -63,6 +64,7 @@ export const ItemRow = memo(function ItemRow({
   today,
   onOpen,
 }) {
+  const preloadRecord = usePreloadRecord();
   const { section, isSectionStart } = item;
   const hasHeading = isSectionStart && Boolean(section.title);
   return (
@@ -78,7 +80,10 @@ export const ItemRow = memo(function ItemRow({
         isFirst={isSectionStart && !hasHeading}
         isLast={isSectionEnd}
       >
-        <SegmentTouchable onPress={() => onOpen(item.id)}>
+        <SegmentTouchable
+          onPressIn={() => preloadRecord('item', item.id)}
+          onPress={() => onOpen(item.id)}
+        >
           <ItemSummary item={item} today={today} />
         </SegmentTouchable>
       </CardSegment>

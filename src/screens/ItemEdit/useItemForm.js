@@ -1,6 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useForm } from 'react-hook-form';
+import { shallowEqual } from 'react-redux';
 import { itemSchema } from '../../domain/schemas';
 import { useAction } from '../../hooks/useAction';
 import { useOperations } from '../../hooks/useRuntime';
@@ -18,14 +19,20 @@ export function useItemForm(item, cartTarget) {
     () => itemSchema.cast(item, { stripUnknown: true }),
     [item],
   );
-  const [defaultValues] = useState(storedValues);
   const form = useForm({
-    defaultValues,
-    // Passing `values` at mount would reset, and so render, every field again.
-    values: storedValues === defaultValues ? undefined : storedValues,
-    resetOptions: { keepDirtyValues: true },
+    defaultValues: storedValues,
     resolver: yupResolver(itemSchema),
   });
+  const { reset } = form;
+  const { defaultValues } = form.formState;
+
+  // The `values` option would also reset, and so render, every field at mount.
+  useEffect(() => {
+    if (!shallowEqual(storedValues, defaultValues)) {
+      reset(storedValues, { keepDirtyValues: true });
+    }
+  }, [reset, storedValues, defaultValues]);
+
   const hasChanges = Object.keys(form.formState.dirtyFields).length > 0;
   const exitScreen = useUnsavedChangesGuard(hasChanges);
 

@@ -1,5 +1,5 @@
+import { TaskButton } from '../../components/TaskButton';
 import { useOpenCart } from '../../hooks/useOpenCart';
-import { TaskButton } from './TaskButton';
 
 /** Opens Check-out with the borrower, purpose and items of a finished sheet. */
 export function CopyToCartButton({ sheet, ...props }) {

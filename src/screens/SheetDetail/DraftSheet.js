@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { ActionBar } from '../../components/ActionBar';
 import { ButtonRow } from '../../components/buttons';
+import { TaskButton } from '../../components/TaskButton';
 import { ROUTES } from '../../config/routes';
 import { useAction } from '../../hooks/useAction';
 import { useDialogs } from '../../hooks/useDialogs';
@@ -9,7 +10,6 @@ import { useOperations } from '../../hooks/useRuntime';
 import { closeScreen } from '../../shell/routing';
 import { showToast } from '../../shell/toasts';
 import { SheetBody } from './SheetBody';
-import { TaskButton } from './TaskButton';
 
 export function DraftSheet({ sheet }) {
   const navigation = useNavigation();

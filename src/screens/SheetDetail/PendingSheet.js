@@ -2,6 +2,7 @@ import { useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionBar } from '../../components/ActionBar';
 import { Button, ButtonRow, TextButton } from '../../components/buttons';
+import { TaskButton } from '../../components/TaskButton';
 import {
   describeSheetRemoval,
   isLastSheetItem,
@@ -14,7 +15,6 @@ import { spacing } from '../../theme';
 import { RejectDialog } from './RejectDialog';
 import { SheetBody } from './SheetBody';
 import { SignOffCard } from './SignOffCard';
-import { TaskButton } from './TaskButton';
 
 function ExportButton({ isBusy, onPress }) {
   return (

@@ -4,6 +4,7 @@ import { ActionBar } from '../../components/ActionBar';
 import { ButtonRow } from '../../components/buttons';
 import { Card, LabeledValue } from '../../components/Card';
 import { Columns } from '../../components/layout';
+import { TaskButton } from '../../components/TaskButton';
 import { formatDateTime, formatWeekdayDate } from '../../domain/dateLabels';
 import { isOverdue } from '../../domain/dueDates';
 import { describeCheckout } from '../../domain/loanLabels';
@@ -17,7 +18,6 @@ import { sizes } from '../../theme';
 import { capitalizeText } from '../../utils/text';
 import { CopyToCartButton } from './CopyToCartButton';
 import { SheetBody } from './SheetBody';
-import { TaskButton } from './TaskButton';
 
 function SignatureImage({ label, png }) {
   return (

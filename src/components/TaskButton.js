@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button } from '../../components/buttons';
+import { Button } from './buttons';
 
 /**
  * One of several buttons that share `action`; it is busy while its own `task`
