@@ -14,9 +14,9 @@ const MAX_CODE_POINT = '\u{10FFFF}';
 
 // All of these columns are in the index `items_for_search`.
 const TEXT_COLUMNS = [
-  'search_text',
-  'borrower_search_text',
-  'condition_search_text',
+  'items.search_text',
+  'items.borrower_search_text',
+  'items.condition_search_text',
 ];
 const LABELED_STATES = [
   [CONDITION_LABELS.damaged, "items.condition = 'damaged'"],
@@ -63,12 +63,18 @@ export function insertItemWords(execute, items) {
 
 /** SQL that is true if the search text of `items` has `substring`. */
 export function createSubstringCondition(bind, substring) {
-  // GLOB is faster than instr(); brackets make its wildcards literal. NOTNULL
-  // saves the call for the columns that most items leave empty.
-  const pattern = bind(`*${substring.replace(/[*?[]/g, '[$&]')}*`);
+  // GLOB is faster than instr(), except for a pattern that starts with a space;
+  // brackets make its wildcards literal.
+  const isPhrase = substring.startsWith(' ');
+  const parameter = bind(
+    isPhrase ? substring : `*${substring.replace(/[*?[]/g, '[$&]')}*`,
+  );
+  const createTest = column =>
+    isPhrase ? `instr(${column}, ${parameter})` : `${column} GLOB ${parameter}`;
   const conditions = [
+    // NOTNULL saves the call for the columns that most items leave empty.
     ...TEXT_COLUMNS.map(
-      column => `items.${column} NOTNULL AND items.${column} GLOB ${pattern}`,
+      column => `${column} NOTNULL AND ${createTest(column)}`,
     ),
     ...LABELED_STATES.filter(({ text }) => text.includes(substring)).map(
       state => state.condition,
