@@ -15,7 +15,7 @@ function readData(page) {
       for (const { name } of await execute(
         "SELECT name FROM sqlite_master WHERE type = 'table'",
       )) {
-        tables[name] = await execute(`SELECT * FROM ${name}`);
+        tables[name] = await execute(`SELECT * FROM ${name} ORDER BY 1`);
       }
       await close();
       const settings = await services.settingsStorage.getItem('settings');

@@ -67,7 +67,8 @@ function DetailsPanel({ details, isCameraDenied }) {
       onBlur={() => setHasFocus(false)}
       style={[
         styles.details,
-        details && styles.filledDetails,
+        !details && !isCameraDenied && styles.emptyDetails,
+        details && isKeyboardVisible && styles.filledDetails,
         hasFocus && isKeyboardVisible && styles.editedDetails,
       ]}
       contentContainerStyle={[layoutStyles.content, styles.controls]}
@@ -145,6 +146,7 @@ const styles = StyleSheet.create({
   body: { flexDirection: 'row', overflow: 'hidden' },
   paddedColumn: { paddingTop: spacing.sm },
   details: { flexGrow: 0, marginVertical: spacing.sm },
+  emptyDetails: { marginBottom: 0 },
   controls: { gap: spacing.sm },
   // One field stays in view over the keyboard of a small phone.
   filledDetails: { minHeight: sizes.touchTarget + spacing.sm },
