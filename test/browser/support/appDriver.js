@@ -1,3 +1,4 @@
+const { setTimeout } = require('node:timers/promises');
 const { expect } = require('@playwright/test');
 
 /** Operates the preview in `page` by roles and accessible names. */
@@ -40,19 +41,24 @@ function createAppDriver(page) {
     },
 
     /** Sends `code` and Enter as a wedge scanner does: no key waits for the page. */
-    async sendBurst(code) {
+    async sendBurst(code, intervalMs = 0) {
       const devTools = await page.context().newCDPSession(page);
       const keys = [
         ...Array.from(code, text => ({ key: text, text })),
         { key: 'Enter', text: '\r', windowsVirtualKeyCode: 13 },
       ];
-      await Promise.all(
-        keys.flatMap(key =>
-          ['keyDown', 'keyUp'].map(type =>
+      const dispatches = [];
+      for (const key of keys) {
+        for (const type of ['keyDown', 'keyUp']) {
+          dispatches.push(
             devTools.send('Input.dispatchKeyEvent', { type, ...key }),
-          ),
-        ),
-      );
+          );
+        }
+        if (intervalMs > 0) {
+          await setTimeout(intervalMs);
+        }
+      }
+      await Promise.all(dispatches);
       await devTools.detach();
     },
 
