@@ -1,6 +1,7 @@
 import {
   memo,
   useCallback,
+  useDeferredValue,
   useImperativeHandle,
   useRef,
   useState,
@@ -49,6 +50,9 @@ export function CardList({
   const [isPanelFirst] = useState(
     Boolean(panel) && rows.length > INITIAL_ROW_COUNT,
   );
+
+  // The panel that ends the page is rendered after the first frame.
+  const hasFooter = useDeferredValue(!isPanelFirst && Boolean(panel), false);
 
   useImperativeHandle(ref, () => ({
     scrollToOffset: options => listRef.current.scrollToOffset(options),
@@ -103,7 +107,7 @@ export function CardList({
           {emptyContent ?? <AppText color="secondary">{emptyText}</AppText>}
         </CardSegment>
       }
-      ListFooterComponent={<Stack>{!isPanelFirst && panel}</Stack>}
+      ListFooterComponent={<Stack>{hasFooter && panel}</Stack>}
       {...listProps}
     />
   );

@@ -5,17 +5,17 @@ import { preloadQuery } from '../store/queries';
 const MAX_WAIT_MS = 50;
 
 /**
- * Returns `preloadRecord(endpointName, id)`, to call as a press starts and to
- * await before the record's screen opens. After a slow or failed read, that
- * screen shows its own fallback.
+ * Returns `preloadData(endpointName, argument)`, to call as a press starts and
+ * to await before a screen opens. After a slow or failed read, that screen shows
+ * its own fallback.
  */
-export function usePreloadRecord() {
+export function usePreloadData() {
   const dispatch = useDispatch();
   return useCallback(
-    (endpointName, id) =>
+    (endpointName, argument) =>
       new Promise(resolve => {
         setTimeout(resolve, MAX_WAIT_MS);
-        preloadQuery(dispatch, endpointName, id).then(resolve, resolve);
+        preloadQuery(dispatch, endpointName, argument).then(resolve, resolve);
       }),
     [dispatch],
   );

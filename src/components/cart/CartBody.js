@@ -16,7 +16,7 @@ import { Fill, layoutStyles } from '../layout';
 import { PermissionNotice } from '../PermissionNotice';
 import { ScanPanel } from '../ScanPanel';
 import { ScanResult } from '../ScanResult';
-import { useCartEditor } from './CartContext';
+import { useCartEditor, useEditResult } from './CartContext';
 import { CartList } from './CartList';
 import { ManualPicker } from './ManualPicker';
 
@@ -26,7 +26,8 @@ function useIsCompactLandscape() {
 }
 
 /** The camera and its result. The keyboard takes the camera's room. */
-const CameraCard = memo(function CameraCard({ result, isCommitting }) {
+const CameraCard = memo(function CameraCard({ isCommitting }) {
+  const result = useEditResult();
   const { editCart } = useCartEditor();
   const isKeyboardVisible = useIsKeyboardVisible();
   const isDialogOpen = useIsDialogOpen();
@@ -86,7 +87,7 @@ function DetailsPanel({ details, isCameraDenied }) {
  * the buttons in `children`. `listProps` go to the CartList.
  */
 export function CartBody({ session, details, children, ...listProps }) {
-  const { cart, mode, isCameraDenied, result, action } = session;
+  const { cart, mode, isCameraDenied, action } = session;
   const { editCart } = useCartEditor();
   // Manual opens on rows that were in the cart before this visit.
   const [hasUnseenRows] = useState(mode === 'manual' && isCartWaiting(cart));
@@ -98,11 +99,7 @@ export function CartBody({ session, details, children, ...listProps }) {
       isCameraDenied={isCameraDenied}
     />,
     mode === 'scan' && (
-      <CameraCard
-        key="camera"
-        result={result}
-        isCommitting={action.isRunning}
-      />
+      <CameraCard key="camera" isCommitting={action.isRunning} />
     ),
   ].filter(Boolean);
   // A phone in landscape has no room for the list below all of the panels.
@@ -125,7 +122,6 @@ export function CartBody({ session, details, children, ...listProps }) {
           ) : (
             <ManualPicker
               cart={cart}
-              result={result}
               cartList={cartList}
               isCartInitiallyShown={hasUnseenRows}
             />

@@ -1,11 +1,73 @@
-import { createContext, useContext } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useMemo,
+  useState,
+} from 'react';
+import { useStore } from 'react-redux';
+import { getUserMessage } from '../../domain/AppError';
+import { describeScanResult } from '../../domain/cartLabels';
+import { useDialogs } from '../../hooks/useDialogs';
+import { useOperations } from '../../hooks/useRuntime';
+import { selectToday } from '../../store/deviceSlice';
+import { WedgeScope } from '../WedgeScope';
 
-export const CartContext = createContext(null);
+const EditorContext = createContext(null);
+const ResultContext = createContext(null);
+
+/** Lets `children`, and a wedge scanner among their fields, edit a cart. */
+export function CartProvider({ cartType, sheetId, children }) {
+  const { dismissDialog } = useDialogs();
+  const operations = useOperations();
+  const store = useStore();
+  const [result, setResult] = useState(null);
+
+  // The item may change on another screen, so a result ends with the visit.
+  useFocusEffect(useCallback(() => () => setResult(null), []));
+
+  const editor = useMemo(() => {
+    async function editCart(operationName, argument) {
+      try {
+        const edit = await operations[operationName]({ cartType, ...argument });
+        const today = selectToday(store.getState());
+        setResult(
+          edit?.outcome ? describeScanResult(edit, { cartType, today }) : null,
+        );
+        return edit;
+      } catch (error) {
+        setResult({ tone: 'danger', message: getUserMessage(error) });
+        return null;
+      }
+    }
+    return { cartType, sheetId, editCart };
+  }, [operations, store, cartType, sheetId]);
+
+  function handleBurst(code) {
+    // An open question is about the cart as it was before this read.
+    dismissDialog();
+    editor.editCart('scanIntoCart', { code });
+  }
+
+  return (
+    <WedgeScope onRead={handleBurst}>
+      <EditorContext value={editor}>
+        <ResultContext value={result}>{children}</ResultContext>
+      </EditorContext>
+    </WedgeScope>
+  );
+}
 
 /**
- * The enclosing CartScreen's `cartType` and `sheetId`, and `editCart(operationName,
+ * The enclosing CartProvider's `cartType` and `sheetId`, and `editCart(operationName,
  * argument)`, which runs an operation on that cart and shows its result.
  */
 export function useCartEditor() {
-  return useContext(CartContext);
+  return useContext(EditorContext);
+}
+
+/** The `{ tone, message }` of the latest edit, or null. */
+export function useEditResult() {
+  return useContext(ResultContext);
 }

@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { listSheetRemovals } from '../../domain/carts';
 import { isLastSheetItem } from '../../domain/sheetLabels';
@@ -62,13 +62,6 @@ export const CartList = memo(function CartList({
   extraCards = [],
 }) {
   const { rows, rejectedScans } = cart;
-  const listRef = useRef(null);
-  const newestScanId = rejectedScans[0]?.id;
-
-  useEffect(() => {
-    listRef.current.scrollToOffset({ offset: 0, animated: false });
-  }, [newestScanId]);
-
   const removedRows = listSheetRemovals(cart);
   const cartCard = [
     ...listRejectedSegments(cart),
@@ -90,7 +83,12 @@ export const CartList = memo(function CartList({
       .reverse(),
     ...(rows.length === 0 ? [EMPTY_SEGMENT] : []),
   ];
-  return <SegmentList ref={listRef} cards={[cartCard, ...extraCards]} />;
+  return (
+    <SegmentList
+      scrollKey={rejectedScans[0]?.id}
+      cards={[cartCard, ...extraCards]}
+    />
+  );
 });
 
 const styles = StyleSheet.create({ message: { paddingVertical: spacing.sm } });

@@ -1,55 +1,22 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { memo, useCallback, useMemo, useState } from 'react';
-import { useSelector, useStore } from 'react-redux';
-import { getUserMessage } from '../../domain/AppError';
-import { describeScanResult } from '../../domain/cartLabels';
+import { memo, useState } from 'react';
+import { useSelector } from 'react-redux';
 import { useAction } from '../../hooks/useAction';
-import { useDialogs } from '../../hooks/useDialogs';
 import { useOperations } from '../../hooks/useRuntime';
 import { hideToast, showErrorToast } from '../../shell/toasts';
-import { selectPermissions, selectToday } from '../../store/deviceSlice';
+import { selectPermissions } from '../../store/deviceSlice';
 import { selectScreenState } from '../../store/queries';
 import { useCartQuery } from '../../store/subjects/carts';
 import { CompactHeader } from '../AppHeader';
 import { RecordLoader } from '../EmptyState';
 import { Screen } from '../Screen';
-import { WedgeScope } from '../WedgeScope';
-import { CartContext } from './CartContext';
+import { CartProvider } from './CartContext';
 import { ModeSwitch } from './ModeSwitch';
 
 /** `readTime` is when the read of `data` started, or 0 during a reread. */
 function selectCartState(query) {
   const readTime = query.status === 'fulfilled' ? query.startedTimeStamp : 0;
   return { ...selectScreenState(query), readTime };
-}
-
-/** The value of CartContext, and the `{ tone, message }` of the latest edit. */
-function useEditor(cartType, sheetId) {
-  const operations = useOperations();
-  const store = useStore();
-  const [result, setResult] = useState(null);
-
-  // The item may change on another screen, so a result ends with the visit.
-  useFocusEffect(useCallback(() => () => setResult(null), []));
-
-  const editor = useMemo(() => {
-    async function editCart(operationName, argument) {
-      try {
-        const edit = await operations[operationName]({ cartType, ...argument });
-        const today = selectToday(store.getState());
-        setResult(
-          edit?.outcome ? describeScanResult(edit, { cartType, today }) : null,
-        );
-        return edit;
-      } catch (error) {
-        setResult({ tone: 'danger', message: getUserMessage(error) });
-        return null;
-      }
-    }
-    return { cartType, sheetId, editCart };
-  }, [operations, store, cartType, sheetId]);
-
-  return { editor, result };
 }
 
 const CartHeader = memo(function CartHeader({ title, mode, onModeChange }) {
@@ -69,13 +36,11 @@ const CartHeader = memo(function CartHeader({ title, mode, onModeChange }) {
 
 /**
  * The frame of Check-out, Check-in and Draft edit. `Content` receives `session`:
- * the `cart`, the input `mode`, the latest `result` and the commit's `action`.
+ * the `cart`, the input `mode` and the commit's `action`.
  */
 export function CartScreen({ cartType, sheetId, title, Content }) {
-  const { dismissDialog } = useDialogs();
   const query = useCartQuery(cartType, { selectFromResult: selectCartState });
   const action = useAction();
-  const { editor, result } = useEditor(cartType, sheetId);
   const isCameraDenied = useSelector(selectPermissions).camera === 'denied';
   const [chosenMode, setChosenMode] = useState(null);
   const mode = isCameraDenied ? 'manual' : chosenMode ?? query.data?.inputMode;
@@ -83,14 +48,8 @@ export function CartScreen({ cartType, sheetId, title, Content }) {
   // A toast would cover this header's controls.
   useFocusEffect(hideToast);
 
-  function handleBurst(code) {
-    // An open question is about the cart as it was before this read.
-    dismissDialog();
-    editor.editCart('scanIntoCart', { code });
-  }
-
   return (
-    <WedgeScope onRead={handleBurst}>
+    <CartProvider cartType={cartType} sheetId={sheetId}>
       <Screen
         header={
           <CartHeader
@@ -100,23 +59,20 @@ export function CartScreen({ cartType, sheetId, title, Content }) {
           />
         }
       >
-        <CartContext value={editor}>
-          <RecordLoader query={query}>
-            {cart => (
-              <Content
-                session={{
-                  cart,
-                  mode,
-                  isCameraDenied,
-                  result,
-                  action,
-                  readTime: query.readTime,
-                }}
-              />
-            )}
-          </RecordLoader>
-        </CartContext>
+        <RecordLoader query={query}>
+          {cart => (
+            <Content
+              session={{
+                cart,
+                mode,
+                isCameraDenied,
+                action,
+                readTime: query.readTime,
+              }}
+            />
+          )}
+        </RecordLoader>
       </Screen>
-    </WedgeScope>
+    </CartProvider>
   );
 }

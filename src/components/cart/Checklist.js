@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { describeRowDefect, formatNotesPreview } from '../../domain/cartLabels';
 import { getSourceStatus } from '../../domain/carts';
@@ -53,11 +53,6 @@ export const Checklist = memo(function Checklist({ cart, search }) {
   const query = useItemsInfiniteQuery({ filter, search });
   const { rows, pagingProps } = usePagedRows(query);
   const cartRowsById = indexById(cart.rows);
-  const listRef = useRef(null);
-
-  useEffect(() => {
-    listRef.current.scrollToOffset({ offset: 0, animated: false });
-  }, [search]);
 
   const segments = rows.flatMap((item, index) => [
     ...(search && item.isSectionStart && item.section.title
@@ -83,7 +78,7 @@ export const Checklist = memo(function Checklist({ cart, search }) {
 
   return (
     <SegmentList
-      ref={listRef}
+      scrollKey={search}
       cards={[segments]}
       {...pagingProps}
       ListHeaderComponent={

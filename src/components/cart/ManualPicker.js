@@ -9,7 +9,7 @@ import { Fill, layoutStyles, Row } from '../layout';
 import { ScanResult } from '../ScanResult';
 import { SearchField } from '../SearchField';
 import { Touchable } from '../Touchable';
-import { useCartEditor } from './CartContext';
+import { useCartEditor, useEditResult } from './CartContext';
 import { Checklist } from './Checklist';
 
 function CartToggle({ cart, isOn, onPress }) {
@@ -27,13 +27,30 @@ function CartToggle({ cart, isOn, onPress }) {
   );
 }
 
+function ResultBar({ rejectedCount, onShowRejected }) {
+  const result = useEditResult();
+  return (
+    (result || rejectedCount > 0) && (
+      <Row style={[styles.result, toneBackgrounds[result?.tone ?? 'warning']]}>
+        <Fill>{result && <ScanResult result={result} />}</Fill>
+        {rejectedCount > 0 && (
+          <TextButton
+            label={`Not added · ${rejectedCount}`}
+            isUnderlined
+            onPress={onShowRejected}
+          />
+        )}
+      </Row>
+    )
+  );
+}
+
 /** Manual mode: the code field over the checklist, or over `cartList`. */
-export function ManualPicker({ cart, result, cartList, isCartInitiallyShown }) {
+export function ManualPicker({ cart, cartList, isCartInitiallyShown }) {
   const { editCart } = useCartEditor();
   const codeField = useCodeField();
   const [search, setSearch] = useState('');
   const [isCartShown, setIsCartShown] = useState(isCartInitiallyShown);
-  const rejectedCount = cart.rejectedScans.length;
 
   function changeSearch(text) {
     setSearch(text);
@@ -68,20 +85,10 @@ export function ManualPicker({ cart, result, cartList, isCartInitiallyShown }) {
       </Row>
       {isCartShown ? cartList : <Checklist cart={cart} search={search} />}
       {/* Below the list, so that a result moves no row. */}
-      {(result || (rejectedCount > 0 && !isCartShown)) && (
-        <Row
-          style={[styles.result, toneBackgrounds[result?.tone ?? 'warning']]}
-        >
-          <Fill>{result && <ScanResult result={result} />}</Fill>
-          {rejectedCount > 0 && !isCartShown && (
-            <TextButton
-              label={`Not added · ${rejectedCount}`}
-              isUnderlined
-              onPress={() => setIsCartShown(true)}
-            />
-          )}
-        </Row>
-      )}
+      <ResultBar
+        rejectedCount={isCartShown ? 0 : cart.rejectedScans.length}
+        onShowRejected={() => setIsCartShown(true)}
+      />
     </>
   );
 }

@@ -1,8 +1,11 @@
-import { memo } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { sizes } from '../../theme';
 import { CardSegment } from '../CardSegment';
 import { layoutStyles } from '../layout';
+
+// The most of the window's height that a cart screen leaves to its list.
+const LIST_HEIGHT_RATIO = 0.8;
 
 const Segment = memo(function Segment({
   Component,
@@ -25,8 +28,18 @@ function renderSegment({ item: { key, ...props } }) {
 /**
  * A virtualized list of `cards`. A card is an array of segments, `{ key,
  * Component, tone, ...props }`; each re-renders only when a prop changes.
+ * The list returns to its top when `scrollKey` changes.
  */
-export function SegmentList({ cards, ...listProps }) {
+export function SegmentList({ cards, scrollKey, ...listProps }) {
+  const listRef = useRef(null);
+  const appliedScrollKey = useRef(scrollKey);
+  useEffect(() => {
+    if (appliedScrollKey.current !== scrollKey) {
+      appliedScrollKey.current = scrollKey;
+      listRef.current.scrollToOffset({ offset: 0, animated: false });
+    }
+  }, [scrollKey]);
+
   const { height } = useWindowDimensions();
   const segments = cards.flatMap(card =>
     card.map((segment, index) => ({
@@ -37,9 +50,12 @@ export function SegmentList({ cards, ...listProps }) {
   );
   return (
     <FlatList
+      ref={listRef}
       data={segments}
       renderItem={renderSegment}
-      initialNumToRender={Math.ceil(height / sizes.listRow)}
+      initialNumToRender={Math.ceil(
+        (height * LIST_HEIGHT_RATIO) / sizes.listRow,
+      )}
       strictMode
       windowSize={3}
       keyboardShouldPersistTaps="handled"

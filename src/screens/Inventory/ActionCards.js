@@ -9,7 +9,7 @@ import { layoutStyles } from '../../components/layout';
 import { Touchable } from '../../components/Touchable';
 import { ROUTES } from '../../config/routes';
 import { useOpenCart } from '../../hooks/useOpenCart';
-import { usePreloadRecord } from '../../hooks/usePreloadRecord';
+import { usePreloadData } from '../../hooks/usePreloadData';
 import { showErrorToast } from '../../shell/toasts';
 import { useCartCountsQuery } from '../../store/subjects/carts';
 import { colors, radii, sizes, spacing, tones } from '../../theme';
@@ -55,13 +55,13 @@ function describeCartCounts({ rowCount, rejectedCount } = {}, listName) {
 
 function CartCard({ cartType, listName, ...cardProps }) {
   const openCart = useOpenCart();
-  const preloadRecord = usePreloadRecord();
+  const preloadData = usePreloadData();
   const { data: counts } = useCartCountsQuery(cartType);
   return (
     <ActionCard
       {...cardProps}
       badge={describeCartCounts(counts, listName)}
-      onPressIn={() => preloadRecord('cart', cartType)}
+      onPressIn={() => preloadData('cart', cartType)}
       onPress={() => openCart(cartType).catch(showErrorToast)}
     />
   );

@@ -13,6 +13,7 @@ const FILTERS = ['all', 'available', 'checked_out', 'overdue', 'retired'];
 export const FilterTabs = memo(function FilterTabs({
   counts,
   selectedFilter,
+  onPressIn,
   onChange,
 }) {
   return (
@@ -25,6 +26,7 @@ export const FilterTabs = memo(function FilterTabs({
             key={filter}
             aria-label={`${label}, ${countLabel}`}
             isSelected={filter === selectedFilter}
+            onPressIn={() => onPressIn?.(filter)}
             onPress={() => onChange(filter)}
             style={styles.tab}
           >

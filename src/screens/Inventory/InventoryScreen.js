@@ -11,7 +11,7 @@ import { ROUTES } from '../../config/routes';
 import { getReminderFilter } from '../../domain/itemSections';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { usePagedRows } from '../../hooks/usePagedRows';
-import { usePreloadRecord } from '../../hooks/usePreloadRecord';
+import { usePreloadData } from '../../hooks/usePreloadData';
 import { selectToday } from '../../store/deviceSlice';
 import {
   useItemCountsQuery,
@@ -62,13 +62,17 @@ export function InventoryScreen({ navigation, route }) {
     previousItemCount.current = itemCount ?? previousItemCount.current;
   }, [itemCount, filter, showWholeFilter]);
 
-  const preloadRecord = usePreloadRecord();
+  const preloadData = usePreloadData();
+  const preloadFilter = useCallback(
+    nextFilter => preloadData('items', { filter: nextFilter, search: '' }),
+    [preloadData],
+  );
   const openItem = useCallback(
     async itemId => {
-      await preloadRecord('item', itemId);
+      await preloadData('item', itemId);
       navigation.navigate(ROUTES.itemEdit, { itemId });
     },
-    [navigation, preloadRecord],
+    [navigation, preloadData],
   );
   const renderItem = useCallback(
     ({ item, index }) => (
@@ -103,6 +107,7 @@ export function InventoryScreen({ navigation, route }) {
         <FilterTabs
           counts={counts}
           selectedFilter={filter}
+          onPressIn={search ? undefined : preloadFilter}
           onChange={setFilter}
         />
         <SearchField

@@ -10,7 +10,7 @@ import { describeDefect } from '../../domain/conditions';
 import { describeDueDate } from '../../domain/dateLabels';
 import { formatSectionTitle } from '../../domain/itemSections';
 import { getDisplayStatus } from '../../domain/itemStatus';
-import { usePreloadRecord } from '../../hooks/usePreloadRecord';
+import { usePreloadData } from '../../hooks/usePreloadData';
 import { spacing } from '../../theme';
 import { truncateText } from '../../utils/text';
 import { ShareReminderButton } from './ShareReminderButton';
@@ -64,7 +64,7 @@ export const ItemRow = memo(function ItemRow({
   today,
   onOpen,
 }) {
-  const preloadRecord = usePreloadRecord();
+  const preloadData = usePreloadData();
   const { section, isSectionStart } = item;
   const hasHeading = isSectionStart && Boolean(section.title);
   return (
@@ -81,7 +81,7 @@ export const ItemRow = memo(function ItemRow({
         isLast={isSectionEnd}
       >
         <SegmentTouchable
-          onPressIn={() => preloadRecord('item', item.id)}
+          onPressIn={() => preloadData('item', item.id)}
           onPress={() => onOpen(item.id)}
         >
           <ItemSummary item={item} today={today} />

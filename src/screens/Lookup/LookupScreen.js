@@ -11,7 +11,7 @@ import { ROUTES } from '../../config/routes';
 import { describeUnknownCode } from '../../domain/cartLabels';
 import { formatItemLabel } from '../../domain/itemStatus';
 import { trimCode } from '../../domain/textKeys';
-import { usePreloadRecord } from '../../hooks/usePreloadRecord';
+import { usePreloadData } from '../../hooks/usePreloadData';
 import { useOperations } from '../../hooks/useRuntime';
 import { useCodeField } from '../../hooks/useWedgeScanner';
 import { replaceScreen } from '../../shell/routing';
@@ -35,7 +35,7 @@ function TagField({ onRead }) {
 
 export function LookupScreen({ navigation }) {
   const { lookUpCode } = useOperations();
-  const preloadRecord = usePreloadRecord();
+  const preloadData = usePreloadData();
   const [unknownRead, setUnknownRead] = useState(null);
   const { code, suggestion } = unknownRead ?? {};
 
@@ -52,13 +52,13 @@ export function LookupScreen({ navigation }) {
           setUnknownRead({ ...result, ...describeUnknownCode(result.code) });
           return;
         }
-        await preloadRecord('item', item.id);
+        await preloadData('item', item.id);
         if (navigation.isFocused()) {
           showToast(`Found ${formatItemLabel(item)}.`);
           openItem({ itemId: item.id });
         }
       }, showErrorToast),
-    [lookUpCode, navigation, openItem, preloadRecord],
+    [lookUpCode, navigation, openItem, preloadData],
   );
 
   return (

@@ -10,7 +10,7 @@ import { ROUTES } from '../../config/routes';
 import { getSheetGroup, SHEET_GROUP_LABELS } from '../../domain/sheetLabels';
 import { useOpenCart } from '../../hooks/useOpenCart';
 import { usePagedRows } from '../../hooks/usePagedRows';
-import { usePreloadRecord } from '../../hooks/usePreloadRecord';
+import { usePreloadData } from '../../hooks/usePreloadData';
 import { showErrorToast } from '../../shell/toasts';
 import {
   usePendingSheetIdsQuery,
@@ -21,6 +21,8 @@ import { sizes, spacing } from '../../theme';
 import { joinDetails } from '../../utils/text';
 import { ExportBar } from './ExportBar';
 import { SheetCard } from './SheetCard';
+
+const INITIAL_CARD_COUNT = 12;
 
 function SelectionShortcuts({ selectedIds, onChange }) {
   const { data: pendingIds } = usePendingSheetIdsQuery();
@@ -55,13 +57,13 @@ export function RequestsScreen({ navigation }) {
   // Sheets change on other screens, so a selection ends with the visit.
   useFocusEffect(useCallback(() => () => setSelectedIds(null), []));
 
-  const preloadRecord = usePreloadRecord();
+  const preloadData = usePreloadData();
   const openSheet = useCallback(
     async sheetId => {
-      await preloadRecord('sheet', sheetId);
+      await preloadData('sheet', sheetId);
       navigation.navigate(ROUTES.sheetDetail, { sheetId });
     },
-    [navigation, preloadRecord],
+    [navigation, preloadData],
   );
   const toggleSheet = useCallback(
     sheetId =>
@@ -122,6 +124,7 @@ export function RequestsScreen({ navigation }) {
         renderItem={renderSheet}
         windowSize={3}
         {...pagingProps}
+        initialNumToRender={INITIAL_CARD_COUNT}
         contentContainerStyle={layoutStyles.content}
         ListEmptyComponent={
           query.data ? emptyState : <QueryFallback query={query} />

@@ -12,7 +12,7 @@ import {
   getDueDateRemark,
   getProgressRemark,
 } from '../../domain/sheetLabels';
-import { usePreloadRecord } from '../../hooks/usePreloadRecord';
+import { usePreloadData } from '../../hooks/usePreloadData';
 import { selectToday } from '../../store/deviceSlice';
 
 /** A button that opens the sheet or, when `isChecked` is defined, a checkbox. */
@@ -22,13 +22,13 @@ export const SheetCard = memo(function SheetCard({
   onPress,
 }) {
   const today = useSelector(selectToday);
-  const preloadRecord = usePreloadRecord();
+  const preloadData = usePreloadData();
   const isSelectable = isChecked !== undefined;
   return (
     <Touchable
       role={isSelectable ? 'checkbox' : 'button'}
       aria-checked={isChecked}
-      onPressIn={() => !isSelectable && preloadRecord('sheet', sheet.id)}
+      onPressIn={() => !isSelectable && preloadData('sheet', sheet.id)}
       onPress={() => onPress(sheet.id)}
       style={[cardStyles.surface, cardStyles.listRow]}
     >

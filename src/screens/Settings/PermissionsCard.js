@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/buttons';
 import { Card } from '../../components/Card';
@@ -24,7 +25,7 @@ const STATUS_CHIPS = {
   unknown: { label: "Couldn't check", tone: 'warning' },
 };
 
-export function PermissionsCard() {
+export const PermissionsCard = memo(function PermissionsCard() {
   const { openSystemSettings } = useOperations();
   const statuses = useSelector(selectPermissions);
   return (
@@ -41,4 +42,4 @@ export function PermissionsCard() {
       />
     </Card>
   );
-}
+});

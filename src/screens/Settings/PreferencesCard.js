@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useController } from 'react-hook-form';
 import { Switch } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -76,7 +77,7 @@ function UnreadSettingsNotice() {
   );
 }
 
-export function PreferencesCard({ control }) {
+export const PreferencesCard = memo(function PreferencesCard({ control }) {
   return (
     <Card title="Loans and reminders">
       <UnreadSettingsNotice />
@@ -99,4 +100,4 @@ export function PreferencesCard({ control }) {
       <HapticsSwitch control={control} />
     </Card>
   );
-}
+});

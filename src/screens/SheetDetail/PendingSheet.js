@@ -67,7 +67,7 @@ export function PendingSheet({ sheet }) {
   }
 
   function approveSheet() {
-    return signOffRef.current.submitForm(saveApproval, () => {
+    return signOffRef.current?.submitForm(saveApproval, () => {
       showToast('Not approved yet. Check the marked fields.', 'warning');
       listRef.current.scrollToPanel();
     });
@@ -79,7 +79,7 @@ export function PendingSheet({ sheet }) {
   }
 
   function openRejectDialog() {
-    const approverName = signOffRef.current.getApproverName();
+    const approverName = signOffRef.current?.getApproverName();
     if (approverName) {
       rejectionValues.current.approverName = approverName;
     }
