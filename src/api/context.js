@@ -29,6 +29,7 @@ export async function createContext(deviceServices, onFatalError) {
     // A force-stop drops alarms that stay listed, so each launch recreates them.
     areAlarmsTrusted: false,
     hasBackupSettings: false,
+    spellingCorrections: new Map(),
     state: {
       settings: settingsSchema.getDefault(),
       areSettingsLoaded: false,

@@ -22,16 +22,18 @@ export function insertSearchWords(execute, sources) {
  */
 export async function selectCandidateWords(execute, word) {
   const letters = [...word];
-  const sharedPairCount = letters
+  const pairs = letters
     .slice(1)
-    .map((_, index) => `(instr(word, substr(?1, ${index + 1}, 2)) > 0)`)
+    .map((letter, index) => letters[index] + letter);
+  const sharedPairCount = pairs
+    .map((_, index) => `(instr(word, ?${index + 4}) > 0)`)
     .join(' + ');
   const rows = await execute(
     `SELECT word FROM search_words
       WHERE (word GLOB ?2 OR word GLOB ?3) AND length(word) >= length(?1) - 2
       ORDER BY ${sharedPairCount} DESC, abs(length(word) - length(?1)), word
       LIMIT ${MAX_CANDIDATE_COUNT}`,
-    [word, `${letters[0]}*`, `*${letters.slice(-2).join('')}`],
+    [word, `${letters[0]}*`, `*${letters.slice(-2).join('')}`, ...pairs],
   );
   return rows.map(row => row.word);
 }

@@ -71,10 +71,11 @@ async function readRows(execute, query, ranges, { offset, rowCount }) {
 }
 
 /** Returns the ranges of `query`, or of its corrected search if it has none. */
-async function resolveQuery(execute, query) {
+async function resolveQuery(context, execute, query) {
   const ranges = await readRanges(execute, query);
   const correctedSearch =
-    ranges.length === 0 && (await correctWords(execute, query));
+    ranges.length === 0 &&
+    (await correctWords(execute, query, context.spellingCorrections));
   if (correctedSearch) {
     const correctedQuery = { ...query, search: parseSearch(correctedSearch) };
     const correctedRanges = await readRanges(execute, correctedQuery);
@@ -106,11 +107,15 @@ export function listItems(
     }
     const offset = cursor?.offset ?? 0;
     const searchedText = cursor?.search ?? search;
-    const { query, ranges, correctedSearch } = await resolveQuery(execute, {
-      filter,
-      search: parseSearch(searchedText),
-      today: getToday(context),
-    });
+    const { query, ranges, correctedSearch } = await resolveQuery(
+      context,
+      execute,
+      {
+        filter,
+        search: parseSearch(searchedText),
+        today: getToday(context),
+      },
+    );
     const rows = await readRows(execute, query, ranges, { offset, rowCount });
     rows.forEach((row, index) => {
       const previousKey = rows[index - 1]?.section.key ?? cursor?.sectionKey;

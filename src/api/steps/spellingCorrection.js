@@ -19,12 +19,29 @@ async function correctWord(execute, word, isKnownMissing) {
   return word;
 }
 
-/** The text of a `search` that matched nothing, respelled; null if it is unchanged. */
-export async function correctWords(execute, { filter, search: { words } }) {
+/**
+ * The text of a `search` that matched nothing, respelled; null if it is unchanged.
+ * `corrections` maps the previous call's misspelled words to their respelling, so
+ * that a keystroke corrects only the word that is being typed.
+ */
+export async function correctWords(
+  execute,
+  { filter, search: { words } },
+  corrections,
+) {
   const isKnownMissing = filter === 'all' && words.length === 1;
+  const previousCorrections = new Map(corrections);
+  previousCorrections.delete(words.at(-1));
+  corrections.clear();
   const correctedWords = [];
   for (const word of words) {
-    correctedWords.push(await correctWord(execute, word, isKnownMissing));
+    const correctedWord =
+      previousCorrections.get(word) ??
+      (await correctWord(execute, word, isKnownMissing));
+    if (correctedWord !== word) {
+      corrections.set(word, correctedWord);
+    }
+    correctedWords.push(correctedWord);
   }
   const correctedSearch = correctedWords.join(' ');
   return correctedSearch === words.join(' ')

@@ -222,3 +222,23 @@ test.each([
     ]);
   },
 );
+
+test('an earlier correction is reused while typing, but never hides a match', async () => {
+  const context = await createSeededContext([
+    { name: 'Sennheiser microphone', assetTag: 'T1' },
+  ]);
+  const runSearch = search => listItems(context, { filter: 'all', search });
+  await runSearch('senheiser');
+
+  expect(await runSearch('senheiser micraphone')).toMatchObject({
+    correctedSearch: 'sennheiser microphone',
+    rows: [{ assetTag: 'T1' }],
+  });
+  await saveItem(context, {
+    values: { name: 'Senheiser micraphone', assetTag: 'T2' },
+  });
+  expect(await runSearch('senheiser micraphone')).toMatchObject({
+    correctedSearch: undefined,
+    rows: [{ assetTag: 'T2' }],
+  });
+});
