@@ -5,6 +5,13 @@ import { createDevApi } from './devApi';
 import { createBrowserServices } from './services';
 import { setThemeVariables } from './themeVariables';
 
+// react-native-web extends its lists in idle callbacks, which Chromium can
+// withhold indefinitely after a wheel event unless they have a timeout.
+const IDLE_TIMEOUT_MS = 100;
+const { requestIdleCallback } = window;
+window.requestIdleCallback &&= (callback, options) =>
+  requestIdleCallback(callback, { timeout: IDLE_TIMEOUT_MS, ...options });
+
 const services = createBrowserServices();
 let appRoot;
 

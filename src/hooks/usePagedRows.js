@@ -25,7 +25,8 @@ export function usePagedRows(query) {
   }, [loadedRows, deferredRows]);
 
   function loadNextPage() {
-    if (hasNextPage && deferredRows === loadedRows) {
+    // While rows are still deferred, the list grows and reports its end again.
+    if (hasNextPage && rows.length === loadedRows.length) {
       fetchNextPage();
     }
   }
