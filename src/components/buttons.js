@@ -1,8 +1,7 @@
 import { Children } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { colors, radii, sizes, spacing } from '../theme';
+import { colors, glosses, radii, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
-import { Gradient } from './Gradient';
 import { Icon } from './Icon';
 import { Column, Columns } from './layout';
 import { Touchable } from './Touchable';
@@ -19,16 +18,14 @@ export function Button({
   disabled,
   ...props
 }) {
-  const isOutlined = variant === 'secondary';
-  const color = isOutlined ? 'primary' : 'onPrimary';
+  const color = variant === 'secondary' ? 'primary' : 'onPrimary';
   return (
     <Touchable
       aria-busy={isBusy}
       disabled={disabled || isBusy}
-      style={[styles.pill, isOutlined && styles.outline]}
+      style={[styles.pill, styles[variant]]}
       {...props}
     >
-      <Gradient name={variant} />
       {isBusy && (
         <ActivityIndicator
           aria-hidden
@@ -107,13 +104,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
-    overflow: 'hidden',
-    backgroundColor: colors.primary,
   },
-  outline: {
+  primary: { backgroundColor: colors.primary, boxShadow: glosses.primary },
+  danger: { backgroundColor: colors.danger, boxShadow: glosses.danger },
+  secondary: {
     borderWidth: sizes.border,
     borderColor: colors.primary,
     backgroundColor: colors.card,
+    boxShadow: glosses.secondary,
   },
   pillLabel: { textAlign: 'center' },
   // A compact button has no room for the indicator beside its label.

@@ -17,12 +17,6 @@ export const colors = {
   scrim: 'rgba(15, 26, 36, 0.55)',
 };
 
-export const gradients = {
-  primary: ['#4A6378', colors.primary, '#1B3144'],
-  secondary: [colors.card, '#EBF5F4'],
-  danger: ['#BE3A40', colors.danger, '#8A1419'],
-};
-
 /** Text and background pairs of chips and notices. */
 export const tones = {
   success: { text: '#14722F', background: '#ECFDF5' },
@@ -88,6 +82,13 @@ export const shadows = {
   card: '0 1px 3px rgba(16, 24, 40, 0.08)',
   bar: '0 -2px 8px rgba(16, 24, 40, 0.08)',
   floating: '0 4px 12px rgba(16, 24, 40, 0.25)',
+};
+
+// Inset shadows, which need no view of their own. Android draws them from version 10.
+export const glosses = {
+  primary: 'inset 0 16px 16px -4px #4A6378, inset 0 -16px 16px -4px #1B3144',
+  secondary: 'inset 0 -28px 24px -6px #EBF5F4',
+  danger: 'inset 0 16px 16px -4px #BE3A40, inset 0 -16px 16px -4px #8A1419',
 };
 
 export const opacities = { pressed: 0.65, disabled: 0.45 };

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { Gradient } from '../../components/Gradient';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { ROUTES } from '../../config/routes';
-import { shadows, sizes, spacing } from '../../theme';
+import { colors, glosses, shadows, sizes, spacing } from '../../theme';
 
 export const ScanButton = memo(function ScanButton() {
   const navigation = useNavigation();
@@ -15,7 +14,6 @@ export const ScanButton = memo(function ScanButton() {
       onPress={() => navigation.navigate(ROUTES.lookup)}
       style={styles.button}
     >
-      <Gradient name="primary" />
       <Icon name="ScanBarcode" color="onPrimary" size={sizes.featureIcon} />
     </Touchable>
   );
@@ -30,7 +28,7 @@ const styles = StyleSheet.create({
     height: sizes.floatingButton,
     alignItems: 'center',
     borderRadius: sizes.floatingButton / 2,
-    overflow: 'hidden',
-    boxShadow: shadows.floating,
+    backgroundColor: colors.primary,
+    boxShadow: `${shadows.floating}, ${glosses.primary}`,
   },
 });
