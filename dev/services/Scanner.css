@@ -10,6 +10,7 @@
   width: 100%;
   height: 100%;
   object-fit: cover;
+  scale: var(--zoom-factor);
 }
 
 .scanner p {

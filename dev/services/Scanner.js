@@ -11,7 +11,7 @@ const HINTS_BY_ERROR_NAME = {
 };
 
 export function Scanner({ isPaused, isTorchOn, zoomFactor, onRead, onError }) {
-  const videoRef = useRef(null);
+  const containerRef = useRef(null);
   const [isNewRead] = useState(createFrameFilter);
   const [track, setTrack] = useState(null);
   const [hint, setHint] = useState(null);
@@ -39,7 +39,7 @@ export function Scanner({ isPaused, isTorchOn, zoomFactor, onRead, onError }) {
   useEffect(() => {
     const controller = new AbortController();
     scanWebcam({
-      video: videoRef.current,
+      container: containerRef.current,
       signal: controller.signal,
       onStart: setTrack,
       onFrame: code => handleFrame(code),
@@ -60,14 +60,11 @@ export function Scanner({ isPaused, isTorchOn, zoomFactor, onRead, onError }) {
   }, [track, isTorchOn]);
 
   return (
-    <div className="scanner">
-      <video
-        ref={videoRef}
-        style={{ scale: zoomFactor }}
-        aria-hidden
-        muted
-        playsInline
-      />
+    <div
+      ref={containerRef}
+      className="scanner"
+      style={{ '--zoom-factor': zoomFactor }}
+    >
       {hint && <p>{hint}</p>}
     </div>
   );

@@ -9,6 +9,7 @@ export function createClock() {
   const offsetStore = createPersistentStore('clockOffsetMs', 0);
   const timers = new Set();
   let timeoutId;
+  let timeoutTime = Infinity;
 
   const getTime = () => Date.now() + offsetStore.getValue();
   const sortTimers = () =>
@@ -16,14 +17,12 @@ export function createClock() {
 
   function resetTimeout() {
     clearTimeout(timeoutId);
-    const [nextTimer] = sortTimers();
-    if (nextTimer) {
-      const delayMs = Math.max(nextTimer.time - getTime(), 0);
-      timeoutId = setTimeout(
-        runDueCallbacks,
-        Math.min(delayMs, MAX_TIMEOUT_MS),
-      );
-    }
+    const now = getTime();
+    timeoutTime = Math.min(
+      sortTimers()[0]?.time ?? Infinity,
+      now + MAX_TIMEOUT_MS,
+    );
+    timeoutId = setTimeout(runDueCallbacks, Math.max(timeoutTime - now, 0));
   }
 
   function runDueCallbacks() {
@@ -41,7 +40,9 @@ export function createClock() {
   function scheduleCallback(time, callback) {
     const timer = { time, callback };
     timers.add(timer);
-    resetTimeout();
+    if (time < timeoutTime) {
+      resetTimeout();
+    }
     return () => {
       timers.delete(timer);
     };

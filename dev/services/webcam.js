@@ -44,21 +44,28 @@ async function decodeFrames({ video, signal, onFrame }) {
 }
 
 /**
- * Plays the webcam in `video` until `signal` aborts, and calls `onFrame(code)`
+ * Plays the webcam in `container` until `signal` aborts, and calls `onFrame(code)`
  * for each frame that has a label in the viewfinder.
  */
-export async function scanWebcam({ video, signal, onStart, onFrame }) {
+export async function scanWebcam({ container, signal, onStart, onFrame }) {
   const stream = await navigator.mediaDevices.getUserMedia({
     video: VIDEO_CONSTRAINTS,
   });
   const [track] = stream.getVideoTracks();
+  const video = Object.assign(document.createElement('video'), {
+    srcObject: stream,
+    ariaHidden: 'true',
+    muted: true,
+    playsInline: true,
+  });
   try {
     signal.throwIfAborted();
-    video.srcObject = stream;
+    container.prepend(video);
     await video.play();
     onStart(track);
     await decodeFrames({ video, signal, onFrame });
   } finally {
     track.stop();
+    video.remove();
   }
 }
