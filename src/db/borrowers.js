@@ -18,24 +18,35 @@ export async function insertBorrowers(execute, names) {
   return name => namesByKey.get(toBorrowerKey(name));
 }
 
-/** The stored spelling of `typedName`, or that name if it is new. */
-export async function selectBorrowerName(execute, typedName) {
+/** The stored spelling of `typedName`, or `newName` if it is new. */
+export async function selectBorrowerName(
+  execute,
+  typedName,
+  newName = typedName,
+) {
   const [row] = await execute(
     'SELECT name FROM borrowers WHERE borrower_key = ?',
     [toBorrowerKey(typedName)],
   );
-  return row?.name ?? typedName;
+  return row?.name ?? newName;
 }
 
 /** Makes `typedName` the most recent borrower and returns its stored spelling. */
 export async function recordBorrower(execute, typedName) {
-  const findStoredName = await insertBorrowers(execute, [typedName]);
+  const key = toBorrowerKey(typedName);
+  const storedName = await selectBorrowerName(execute, typedName, null);
+  if (storedName === null) {
+    await insertRows(execute, 'borrowers', [
+      { borrower_key: key, name: typedName },
+    ]);
+    return typedName;
+  }
   await execute(
     `UPDATE borrowers SET sequence = (SELECT MAX(sequence) + 1 FROM borrowers)
       WHERE borrower_key = ?`,
-    [toBorrowerKey(typedName)],
+    [key],
   );
-  return findStoredName(typedName);
+  return storedName;
 }
 
 /**

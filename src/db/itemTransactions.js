@@ -62,15 +62,3 @@ export function selectCommitItems(execute, commitId) {
     [commitId],
   );
 }
-
-/** The item's newest valid transaction that has a location, or null. */
-export async function selectLastLocation(execute, itemId) {
-  const [lastLocation = null] = await execute(
-    `SELECT sequence, at, lat, lng, location_text AS locationText
-      FROM valid_transactions
-      WHERE item_id = ? AND (lat IS NOT NULL OR location_text IS NOT NULL)
-      ORDER BY sequence DESC LIMIT 1`,
-    [itemId],
-  );
-  return lastLocation;
-}

@@ -86,18 +86,59 @@ export function deleteItemRow(execute, itemId) {
   return execute('DELETE FROM items WHERE id = ?', [itemId]);
 }
 
+const ITEM_COLUMNS = `${ITEM_VIEW_COLUMNS}, ${FIELD_COLUMNS},
+  checkouts.at AS checkedOutAt, loans.checkout_id AS checkoutId,
+  (SELECT COUNT(*) FROM active_loans INDEXED BY active_loans_by_checkout
+    WHERE checkout_id = loans.checkout_id
+      AND borrower_key = loans.borrower_key) AS checkoutLoanCount`;
+
 /** The item view with every field, or null. */
 export async function selectItem(execute, itemId) {
   const [item = null] = await execute(
-    `SELECT ${ITEM_VIEW_COLUMNS}, ${FIELD_COLUMNS},
-        checkouts.at AS checkedOutAt, loans.checkout_id AS checkoutId,
-        (SELECT COUNT(*) FROM active_loans INDEXED BY active_loans_by_checkout
-          WHERE checkout_id = loans.checkout_id
-            AND borrower_key = loans.borrower_key) AS checkoutLoanCount
-      FROM ${ITEM_VIEW_TABLES} WHERE items.id = ?`,
+    `SELECT ${ITEM_COLUMNS} FROM ${ITEM_VIEW_TABLES} WHERE items.id = ?`,
     [itemId],
   );
   return item;
+}
+
+/**
+ * As `selectItem`, with `latest`, its newest valid transaction, and
+ * `lastLocation`, the newest that has a location. Either can be null.
+ */
+export async function selectItemDetails(execute, itemId) {
+  const [row] = await execute(
+    `SELECT ${ITEM_COLUMNS}, latest.id AS latestId, latest.type AS latestType,
+        located.sequence AS sequence, located.at AS at, located.lat AS lat,
+        located.lng AS lng, located.location_text AS locationText
+      FROM ${ITEM_VIEW_TABLES}
+      LEFT JOIN item_transactions latest ON latest.sequence =
+        (SELECT sequence FROM valid_transactions WHERE item_id = ?1
+          ORDER BY sequence DESC LIMIT 1)
+      LEFT JOIN item_transactions located ON located.sequence =
+        (SELECT sequence FROM valid_transactions WHERE item_id = ?1
+            AND (lat IS NOT NULL OR location_text IS NOT NULL)
+          ORDER BY sequence DESC LIMIT 1)
+      WHERE items.id = ?1`,
+    [itemId],
+  );
+  if (!row) {
+    return null;
+  }
+  const {
+    latestId,
+    latestType,
+    sequence,
+    at,
+    lat,
+    lng,
+    locationText,
+    ...item
+  } = row;
+  return {
+    ...item,
+    latest: latestId && { id: latestId, type: latestType },
+    lastLocation: sequence && { sequence, at, lat, lng, locationText },
+  };
 }
 
 export function selectItemViews(execute, itemIds) {

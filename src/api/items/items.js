@@ -4,20 +4,15 @@ import { selectHistoryPage } from '../../db/history';
 import {
   deleteItemRow,
   insertItems,
-  selectItem,
+  selectItemDetails,
   updateItemFields,
 } from '../../db/items';
-import {
-  selectLastLocation,
-  selectLatestTransactions,
-} from '../../db/itemTransactions';
 import { pruneAllRejectedScans } from '../../db/rejectedScans';
 import { AppError } from '../../domain/AppError';
 import {
   canTransition,
   formatItemLabel,
   requireTransition,
-  UNDO_TRANSITIONS,
 } from '../../domain/itemStatus';
 import { itemSchema, parseValues } from '../../domain/schemas';
 import { createId } from '../../utils/ids';
@@ -29,24 +24,20 @@ import { createPage } from '../support/pages';
 import { getTimestamp } from '../support/time';
 
 /**
- * The item, or null. `undoableTransactionId` is the transaction that Undo
- * applies to, if there is one.
+ * The item, or null. `undoableTransactionId` is the transaction on which Undo is
+ * offered. A blocked check-in has it too, since the refusal names the next step.
  */
-export function getItem({ database }, itemId) {
-  return database.runQuery(async execute => {
-    const item = await selectItem(execute, itemId);
-    if (!item) {
-      return null;
-    }
-    const [latest] = await selectLatestTransactions(execute, [itemId]);
-    const canUndo =
-      latest && canTransition(UNDO_TRANSITIONS[latest.type], item);
-    return {
-      ...item,
-      undoableTransactionId: canUndo ? latest.id : null,
-      lastLocation: await selectLastLocation(execute, itemId),
-    };
-  });
+export async function getItem({ database }, itemId) {
+  const details = await database.runQuery(execute =>
+    selectItemDetails(execute, itemId),
+  );
+  if (!details) {
+    return null;
+  }
+  const { latest, ...item } = details;
+  const hasUndo =
+    latest?.type === 'check_in' || canTransition('undoCheckout', item);
+  return { ...item, undoableTransactionId: hasUndo ? latest.id : null };
 }
 
 export async function listItemHistory(

@@ -55,7 +55,7 @@ describe('undo', () => {
     ],
   ])(
     'of a check-in is refused after the item was %s, and still applies to the others',
-    async (_, changeItem, messagePattern) => {
+    async (change, changeItem, messagePattern) => {
       await checkOutTags(context, ['A', 'B']);
       const { commitId } = await checkInTags(context, ['A', 'B']);
       const [checkin] = await getHistory(context, 'A');
@@ -66,8 +66,10 @@ describe('undo', () => {
         () => undoCommit(context, { commitId }),
         messagePattern,
       );
-      expect((await getItem(context, itemId)).undoableTransactionId).not.toBe(
-        checkin.id,
+      // Undo stays on the newest record, so that its refusal can be read.
+      const { undoableTransactionId } = await getItem(context, itemId);
+      expect(undoableTransactionId === checkin.id).toBe(
+        change !== 'lent again',
       );
       expect(getTags(await listUndoableItems(context, commitId))).toEqual([
         'B',

@@ -1,5 +1,4 @@
 import {
-  canUndo,
   findLatestTransaction,
   getBorrowerId,
   getStatus,
@@ -122,11 +121,11 @@ export const ITEM_VIEWS = {
       if (!item) {
         return null;
       }
-      const commitId = findLatestTransaction(model, item)?.commitId;
+      const latest = findLatestTransaction(model, item);
       return {
         ...getExpectedItem(model, item),
         checkedOutAt: item.loan && item.loan.at,
-        isUndoOffered: canUndo(model, item, commitId),
+        isUndoOffered: latest?.type === 'check_in' || latest === item.loan,
         lastLocation: findLastLocation(model, item) ?? null,
       };
     },
