@@ -1,5 +1,7 @@
+import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { BUSY_DELAY_MS } from '../config/timing';
 import { invalidateRecords } from '../store/effects';
 import { colors, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
@@ -30,12 +32,19 @@ export function EmptyState({ icon, title, message, children }) {
 }
 
 export function LoadingState() {
+  const [isVisible, setIsVisible] = useState(false);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsVisible(true), BUSY_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
   return (
-    <ActivityIndicator
-      aria-label="Loading"
-      color={colors.primary}
-      style={styles.container}
-    />
+    isVisible && (
+      <ActivityIndicator
+        aria-label="Loading"
+        color={colors.primary}
+        style={styles.container}
+      />
+    )
   );
 }
 

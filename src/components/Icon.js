@@ -40,6 +40,7 @@ import X from 'lucide-react-native/icons/x';
 import Zap from 'lucide-react-native/icons/zap';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { useIsFirstFrame } from '../hooks/useIsFirstFrame';
 import { sizes } from '../theme';
 import { TEXT_COLORS } from './AppText';
 
@@ -93,9 +94,11 @@ export const Icon = memo(function Icon({
   size = sizes.icon,
 }) {
   const Glyph = ICONS[name];
+  // Each stroke is a view, so a new glyph mounts after the text around it.
+  const hasGlyph = !useIsFirstFrame();
   return (
-    <View aria-hidden>
-      <Glyph color={TEXT_COLORS[color]} size={size} />
+    <View aria-hidden style={{ width: size, height: size }}>
+      {hasGlyph && <Glyph color={TEXT_COLORS[color]} size={size} />}
     </View>
   );
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { STATUS_LABELS } from '../domain/itemStatus';
 import { radii, spacing, tones } from '../theme';
 import { mapValues } from '../utils/objects';
@@ -21,11 +21,13 @@ export const CONDITION_TONES = {
 
 export function Chip({ label, tone }) {
   return (
-    <View style={[styles.chip, toneBackgrounds[tone]]}>
-      <AppText variant="chip" color={tone}>
-        {label}
-      </AppText>
-    </View>
+    <AppText
+      variant="chip"
+      color={tone}
+      style={[styles.chip, toneBackgrounds[tone]]}
+    >
+      {label}
+    </AppText>
   );
 }
 

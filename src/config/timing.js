@@ -15,3 +15,6 @@ export const PDF_TIMEOUT_MS = 35000;
 export const SQL_TIMEOUT_MS = 60000;
 // For copying, checking or rewriting a whole database file of up to 1 GB.
 export const DATABASE_COPY_TIMEOUT_MS = 600000;
+
+// A task that ends sooner shows no spinner, which saves two renders and a flicker.
+export const BUSY_DELAY_MS = 100;

@@ -1,16 +1,15 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { BUSY_DELAY_MS } from '../config/timing';
 import { showErrorToast } from '../shell/toasts';
 import { useServices } from './useRuntime';
-
-// A task that ends sooner never looks busy, which saves two renders and a flicker.
-const BUSY_DELAY_MS = 100;
 
 /**
  * Runs one async task at a time, so a double tap acts once. `error` is the
  * latest task's failure, for the ActionBar to show; a task that fails after its
- * screen has closed shows a toast instead.
+ * screen has closed shows a toast instead. Without `hasBusyState`, `isBusy` stays
+ * false, so a long task causes no render.
  */
-export function useAction() {
+export function useAction({ hasBusyState = true } = {}) {
   const { logger } = useServices();
   const isLocked = useRef(false);
   const [isBusy, setIsBusy] = useState(false);
@@ -33,7 +32,10 @@ export function useAction() {
         return;
       }
       isLocked.current = true;
-      const timeoutId = setTimeout(() => setIsBusy(true), BUSY_DELAY_MS);
+      const timeoutId = setTimeout(
+        () => setIsBusy(hasBusyState),
+        BUSY_DELAY_MS,
+      );
       setError(null);
       try {
         await task();
@@ -46,7 +48,7 @@ export function useAction() {
         setIsBusy(false);
       }
     },
-    [logger],
+    [logger, hasBusyState],
   );
 
   return { runTask, isRunning, isBusy, error, clearError };

@@ -2,16 +2,31 @@ import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'react-redux';
 import { ROUTES } from '../config/routes';
 import { describeWaitingCart } from '../domain/cartLabels';
-import { isCartWaiting } from '../domain/carts';
+import { getSourceStatus, isCartWaiting } from '../domain/carts';
 import { selectToday } from '../store/deviceSlice';
 import { preloadQuery } from '../store/queries';
 import { useDialogs } from './useDialogs';
+import { usePreloadData } from './usePreloadData';
 import { useOperations } from './useRuntime';
 
 const CART_SCREENS = {
   check_out: { routeName: ROUTES.checkout, title: 'Unfinished check-out' },
   check_in: { routeName: ROUTES.checkin, title: 'Unfinished check-in' },
 };
+
+/** Returns `preloadCart(cartType, maxAgeMs)`, which also reads its checklist. */
+export function usePreloadCart() {
+  const store = useStore();
+  const preloadData = usePreloadData();
+  return async function preloadCart(cartType, maxAgeMs) {
+    const cart = await preloadQuery(store, 'cart', cartType, maxAgeMs);
+    if (cart.inputMode === 'manual' && !isCartWaiting(cart)) {
+      const filter = getSourceStatus(cartType);
+      await preloadData('items', { filter, search: '' });
+    }
+    return cart;
+  };
+}
 
 /**
  * Returns `openCart(cartType, { itemId, sheetId })`, the only way into Check-out
@@ -22,13 +37,12 @@ export function useOpenCart() {
   const navigation = useNavigation();
   const operations = useOperations();
   const store = useStore();
+  const preloadCart = usePreloadCart();
   const { confirmAction } = useDialogs();
 
   return async function openCart(cartType, { itemId, sheetId } = {}) {
     const { routeName, title } = CART_SCREENS[cartType];
-    const readCart = maxAgeMs =>
-      preloadQuery(store.dispatch, 'cart', cartType, maxAgeMs);
-    const cart = await readCart();
+    const cart = await preloadCart(cartType);
     let shouldDiscard = Object.values(cart.details).some(Boolean);
     if (isCartWaiting(cart)) {
       const shouldContinue = await confirmAction({
@@ -52,7 +66,7 @@ export function useOpenCart() {
       await operations.copySheetToCart({ cartType, sheetId });
     }
     if (isCartWaiting(cart) || shouldDiscard || sheetId) {
-      await readCart(0);
+      await preloadCart(cartType, 0);
     }
     navigation.navigate(routeName, undefined, { pop: true });
   };

@@ -16,7 +16,7 @@ export function usePagedRows(query) {
     () => data?.pages.flatMap(page => page.rows) ?? NO_ROWS,
     [data],
   );
-  const deferredRows = useDeferredValue(loadedRows);
+  const deferredRows = useDeferredValue(loadedRows, NO_ROWS);
   const rows = useMemo(() => {
     const mountedIds = new Set(getIds(deferredRows));
     return loadedRows.filter(

@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { useDispatch } from 'react-redux';
+import { useStore } from 'react-redux';
 import { preloadQuery } from '../store/queries';
 
 const MAX_WAIT_MS = 50;
@@ -10,13 +10,13 @@ const MAX_WAIT_MS = 50;
  * its own fallback.
  */
 export function usePreloadData() {
-  const dispatch = useDispatch();
+  const store = useStore();
   return useCallback(
     (endpointName, argument) =>
       new Promise(resolve => {
         setTimeout(resolve, MAX_WAIT_MS);
-        preloadQuery(dispatch, endpointName, argument).then(resolve, resolve);
+        preloadQuery(store, endpointName, argument).then(resolve, resolve);
       }),
-    [dispatch],
+    [store],
   );
 }

@@ -128,15 +128,20 @@ export const queries = createApi({
  * data. By default it reuses a read that started with the same press.
  */
 export function preloadQuery(
-  dispatch,
+  store,
   endpointName,
   argument,
   maxAgeMs = PRELOAD_MAX_AGE_MS,
 ) {
-  const subscription = dispatch(
-    queries.endpoints[endpointName].initiate(argument, {
-      forceRefetch: maxAgeMs / 1000 || true,
-    }),
+  const { initiate, select } = queries.endpoints[endpointName];
+  const { data, isSuccess, fulfilledTimeStamp } = select(argument)(
+    store.getState(),
+  );
+  if (isSuccess && Date.now() - fulfilledTimeStamp < maxAgeMs) {
+    return Promise.resolve(data);
+  }
+  const subscription = store.dispatch(
+    initiate(argument, { forceRefetch: true }),
   );
   return subscription
     .unwrap()

@@ -12,6 +12,7 @@ import { RecordLoader } from '../EmptyState';
 import { Screen } from '../Screen';
 import { CartProvider } from './CartContext';
 import { ModeSwitch } from './ModeSwitch';
+import { useCartForm } from './useCartForm';
 
 /** `readTime` is when the read of `data` started, or 0 during a reread. */
 function selectCartState(query) {
@@ -34,11 +35,24 @@ const CartHeader = memo(function CartHeader({ title, mode, onModeChange }) {
   );
 });
 
+// `useForm` renders its owner again at mount and on submit; those renders end here.
+const CartContent = memo(function CartContent({ Content, ...session }) {
+  return <Content session={session} />;
+});
+
+function CartForm({ schema, readTime, ...props }) {
+  const form = useCartForm(props.cart, readTime, schema);
+  const { purpose, locationText } = form.formState.errors;
+  const hasDetailError = Boolean(purpose || locationText);
+  return <CartContent form={form} hasDetailError={hasDetailError} {...props} />;
+}
+
 /**
  * The frame of Check-out, Check-in and Draft edit. `Content` receives `session`:
- * the `cart`, the input `mode` and the commit's `action`.
+ * the `cart`, the `form` that `schema` validates, the input `mode` and the
+ * commit's `action`. `hasDetailError` is set while a collapsible field is invalid.
  */
-export function CartScreen({ cartType, sheetId, title, Content }) {
+export function CartScreen({ cartType, sheetId, title, schema, Content }) {
   const query = useCartQuery(cartType, { selectFromResult: selectCartState });
   const action = useAction();
   const isCameraDenied = useSelector(selectPermissions).camera === 'denied';
@@ -61,14 +75,14 @@ export function CartScreen({ cartType, sheetId, title, Content }) {
       >
         <RecordLoader query={query}>
           {cart => (
-            <Content
-              session={{
-                cart,
-                mode,
-                isCameraDenied,
-                action,
-                readTime: query.readTime,
-              }}
+            <CartForm
+              Content={Content}
+              schema={schema}
+              readTime={query.readTime}
+              cart={cart}
+              mode={mode}
+              isCameraDenied={isCameraDenied}
+              action={action}
             />
           )}
         </RecordLoader>

@@ -1,10 +1,11 @@
 import { memo, useState } from 'react';
-import { useController, useFormState, useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { formatWeekdayDate } from '../../domain/dateLabels';
 import { toBorrowerKey } from '../../domain/textKeys';
 import { useDialogs } from '../../hooks/useDialogs';
+import { useIsFirstFrame } from '../../hooks/useIsFirstFrame';
 import { hideKeyboard } from '../../hooks/useIsKeyboardVisible';
 import { selectDefaultDueDate, selectToday } from '../../store/deviceSlice';
 import { useBorrowerHintsQuery } from '../../store/subjects/carts';
@@ -65,13 +66,16 @@ function useDetailsSummary(control, isExpanded) {
 }
 
 /** The borrower, due date, purpose and location of a check-out or a draft. */
-export const LoanDetailsCard = memo(function LoanDetailsCard({ control }) {
+export const LoanDetailsCard = memo(function LoanDetailsCard({
+  control,
+  hasDetailError,
+}) {
   const { field: borrower } = useController({ control, name: 'borrower' });
-  const { errors } = useFormState({ control });
+  const skip = useIsFirstFrame();
   const { names = [], overdueCount } =
-    useBorrowerHintsQuery(borrower.value).data ?? {};
+    useBorrowerHintsQuery(borrower.value, { skip }).data ?? {};
   const [isOpened, setIsOpened] = useState(false);
-  const isExpanded = isOpened || Boolean(errors.purpose || errors.locationText);
+  const isExpanded = isOpened || hasDetailError;
   const borrowerKey = toBorrowerKey(borrower.value);
   const hasChips =
     names.length > 0 &&

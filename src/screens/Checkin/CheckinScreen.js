@@ -23,18 +23,17 @@ const MAX_BUTTON_LOCATION_LENGTH = 10;
 function CheckinContent({ session }) {
   const navigation = useNavigation();
   const operations = useOperations();
-  const { form, createHandler } = useCartCommit(session, locationSchema);
-  const { control } = form;
-  const remainingLoanCards = useRemainingLoanCards();
+  const createHandler = useCartCommit(session);
+  const { control } = session.form;
+  const rowCount = session.cart.rows.length;
+  const remainingLoanCards = useRemainingLoanCards(rowCount > 0);
   const [isLocationOpen, setIsLocationOpen] = useState(false);
   const locationText = useWatch({ control, name: 'locationText' }).trim();
   const locationLabel = truncateText(locationText, MAX_BUTTON_LOCATION_LENGTH);
   const hint = useLocationHint(locationText);
   // A location that the button shortens is also shown whole.
   const locationLine = locationLabel === locationText ? hint : locationText;
-  const hasField =
-    isLocationOpen || Boolean(form.formState.errors.locationText);
-  const rowCount = session.cart.rows.length;
+  const hasField = isLocationOpen || session.hasDetailError;
 
   async function checkInList(values) {
     const { commitId, returnCount } = await operations.checkInItems(values);
@@ -79,6 +78,11 @@ function CheckinContent({ session }) {
 
 export function CheckinScreen() {
   return (
-    <CartScreen cartType="check_in" title="Check-in" Content={CheckinContent} />
+    <CartScreen
+      cartType="check_in"
+      title="Check-in"
+      schema={locationSchema}
+      Content={CheckinContent}
+    />
   );
 }

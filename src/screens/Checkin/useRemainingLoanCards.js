@@ -85,10 +85,13 @@ function createCard({ borrowerKey, borrower, loanCount, items }) {
 }
 
 /** For a SegmentList: a card of what else each borrower on the return list has out. */
-export function useRemainingLoanCards() {
-  const { data: borrowers, isError } = useRemainingLoansQuery();
-  return useMemo(
+export function useRemainingLoanCards(hasRows) {
+  const { data: borrowers, isError } = useRemainingLoansQuery(undefined, {
+    skip: !hasRows,
+  });
+  const cards = useMemo(
     () => (isError ? [ERROR_CARD] : borrowers?.map(createCard)),
     [borrowers, isError],
   );
+  return hasRows ? cards : undefined;
 }

@@ -33,7 +33,7 @@ function CheckoutContent({ session }) {
   const navigation = useNavigation();
   const operations = useOperations();
   const { chooseOption } = useDialogs();
-  const { form, createHandler } = useCartCommit(session, checkoutSchema);
+  const createHandler = useCartCommit(session);
   const [isApproving, setIsApproving] = useState(false);
 
   async function checkOutCart(values) {
@@ -94,7 +94,12 @@ function CheckoutContent({ session }) {
       session={session}
       title="Cart"
       RowComponent={CartItemRow}
-      details={<LoanDetailsCard control={form.control} />}
+      details={
+        <LoanDetailsCard
+          control={session.form.control}
+          hasDetailError={session.hasDetailError}
+        />
+      }
     >
       <Button
         label="Get approval"
@@ -117,6 +122,7 @@ export function CheckoutScreen() {
     <CartScreen
       cartType="check_out"
       title="Check-out"
+      schema={checkoutSchema}
       Content={CheckoutContent}
     />
   );

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
 import { Button } from '../../components/buttons';
 import { CartBody } from '../../components/cart/CartBody';
 import { useCartEditor } from '../../components/cart/CartContext';
@@ -17,12 +18,12 @@ function DraftEditContent({ session }) {
   const { rows, rejectedScans } = session.cart;
   const { sheetId } = useCartEditor();
   const { updateDraftSheet } = useOperations();
-  const { form, createHandler } = useCartCommit(session, checkoutSchema);
+  const createHandler = useCartCommit(session);
+  const { control } = session.form;
+  const { isDirty } = useFormState({ control });
   const idList = getIds([...rows, ...rejectedScans]).join();
   const [savedIdList] = useState(idList);
-  const exitScreen = useUnsavedChangesGuard(
-    form.formState.isDirty || idList !== savedIdList,
-  );
+  const exitScreen = useUnsavedChangesGuard(isDirty || idList !== savedIdList);
 
   async function saveDraft(values) {
     await updateDraftSheet({ sheetId, values });
@@ -35,7 +36,12 @@ function DraftEditContent({ session }) {
       session={session}
       title="On the sheet"
       RowComponent={CartItemRow}
-      details={<LoanDetailsCard control={form.control} />}
+      details={
+        <LoanDetailsCard
+          control={control}
+          hasDetailError={session.hasDetailError}
+        />
+      }
     >
       <Button
         label={joinDetails(['Save draft', rows.length])}
@@ -54,6 +60,7 @@ export function DraftEditScreen({ route }) {
       cartType="draft"
       sheetId={sheetId}
       title={`Edit ${number}`}
+      schema={checkoutSchema}
       Content={DraftEditContent}
     />
   );

@@ -8,8 +8,7 @@ import { Icon } from '../../components/Icon';
 import { layoutStyles } from '../../components/layout';
 import { Touchable } from '../../components/Touchable';
 import { ROUTES } from '../../config/routes';
-import { useOpenCart } from '../../hooks/useOpenCart';
-import { usePreloadData } from '../../hooks/usePreloadData';
+import { useOpenCart, usePreloadCart } from '../../hooks/useOpenCart';
 import { showErrorToast } from '../../shell/toasts';
 import { useCartCountsQuery } from '../../store/subjects/carts';
 import { colors, radii, sizes, spacing, tones } from '../../theme';
@@ -55,13 +54,14 @@ function describeCartCounts({ rowCount, rejectedCount } = {}, listName) {
 
 function CartCard({ cartType, listName, ...cardProps }) {
   const openCart = useOpenCart();
-  const preloadData = usePreloadData();
+  const preloadCart = usePreloadCart();
   const { data: counts } = useCartCountsQuery(cartType);
   return (
     <ActionCard
       {...cardProps}
       badge={describeCartCounts(counts, listName)}
-      onPressIn={() => preloadData('cart', cartType)}
+      // The press itself reports a failed read.
+      onPressIn={() => preloadCart(cartType).catch(() => {})}
       onPress={() => openCart(cartType).catch(showErrorToast)}
     />
   );

@@ -8,11 +8,11 @@ import { Screen, ScrollBody } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { SearchSummary } from '../../components/SearchSummary';
 import { ROUTES } from '../../config/routes';
-import { getReminderFilter } from '../../domain/itemSections';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { usePagedRows } from '../../hooks/usePagedRows';
 import { usePreloadData } from '../../hooks/usePreloadData';
 import { selectToday } from '../../store/deviceSlice';
+import { selectScreenState } from '../../store/queries';
 import {
   useItemCountsQuery,
   useItemsInfiniteQuery,
@@ -28,13 +28,21 @@ import { ScanButton } from './ScanButton';
 // Another filter or search then updates the mounted rows instead of replacing them.
 const getIndexKey = (item, index) => String(index);
 
+/** A loan changes only the other counts, and so does not render the list. */
+function selectItemCount(query) {
+  const { data, isError } = selectScreenState(query);
+  return { itemCount: data?.all, isError };
+}
+
 export function InventoryScreen({ navigation, route }) {
   const [filter, setFilter] = useState('all');
   const [search, setSearch] = useState('');
   const today = useSelector(selectToday);
   const query = useItemsInfiniteQuery({ filter, search });
-  const countsQuery = useItemCountsQuery();
-  const counts = countsQuery.data;
+  const countQuery = useItemCountsQuery(undefined, {
+    selectFromResult: selectItemCount,
+  });
+  const { itemCount } = countQuery;
   const { rows, pagingProps } = usePagedRows(query);
   const isKeyboardVisible = useIsKeyboardVisible();
   const listRef = useRef(null);
@@ -53,7 +61,6 @@ export function InventoryScreen({ navigation, route }) {
   }, [route.params, showWholeFilter]);
 
   // A new item is available, and no other filter or earlier search may hide it.
-  const itemCount = counts?.all;
   const previousItemCount = useRef(itemCount);
   useEffect(() => {
     if (itemCount > previousItemCount.current) {
@@ -86,11 +93,15 @@ export function InventoryScreen({ navigation, route }) {
     [rows, today, openItem],
   );
 
-  if (!counts || counts.all === 0) {
+  if (!itemCount) {
     return (
       <Screen isTab>
         <ScrollBody isCentered>
-          {counts ? <EmptyInventory /> : <QueryFallback query={countsQuery} />}
+          {itemCount === 0 ? (
+            <EmptyInventory />
+          ) : (
+            <QueryFallback query={countQuery} />
+          )}
         </ScrollBody>
       </Screen>
     );
@@ -100,12 +111,8 @@ export function InventoryScreen({ navigation, route }) {
     <>
       {!isKeyboardVisible && <ActionCards />}
       <Stack style={[layoutStyles.content, styles.controls]}>
-        <OverdueBanner
-          counts={counts}
-          onPress={() => showWholeFilter(getReminderFilter(counts))}
-        />
+        <OverdueBanner onSelectFilter={showWholeFilter} />
         <FilterTabs
-          counts={counts}
           selectedFilter={filter}
           onPressIn={search ? undefined : preloadFilter}
           onChange={setFilter}

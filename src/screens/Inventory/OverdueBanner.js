@@ -1,7 +1,9 @@
 import { useSelector } from 'react-redux';
 import { Notice } from '../../components/Notice';
 import { Touchable } from '../../components/Touchable';
+import { getReminderFilter } from '../../domain/itemSections';
 import { selectReminderProblem } from '../../store/deviceSlice';
+import { useItemCountsQuery } from '../../store/subjects/itemLists';
 import { formatCount } from '../../utils/text';
 
 const PROBLEM_MESSAGES = {
@@ -10,7 +12,8 @@ const PROBLEM_MESSAGES = {
 };
 
 /** Stands in for notifications while they are denied or cannot be scheduled. */
-export function OverdueBanner({ counts, onPress }) {
+export function OverdueBanner({ onSelectFilter }) {
+  const { data: counts } = useItemCountsQuery();
   const problem = useSelector(selectReminderProblem);
   if (!problem || (problem === 'denied' && counts.checked_out === 0)) {
     return null;
@@ -23,7 +26,7 @@ export function OverdueBanner({ counts, onPress }) {
     PROBLEM_MESSAGES[problem],
   ];
   return (
-    <Touchable onPress={onPress}>
+    <Touchable onPress={() => onSelectFilter(getReminderFilter(counts))}>
       <Notice
         tone={counts.overdue > 0 ? 'danger' : 'warning'}
         icon="BellOff"

@@ -9,6 +9,7 @@ import { ListRow } from '../../components/ListRow';
 import { CONDITION_LABELS } from '../../domain/conditions';
 import { formatDateTime } from '../../domain/dateLabels';
 import { describeHistoryRow } from '../../domain/historyLabels';
+import { useIsFirstFrame } from '../../hooks/useIsFirstFrame';
 import { usePagedRows } from '../../hooks/usePagedRows';
 import { selectToday } from '../../store/deviceSlice';
 import { useItemHistoryInfiniteQuery } from '../../store/subjects/items';
@@ -26,7 +27,7 @@ function UndoButton({ row, runTask }) {
   );
 }
 
-function HistoryRow({ row, undoableId, runTask }) {
+function HistoryRow({ row, runTask }) {
   const today = useSelector(selectToday);
   const { title, details, condition, lateness } = describeHistoryRow(
     row,
@@ -46,25 +47,30 @@ function HistoryRow({ row, undoableId, runTask }) {
           tone={CONDITION_TONES[condition]}
         />
       )}
-      {row.id === undoableId && <UndoButton row={row} runTask={runTask} />}
+      {row.isUndoable && <UndoButton row={row} runTask={runTask} />}
     </ListRow>
   );
 }
 
 /** `header`, then the item's transactions and corrections, newest first. */
 export function HistoryList({ item, header, runTask }) {
-  const query = useItemHistoryInfiniteQuery({ itemId: item.id });
+  const skip = useIsFirstFrame();
+  const query = useItemHistoryInfiniteQuery({ itemId: item.id }, { skip });
   const { rows, pagingProps } = usePagedRows(query);
   const undoableId = item.undoableTransactionId;
-  const rowProps = useMemo(
-    () => ({ undoableId, runTask }),
-    [undoableId, runTask],
+  const markedRows = useMemo(
+    () =>
+      rows.map(row =>
+        row.id === undoableId ? { ...row, isUndoable: true } : row,
+      ),
+    [rows, undoableId],
   );
+  const rowProps = useMemo(() => ({ runTask }), [runTask]);
   return (
     <CardList
       header={header}
       title="History"
-      rows={rows}
+      rows={markedRows}
       RowComponent={HistoryRow}
       rowProps={rowProps}
       {...pagingProps}

@@ -8,7 +8,7 @@ import { HistoryList } from './HistoryList';
 import { ItemFields } from './ItemFields';
 import { StatusCard } from './StatusCard';
 import { useItemActions } from './useItemActions';
-import { useItemForm } from './useItemForm';
+import { useItemForm, useItemSave } from './useItemForm';
 
 const NEXT_ACTIONS = {
   available: { label: 'Check out', actionName: 'checkOut' },
@@ -32,9 +32,10 @@ const ItemBody = memo(function ItemBody({ item, runTask, ...fieldProps }) {
   );
 });
 
-function ItemEditor({ item }) {
-  const { form, action, hasChanges, exitScreen, submitForm } =
-    useItemForm(item);
+const ItemEditor = memo(function ItemEditor({ item, form }) {
+  const { action, hasChanges, exitScreen, submitForm } = useItemSave(form, {
+    itemId: item.id,
+  });
   const { runTask } = action;
   const itemActions = useItemActions({ item, runTask, exitScreen });
   const { label, actionName } = NEXT_ACTIONS[item.status];
@@ -61,6 +62,11 @@ function ItemEditor({ item }) {
       </ActionBar>
     </>
   );
+});
+
+/** Keeps the renders of `useForm`, at mount and on submit, from reaching the editor. */
+function ItemForm({ item }) {
+  return <ItemEditor item={item} form={useItemForm(item)} />;
 }
 
 function StoredItemScreen({ itemId }) {
@@ -68,14 +74,15 @@ function StoredItemScreen({ itemId }) {
   return (
     <Screen title={query.data?.name ?? 'Item'}>
       <RecordLoader query={query}>
-        {item => <ItemEditor item={item} />}
+        {item => <ItemForm item={item} />}
       </RecordLoader>
     </Screen>
   );
 }
 
 function NewItemScreen({ assetTag, cartTarget }) {
-  const { form, action, submitForm } = useItemForm({ assetTag }, cartTarget);
+  const form = useItemForm({ assetTag });
+  const { action, submitForm } = useItemSave(form, { cartTarget });
   return (
     <Screen title="New item">
       <ScrollBody>

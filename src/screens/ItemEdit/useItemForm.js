@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect, useMemo } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { shallowEqual } from 'react-redux';
 import { itemSchema } from '../../domain/schemas';
 import { useAction } from '../../hooks/useAction';
@@ -8,13 +8,8 @@ import { useOperations } from '../../hooks/useRuntime';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { showErrorToast, showToast } from '../../shell/toasts';
 
-/**
- * The form of a stored `item`, or of a new one, which has no id. `cartTarget` is
- * the cart and the rejected scan that a new item is created for.
- */
-export function useItemForm(item, cartTarget) {
-  const operations = useOperations();
-  const action = useAction();
+/** The form of a stored `item`, or of a new one, which has no id. */
+export function useItemForm(item) {
   const storedValues = useMemo(
     () => itemSchema.cast(item, { stripUnknown: true }),
     [item],
@@ -33,15 +28,26 @@ export function useItemForm(item, cartTarget) {
     }
   }, [reset, storedValues, defaultValues]);
 
-  const hasChanges = Object.keys(form.formState.dirtyFields).length > 0;
+  return form;
+}
+
+/**
+ * Saves `form` over `itemId` or as a new item, and guards its changes.
+ * `cartTarget` is the cart and the rejected scan that a new item is created for.
+ */
+export function useItemSave(form, { itemId, cartTarget }) {
+  const operations = useOperations();
+  const action = useAction({ hasBusyState: false });
+  const { dirtyFields } = useFormState({ control: form.control });
+  const hasChanges = Object.keys(dirtyFields).length > 0;
   const exitScreen = useUnsavedChangesGuard(hasChanges);
 
   async function saveItem(values) {
     try {
-      const itemId = await operations.saveItem({ itemId: item.id, values });
+      const savedId = await operations.saveItem({ itemId, values });
       if (cartTarget) {
         await operations
-          .addItemToCart({ ...cartTarget, itemId })
+          .addItemToCart({ ...cartTarget, itemId: savedId })
           .catch(showErrorToast);
       } else {
         showToast(`Saved ${values.name}.`);
@@ -60,7 +66,6 @@ export function useItemForm(item, cartTarget) {
   }
 
   return {
-    form,
     action,
     hasChanges,
     exitScreen,
