@@ -30,17 +30,23 @@ export function insertItemTransactions(execute, type, itemTransactions) {
   return insertRows(execute, 'item_transactions', rows);
 }
 
-/** Each item's newest valid transaction, under its borrower's current spelling. */
+/**
+ * Each item's newest valid transaction, under its borrower's current spelling.
+ * `reportedCondition` and `reportedNote` are of the last change of condition since.
+ */
 export function selectLatestTransactions(execute, itemIds) {
   return executeWhereIn(
     execute,
-    `SELECT items.id AS itemId, latest.sequence AS sequence, latest.type AS type,
-        latest.id AS id, borrowers.name AS borrower,
-        latest.location_text AS locationText,
+    `SELECT items.id AS itemId, latest.sequence AS sequence,
+        borrowers.name AS borrower, latest.location_text AS locationText,
         COALESCE(latest.condition, 'ok') AS condition,
-        latest.condition_note AS conditionNote
+        latest.condition_note AS conditionNote,
+        report.value AS reportedCondition, report.note AS reportedNote
       FROM items ${LATEST_TRANSACTION_JOIN}
       CROSS JOIN borrowers ON borrowers.borrower_key = latest.borrower_key
+      LEFT JOIN corrections report ON report.sequence =
+        (SELECT MAX(sequence) FROM corrections WHERE item_id = items.id
+          AND type = 'condition' AND after_sequence >= latest.sequence)
       WHERE items.id IN`,
     itemIds,
   );

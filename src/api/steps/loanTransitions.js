@@ -111,7 +111,10 @@ export async function transitionLentItems(
   }
 }
 
-/** Puts each item back on the check-out that is its newest valid transaction. */
+/**
+ * Puts each item back on the check-out that is its newest valid transaction, in
+ * the condition that it went out in, unless Change condition has set one since.
+ */
 export async function reopenLoans(
   execute,
   transitionName,
@@ -119,13 +122,19 @@ export async function reopenLoans(
 ) {
   const itemsById = indexById(items);
   const checkouts = await selectLatestTransactions(execute, getIds(items));
-  const lentItems = checkouts.map(checkout => ({
-    ...itemsById.get(checkout.itemId),
-    borrower: checkout.borrower,
-    loanLocationText: checkout.locationText,
-    condition: checkout.condition,
-    conditionNote: checkout.conditionNote,
-  }));
+  const lentItems = checkouts.map(checkout => {
+    const item = itemsById.get(checkout.itemId);
+    const { condition, conditionNote, reportedCondition, reportedNote } =
+      checkout;
+    return {
+      ...item,
+      borrower: checkout.borrower,
+      loanLocationText: checkout.locationText,
+      ...(reportedCondition
+        ? applyConditionReport(item, reportedCondition, reportedNote)
+        : { condition, conditionNote }),
+    };
+  });
   await transitionLentItems(execute, transitionName, {
     items: lentItems,
     timestamp,

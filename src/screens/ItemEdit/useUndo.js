@@ -1,3 +1,4 @@
+import { formatItemLabel } from '../../domain/itemStatus';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useOperations } from '../../hooks/useRuntime';
 import { showToast } from '../../shell/toasts';
@@ -42,7 +43,7 @@ export function useUndo() {
         {
           value: 'commit',
           label: `All ${items.length} items`,
-          detail: `${formatList(items.map(({ name }) => name))}.`,
+          detail: `${formatList(items.map(formatItemLabel))}.`,
         },
       ],
     });

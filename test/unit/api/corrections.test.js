@@ -100,6 +100,25 @@ describe('undo', () => {
     expect(await exportRecords()).toMatchObject([{ borrower: 'Ana' }]);
   });
 
+  test('of a check-in keeps a condition that was reported after it', async () => {
+    const report = { condition: 'damaged', conditionNote: 'Cracked screen' };
+    await checkOutTags(context, ['A']);
+    const checkin = await checkInTags(context, ['A']);
+    await changeCondition(context, {
+      itemId,
+      condition: 'damaged',
+      note: 'Cracked screen',
+    });
+    await undoCommit(context, checkin);
+    expect(await getItem(context, itemId)).toMatchObject(report);
+
+    await addReturnRow(context, 'A', 'missing_part', 'No strap');
+    await undoCommit(context, await checkInItems(context));
+    await markItemLost(context, { itemId });
+    await undoLoss(context, itemId);
+    expect(await getItem(context, itemId)).toMatchObject(report);
+  });
+
   test('goes back one commit at a time, once each', async () => {
     const checkout = await checkOutTags(context, ['A']);
     const checkin = await checkInTags(context, ['A']);

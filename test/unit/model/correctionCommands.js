@@ -64,14 +64,27 @@ function pickCommit({ model, inputs }) {
   );
 }
 
+/** A change of condition after the check-out is a record of its own, and stays. */
+function restoreCondition(model, item, checkout) {
+  const report = model.history
+    .slice(model.history.indexOf(checkout))
+    .findLast(entry => entry.item === item && entry.type === 'condition');
+  if (report) {
+    reportCondition(item, report.value, report.note);
+  } else {
+    item.condition = checkout.condition;
+    item.conditionNote = checkout.conditionNote;
+  }
+}
+
 function undoTransaction(model, entry, undoneAt) {
   const { item, checkout } = entry;
   entry.undoneAt = undoneAt;
   if (entry.type === 'check_out') {
     endLoan(model, item);
   } else {
-    const { condition, conditionNote } = checkout;
-    Object.assign(item, { loan: checkout, condition, conditionNote });
+    item.loan = checkout;
+    restoreCondition(model, item, checkout);
   }
 }
 
