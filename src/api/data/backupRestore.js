@@ -12,7 +12,10 @@ import {
   STAGED_FILE_NAME,
   syncDatabaseFile,
 } from '../../db/databaseFiles';
-import { replaceNotificationSlots } from '../../db/notificationSlots';
+import {
+  replaceNotificationSlots,
+  selectNotificationSlots,
+} from '../../db/notificationSlots';
 import { selectRecordCounts } from '../../db/recordCounts';
 import { AppError, describeRemedy } from '../../domain/AppError';
 import { createBackupRefusal } from '../../domain/backupRefusals';
@@ -115,7 +118,9 @@ export async function prepareRestore(services, confirmRestore) {
 export function restoreBackup(context, confirmRestore) {
   const { database, services } = context;
   return context.dataMutex.runExclusive(async () => {
+    let slots;
     const isConfirmed = await prepareRestore(services, async ({ backup }) => {
+      slots = await database.runQuery(selectNotificationSlots);
       const currentCounts = await database.runQuery(selectRecordCounts);
       return confirmRestore({ backup, currentCounts });
     });
@@ -123,6 +128,12 @@ export function restoreBackup(context, confirmRestore) {
       return { isRestored: false };
     }
     await replaceDatabaseFile(context);
+    // This device's slots keep a delivered notification from being repeated.
+    await attemptTask(services.logger, 'replaceNotificationSlots', () =>
+      database.runTransaction(execute =>
+        replaceNotificationSlots(execute, slots),
+      ),
+    );
     // After a failure here, the next launch applies them.
     await attemptTask(services.logger, 'applyBackupSettings', () =>
       applyBackupSettings(context),

@@ -1,6 +1,7 @@
 import { createContext } from '../../../src/api/context';
 import { reconcileReminders } from '../../../src/api/loans/reminders';
 import { updateSettings } from '../../../src/api/preferences/settings';
+import { restoreBytes, saveBackup } from '../../support/backups';
 import {
   checkInTags,
   checkOutTags,
@@ -212,4 +213,19 @@ describe('recovery', () => {
     ).toBe(false);
     expect(notifications.listScheduled()).toEqual(scheduled);
   });
+});
+
+test("a restore does not repeat today's delivered notification", async () => {
+  await scheduleLoanReminders(context, ['A']);
+  deliverUntil(context, '2027-01-14T10:00');
+  await updateSettings(context, {
+    ...context.state.settings,
+    reminderHour: 20,
+  });
+  await reconcileReminders(context);
+  await restoreBytes(context, await saveBackup(context));
+  await reconcileReminders(context);
+  expect(deliverUntil(context, '2027-01-14T23:59')).toEqual([
+    '1 item due today',
+  ]);
 });
