@@ -1,3 +1,5 @@
+import { MAX_TEXT_LENGTH } from '../config/limits';
+import { listLetterVariants } from '../domain/search';
 import { toBorrowerKey } from '../domain/textKeys';
 import { executeWhereIn, insertRows } from './statements';
 
@@ -84,16 +86,29 @@ export async function deleteUnusedBorrower(execute, name) {
   }
 }
 
-/** Names that contain `typedText`; those with a word that starts with it come first. */
+/** A GLOB pattern that matches `key` literally, but for accents. */
+function createNamePattern(key) {
+  return key.replace(
+    /[\p{L}*?[]/gu,
+    character => `[${listLetterVariants(character).join('')}]`,
+  );
+}
+
+/**
+ * Names that contain `typedText`, whatever their accents; those with a word that
+ * starts with it come first.
+ */
 export async function selectRecentBorrowers(execute, typedText) {
-  const key = toBorrowerKey(typedText);
+  // SQLite limits the length of a pattern.
+  const key = toBorrowerKey(typedText).slice(0, MAX_TEXT_LENGTH);
+  const pattern = createNamePattern(key);
   const clauses = key
-    ? `WHERE instr(borrower_key, ?1)
-      ORDER BY instr(' ' || borrower_key, ' ' || ?1) = 0, sequence DESC`
+    ? `WHERE borrower_key GLOB ?1
+      ORDER BY ' ' || borrower_key NOT GLOB ?2, sequence DESC`
     : 'ORDER BY sequence DESC';
   const rows = await execute(
     `SELECT name FROM borrowers ${clauses} LIMIT ${RECENT_BORROWER_COUNT}`,
-    key ? [key] : [],
+    key ? [`*${pattern}*`, `* ${pattern}*`] : [],
   );
   return rows.map(row => row.name);
 }

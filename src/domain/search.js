@@ -1,5 +1,6 @@
 import Fuse from 'fuse.js';
 import { MAX_ASSET_TAG_LENGTH } from '../config/limits';
+import { groupValues } from '../utils/arrays';
 
 // Letters whose accent or variant form Unicode does not decompose.
 const LETTER_FOLDS = {
@@ -48,6 +49,37 @@ function foldText(text) {
     .replace(HYPHEN, '-')
     .replace(IGNORED_CHARACTER, '')
     .replace(FOLDED_LETTER, letter => LETTER_FOLDS[letter]);
+}
+
+// The accented letters of Latin, Greek and Cyrillic, as inclusive code point ranges.
+const ACCENTED_RANGES = [
+  [0xe0, 0x45f],
+  [0x1e00, 0x1eff],
+];
+let variantsByLetter = null;
+
+function indexLetterVariants() {
+  const letters = ACCENTED_RANGES.flatMap(([start, end]) =>
+    Array.from({ length: end - start + 1 }, (_, offset) =>
+      String.fromCodePoint(start + offset),
+    ),
+  ).filter(letter => letter !== letter.toUpperCase());
+  return groupValues(letters, foldText);
+}
+
+/** `character`, and the lower-case letters that differ from it only by accents. */
+export function listLetterVariants(character) {
+  variantsByLetter ??= indexLetterVariants();
+  const baseLetter = foldText(character);
+  return baseLetter.length === 1
+    ? [
+        ...new Set([
+          character,
+          baseLetter,
+          ...(variantsByLetter.get(baseLetter) ?? []),
+        ]),
+      ]
+    : [character];
 }
 
 function separateWords(foldedText) {

@@ -41,7 +41,23 @@ test('borrowers are listed most recent first, and matched as plain text', async 
   await checkOutTags(context, ['C'], { borrower: '  ZOË smith ' });
   expect(await listNames()).toEqual(['Zoë Smith', 'Ben']);
   expect(await listNames('SMI')).toEqual(['Zoë Smith']);
-  expect(await listNames('%')).toEqual([]);
+  for (const typedText of ['%', '*', '?', '[a-z]', 'o'.repeat(5000)]) {
+    expect(await listNames(typedText)).toEqual([]);
+  }
+});
+
+test.each([
+  ['ayse c', 'Ayşe Çelik'],
+  ['isik', 'İsmail Işık'],
+  ['nguyen', 'Nguyễn lab'],
+  ['Zoë', 'Zoe'],
+  ['οδος', 'Οδός'],
+  ['o [2]* - b', 'Studio [2]* - B'],
+  ['倉庫', '第2倉庫'],
+])('typing %s suggests %s', async (typedText, borrower) => {
+  await checkOutTags(context, ['A'], { borrower });
+  await checkOutTags(context, ['B'], { borrower: 'Ben' });
+  expect(await listNames(typedText)).toEqual([borrower]);
 });
 
 test('a name with a word that starts with the typed text comes before a more recent one', async () => {
