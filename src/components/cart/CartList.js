@@ -1,16 +1,13 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
 import { listSheetRemovals } from '../../domain/carts';
 import { isLastSheetItem } from '../../domain/sheetLabels';
 import { useDialogs } from '../../hooks/useDialogs';
-import { spacing } from '../../theme';
 import { formatCount } from '../../utils/text';
-import { AppText } from '../AppText';
 import { TextButton } from '../buttons';
 import { SegmentHeading } from '../CardSegment';
 import { useCartEditor } from './CartContext';
 import { listRejectedSegments } from './RejectedScans';
-import { SegmentList } from './SegmentList';
+import { MessageRow, SegmentList } from './SegmentList';
 
 function CartHeading({ title, rowCount, rejectedCount }) {
   const { sheetId, editCart } = useCartEditor();
@@ -37,14 +34,6 @@ function CartHeading({ title, rowCount, rejectedCount }) {
     <SegmentHeading title={`${title} · ${formatCount(rowCount, 'item')}`}>
       {!sheetId && <TextButton label="Discard" onPress={discardCart} />}
     </SegmentHeading>
-  );
-}
-
-export function MessageRow({ message }) {
-  return (
-    <AppText color="secondary" style={styles.message}>
-      {message}
-    </AppText>
   );
 }
 
@@ -90,5 +79,3 @@ export const CartList = memo(function CartList({
     />
   );
 });
-
-const styles = StyleSheet.create({ message: { paddingVertical: spacing.sm } });

@@ -14,8 +14,7 @@ import { SearchSummary } from '../SearchSummary';
 import { SectionTitle } from '../SectionTitle';
 import { SegmentTouchable } from '../SegmentTouchable';
 import { useCartEditor } from './CartContext';
-import { MessageRow } from './CartList';
-import { SegmentList } from './SegmentList';
+import { MessageRow, SegmentList } from './SegmentList';
 
 function ChecklistRow({ item, cartRow }) {
   const { editCart } = useCartEditor();

@@ -1,6 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import {
+  MAX_CART_ITEM_COUNT,
+  MAX_REJECTED_SCAN_COUNT,
+} from '../../config/limits';
 import { ROUTES } from '../../config/routes';
 import { describeStatus, getRejectedScanName } from '../../domain/cartLabels';
 import { getPrerequisite, listSheetRemovals } from '../../domain/carts';
@@ -22,6 +26,7 @@ import { SegmentHeading } from '../CardSegment';
 import { Row } from '../layout';
 import { ListRow } from '../ListRow';
 import { useCartEditor } from './CartContext';
+import { MessageRow } from './SegmentList';
 
 function RejectedHeading({ scans }) {
   const { editCart } = useCartEditor();
@@ -52,7 +57,7 @@ function HandoverButton({ scans }) {
 }
 
 /** What can be done about `scan`, as press handlers by label; some are falsy. */
-function useScanActions({ id: scanId, code, item, suggestion }) {
+function useScanActions({ id: scanId, code, item, suggestion }, isCartFull) {
   const navigation = useNavigation();
   const { getCart } = useOperations();
   const { confirmAction } = useDialogs();
@@ -88,7 +93,7 @@ function useScanActions({ id: scanId, code, item, suggestion }) {
           })),
     };
   }
-  const prerequisite = getPrerequisite(cartType, item);
+  const prerequisite = !isCartFull && getPrerequisite(cartType, item);
   return {
     Add: prerequisite === 'none' && acceptScan,
     'Check in and add': prerequisite === 'handover' && acceptScan,
@@ -105,28 +110,31 @@ function useScanActions({ id: scanId, code, item, suggestion }) {
   };
 }
 
-function listReasons(cartType, item, today) {
+function listReasons(item, { cartType, isCartFull, today }) {
   if (!item) {
     return ['Unknown code'];
   }
-  return getPrerequisite(cartType, item) === 'none'
-    ? [item.assetTag, 'Not in the list yet']
+  const prerequisite = getPrerequisite(cartType, item);
+  const limitReason = isCartFull && prerequisite && 'The list is full';
+  return prerequisite === 'none'
+    ? [item.assetTag, limitReason || 'Not in the list yet']
     : [
         item.assetTag,
         capitalizeText(describeStatus(item)),
         item.dueDate && describeDueDate(item.dueDate, today),
+        limitReason,
       ];
 }
 
-function RejectedScanRow({ scan }) {
+function RejectedScanRow({ scan, isCartFull }) {
   const { cartType, editCart } = useCartEditor();
   const today = useSelector(selectToday);
-  const actions = useScanActions(scan);
+  const actions = useScanActions(scan, isCartFull);
   const name = getRejectedScanName(scan);
   return (
     <ListRow
       title={name}
-      details={listReasons(cartType, scan.item, today)}
+      details={listReasons(scan.item, { cartType, isCartFull, today })}
       removeLabel={`Dismiss ${name}`}
       onRemove={() => editCart('dismissRejectedScans', { scanIds: [scan.id] })}
     >
@@ -143,7 +151,8 @@ function RejectedScanRow({ scan }) {
 }
 
 /** The segments of "Not added", for a SegmentList. */
-export function listRejectedSegments({ cartType, rejectedScans }) {
+export function listRejectedSegments({ cartType, rows, rejectedScans }) {
+  const isCartFull = rows.length >= MAX_CART_ITEM_COUNT;
   const handovers = rejectedScans.filter(
     ({ item }) => item && getPrerequisite(cartType, item) === 'handover',
   );
@@ -153,15 +162,22 @@ export function listRejectedSegments({ cartType, rejectedScans }) {
       Component: RejectedHeading,
       scans: rejectedScans,
     },
-    handovers.length > 1 && {
-      key: 'handovers',
-      Component: HandoverButton,
-      scans: handovers,
+    rejectedScans.length >= MAX_REJECTED_SCAN_COUNT && {
+      key: 'limit',
+      Component: MessageRow,
+      message: `Only the newest ${MAX_REJECTED_SCAN_COUNT} are kept. Deal with these, then scan any earlier ones again.`,
     },
+    !isCartFull &&
+      handovers.length > 1 && {
+        key: 'handovers',
+        Component: HandoverButton,
+        scans: handovers,
+      },
     ...rejectedScans.map(scan => ({
       key: scan.id,
       Component: RejectedScanRow,
       scan,
+      isCartFull,
     })),
   ]
     .filter(Boolean)

@@ -1,11 +1,20 @@
 import { memo, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
-import { sizes } from '../../theme';
+import { sizes, spacing } from '../../theme';
+import { AppText } from '../AppText';
 import { CardSegment } from '../CardSegment';
 import { layoutStyles } from '../layout';
 
 // The most of the window's height that a cart screen leaves to its list.
 const LIST_HEIGHT_RATIO = 0.8;
+
+export function MessageRow({ message }) {
+  return (
+    <AppText color="secondary" style={styles.message}>
+      {message}
+    </AppText>
+  );
+}
 
 const Segment = memo(function Segment({
   Component,
@@ -70,4 +79,5 @@ export function SegmentList({ cards, scrollKey, ...listProps }) {
 
 const styles = StyleSheet.create({
   list: { flexBasis: sizes.minListHeight, flexShrink: 0 },
+  message: { paddingVertical: spacing.sm },
 });

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { TextButton } from '../../components/buttons';
 import { SegmentHeading } from '../../components/CardSegment';
 import { useCartEditor } from '../../components/cart/CartContext';
-import { MessageRow } from '../../components/cart/CartList';
+import { MessageRow } from '../../components/cart/SegmentList';
 import { ListRow } from '../../components/ListRow';
 import { describeDueDate } from '../../domain/dateLabels';
 import { isOverdue } from '../../domain/dueDates';
