@@ -25,47 +25,41 @@ export function Notice({
   onDismiss,
 }) {
   return (
-    <SplitRow
-      canWrap
-      role={role}
-      style={[styles.notice, toneBackgrounds[tone]]}
-    >
-      <Row style={styles.message}>
-        <Icon name={icon ?? TONE_ICONS[tone]} color={tone} />
-        <AppText
-          variant="detailStrong"
-          color={tone}
-          style={onDismiss && styles.text}
-        >
-          {message}
-        </AppText>
-        {onDismiss && (
-          <IconButton
-            label="Dismiss"
-            icon="X"
+    <Row role={role} style={[styles.notice, toneBackgrounds[tone]]}>
+      <SplitRow canWrap style={styles.content}>
+        <Row style={styles.message}>
+          <Icon name={icon ?? TONE_ICONS[tone]} color={tone} />
+          <AppText variant="detailStrong" color={tone}>
+            {message}
+          </AppText>
+        </Row>
+        {actions.filter(Boolean).map(action => (
+          <TextButton
+            key={action.label}
             color={tone}
-            onPress={onDismiss}
-            style={styles.dismiss}
+            isUnderlined
+            disabled={isBusy}
+            {...action}
           />
-        )}
-      </Row>
-      {actions.filter(Boolean).map(action => (
-        <TextButton
-          key={action.label}
+        ))}
+      </SplitRow>
+      {onDismiss && (
+        <IconButton
+          label="Dismiss"
+          icon="X"
           color={tone}
-          isUnderlined
-          disabled={isBusy}
-          {...action}
+          onPress={onDismiss}
+          style={styles.dismiss}
         />
-      ))}
-    </SplitRow>
+      )}
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: spacing.md, borderRadius: radii.field },
-  text: { flexGrow: 1 },
-  dismiss: { marginRight: -spacing.md },
+  content: { flex: 1 },
+  dismiss: { alignSelf: 'flex-start', marginRight: -spacing.md },
   message: {
     flexGrow: 1,
     maxWidth: '100%',

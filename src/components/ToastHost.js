@@ -8,7 +8,7 @@ import { colors, radii, shadows, sizes, spacing, tones } from '../theme';
 import { AppText } from './AppText';
 import { TextButton } from './buttons';
 import { Icon } from './Icon';
-import { Fill, layoutStyles, Row } from './layout';
+import { Fill, Row } from './layout';
 import { TONE_ICONS } from './Notice';
 
 function UndoButton({ routeKey, onUndo }) {
@@ -28,7 +28,7 @@ function renderMessage({ isVisible, text1, props: { tone, ...undoProps } }) {
   const hasUndo = Boolean(undoProps.onUndo);
   return (
     isVisible && (
-      <View style={[layoutStyles.content, styles.frame]}>
+      <View style={styles.frame}>
         <Row
           role="status"
           style={[
@@ -73,7 +73,11 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  frame: { pointerEvents: 'box-none' },
+  frame: {
+    width: '100%',
+    paddingHorizontal: spacing.md,
+    pointerEvents: 'box-none',
+  },
   // Taps pass through to the header, so a toast never has to be dismissed.
   passive: { pointerEvents: 'none' },
   text: { paddingVertical: spacing.xs },

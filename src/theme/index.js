@@ -76,6 +76,7 @@ export const sizes = {
   menu: 220,
   content: 720,
   compactWindow: 480,
+  tallWindow: 1000,
 };
 
 export const shadows = {

@@ -84,7 +84,7 @@ async function writeBackupFile(context, timestamp) {
     throw new AppError(
       'Backup file write failed',
       getErrorDefect(cause)
-        ? `No backup was saved, because the records file on this phone is damaged. ${EXPORT_REMEDY}`
+        ? `No backup was saved, because the records file on this device is damaged. ${EXPORT_REMEDY}`
         : `The backup couldn't be written, so none was saved. ${describeRemedy(
             cause,
           )}`,

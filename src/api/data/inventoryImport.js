@@ -27,7 +27,7 @@ export async function pickInventoryFile({ services }) {
     .catch(error => {
       throw new AppError(
         `File read failed: maxBytes=${MAX_IMPORT_BYTES}`,
-        "That file couldn't be opened. Check that it is saved on this phone and isn't empty, then choose it again.",
+        "That file couldn't be opened. Check that it is saved on this device and isn't empty, then choose it again.",
         { cause: error },
       );
     });

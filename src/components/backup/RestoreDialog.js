@@ -89,8 +89,8 @@ export function RestoreDialog({ backup, currentCounts, onClose }) {
         </View>
         <AppText>
           {currentCounts
-            ? "The backup replaces everything in LendTag on this phone. This can't be undone."
-            : 'LendTag will open with this backup. The damaged file stays on this phone.'}
+            ? "The backup replaces everything in LendTag on this device. This can't be undone."
+            : 'LendTag will open with this backup. The damaged file stays on this device.'}
         </AppText>
         <ButtonRow>
           <Button label="Cancel" variant="secondary" onPress={cancelDialog} />

@@ -31,6 +31,7 @@ const CameraCard = memo(function CameraCard({ isCommitting }) {
   const { editCart } = useCartEditor();
   const isKeyboardVisible = useIsKeyboardVisible();
   const isDialogOpen = useIsDialogOpen();
+  const { height } = useWindowDimensions();
   const handleRead = useCallback(
     code => !isCommitting() && editCart('scanIntoCart', { code }),
     [editCart, isCommitting],
@@ -40,6 +41,7 @@ const CameraCard = memo(function CameraCard({ isCommitting }) {
       <View style={[cardStyles.surface, styles.camera]}>
         <ScanPanel
           onRead={handleRead}
+          isLarge={height >= sizes.tallWindow}
           isPaused={isDialogOpen || isKeyboardVisible}
           style={isKeyboardVisible && styles.collapsed}
         />

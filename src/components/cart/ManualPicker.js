@@ -31,7 +31,13 @@ function ResultBar({ rejectedCount, onShowRejected }) {
   const result = useEditResult();
   return (
     (result || rejectedCount > 0) && (
-      <Row style={[styles.result, toneBackgrounds[result?.tone ?? 'warning']]}>
+      <Row
+        style={[
+          layoutStyles.content,
+          styles.result,
+          toneBackgrounds[result?.tone ?? 'warning'],
+        ]}
+      >
         <Fill>{result && <ScanResult result={result} />}</Fill>
         {rejectedCount > 0 && (
           <TextButton
@@ -105,5 +111,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
   },
   toggleOn: { backgroundColor: colors.primary, borderColor: colors.primary },
-  result: { columnGap: 0, paddingRight: spacing.md },
+  result: { columnGap: 0, paddingLeft: 0 },
 });

@@ -14,7 +14,7 @@ const SQLITE_SIGNATURE = 'SQLite format 3\0';
 const ZIP_SIGNATURE = 'PK\x03\x04';
 const SPLIT_INSTRUCTION = 'Split it into smaller files and import each one.';
 const INVENTORY_FILE_INSTRUCTION =
-  'To bring in items, choose the file whose name starts with lendtag-inventory. To move everything to this phone, use Restore a backup.';
+  'To bring in items, choose the file whose name starts with lendtag-inventory. To move everything to this device, use Restore a backup.';
 
 export const SAVE_AS_CSV_INSTRUCTION =
   'Open it in your spreadsheet app and save it as CSV UTF-8.';

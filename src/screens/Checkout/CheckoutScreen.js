@@ -19,7 +19,7 @@ const APPROVAL_OPTIONS = [
     value: 'sheet',
     label: 'Create approval sheet',
     icon: 'ClipboardList',
-    detail: 'Saves a draft to submit and have signed on this phone.',
+    detail: 'Saves a draft to submit and have signed on this device.',
   },
   {
     value: 'request',

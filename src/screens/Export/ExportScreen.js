@@ -55,7 +55,7 @@ export function ExportScreen() {
         <Card title="Backup">
           <AppText>
             One file with every item, loan, signed sheet and setting, and all
-            history. Keep a copy off this phone, and restore it from Import.
+            history. Keep a copy off this device, and restore it from Import.
           </AppText>
           <AppText variant="strong">{lastBackupLabel}</AppText>
           {renderButton('Back up everything', createBackup, 'primary')}

@@ -16,7 +16,7 @@ export function EmptyInventory() {
     <EmptyState
       icon="PackageOpen"
       title="No items yet"
-      message="Add your equipment one item at a time, or import a CSV or JSON list. Everything stays on this phone."
+      message="Add your equipment one item at a time, or import a CSV or JSON list. Everything stays on this device."
     >
       <Button
         label="Add item"

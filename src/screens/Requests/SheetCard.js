@@ -46,8 +46,8 @@ export const SheetCard = memo(function SheetCard({
           {describeItemCount(sheet)} · Due {formatDate(sheet.dueDate, today)}
         </AppText>
         <SheetRemark remark={getProgressRemark(sheet, today)} />
-        <SheetRemark remark={getDueDateRemark(sheet, today)} />
       </SplitRow>
+      <SheetRemark remark={getDueDateRemark(sheet, today)} />
     </Touchable>
   );
 });

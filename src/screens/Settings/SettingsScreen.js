@@ -20,7 +20,7 @@ import { PreferencesCard } from './PreferencesCard';
 function createFirstConfirmation(lastBackupLabel) {
   return {
     title: 'Delete all data?',
-    message: `Every item, loan, sheet, signature and setting on this phone will be deleted. If you may need them, use "Back up everything" on Export first.\n\n${lastBackupLabel}`,
+    message: `Every item, loan, sheet, signature and setting on this device will be deleted. If you may need them, use "Back up everything" on Export first.\n\n${lastBackupLabel}`,
     confirmLabel: 'Continue',
     isDestructive: true,
   };
@@ -77,7 +77,7 @@ export function SettingsScreen() {
         <PermissionsCard />
         <Card title="Your data">
           <AppText>
-            Everything stays on this phone until you save a backup or share an
+            Everything stays on this device until you save a backup or share an
             export.
           </AppText>
           <Button

@@ -51,7 +51,7 @@ function DamagedDatabaseScreen({ startup }) {
     const isConfirmed = await confirmAction({
       title: 'Start with no records?',
       message:
-        'LendTag will open with an empty inventory. The damaged file stays on this phone.',
+        'LendTag will open with an empty inventory. The damaged file stays on this device.',
       confirmLabel: 'Start again',
       isDestructive: true,
     });
