@@ -53,6 +53,7 @@ export function createClock() {
     getTime,
     runDueCallbacks,
     scheduleCallback,
+    waitUntilIdle: () => new Promise(resolve => requestIdleCallback(resolve)),
 
     scheduleTimeout(durationMs, callback) {
       let graceTimeoutId;

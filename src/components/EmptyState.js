@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { BUSY_DELAY_MS } from '../config/timing';
-import { invalidateRecords } from '../store/effects';
+import { invalidateRecords } from '../store/queries';
 import { colors, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Button, ButtonRow } from './buttons';
@@ -61,7 +61,7 @@ export function QueryFallback({ query }) {
       title="This couldn't be loaded"
       message="Everything that you saved is still stored. Try again."
     >
-      <Button label="Retry" onPress={() => invalidateRecords({ dispatch })} />
+      <Button label="Retry" onPress={() => dispatch(invalidateRecords())} />
     </EmptyState>
   );
 }

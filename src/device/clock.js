@@ -6,6 +6,8 @@ const MAX_TIMER_DELAY_MS = 30000;
 export const clock = {
   getTime: () => Date.now(),
 
+  waitUntilIdle: () => new Promise(resolve => requestIdleCallback(resolve)),
+
   // Ticks are counted because one long timer would expire while the app is
   // suspended, and fire on resume ahead of the native result.
   scheduleTimeout(durationMs, callback) {

@@ -2,13 +2,16 @@ import { getItemCounts } from '../api/items/itemLists';
 import { reconcileReminders } from '../api/loans/reminders';
 import { ensurePermission } from '../api/preferences/permissions';
 import { resetNavigation } from './deviceSlice';
-import { DETAIL_TAG, queries, RECORDS_TAG } from './queries';
+import { DETAIL_TAG, LIST_TAG, queries } from './queries';
 
 // An effect runs after its operation, with `{ dispatch, context, argument,
 // result, hasSucceeded }`. It is not awaited, so it never delays a commit.
 
-export function invalidateRecords({ dispatch }) {
-  dispatch(queries.util.invalidateTags([DETAIL_TAG, RECORDS_TAG]));
+/** Rereads the screen's own record now, and the lists once the result is shown. */
+export async function refreshQueries({ dispatch, context }) {
+  dispatch(queries.util.invalidateTags([DETAIL_TAG]));
+  await context.services.clock.waitUntilIdle();
+  dispatch(queries.util.invalidateTags([LIST_TAG]));
 }
 
 export function updateReminders({ context }) {
@@ -26,12 +29,23 @@ export async function requestNotificationPermission({ context }) {
   }
 }
 
+/** Lets the screen show the operation's result before `runEffect` starts. */
+function deferEffect(runEffect) {
+  return async call => {
+    await call.context.services.clock.waitUntilIdle();
+    await runEffect(call);
+  };
+}
+
 /** For an operation that can change what a notification says. */
-export const LOAN_CHANGE_EFFECTS = [invalidateRecords, updateReminders];
+export const LOAN_CHANGE_EFFECTS = [
+  refreshQueries,
+  deferEffect(updateReminders),
+];
 
 export const LOAN_START_EFFECTS = [
   ...LOAN_CHANGE_EFFECTS,
-  requestNotificationPermission,
+  deferEffect(requestNotificationPermission),
 ];
 
 export function resetScreens({ dispatch, hasSucceeded }) {

@@ -6,11 +6,11 @@ import {
 import { PAGE_SIZE } from '../config/limits';
 import { capitalizeText } from '../utils/text';
 
-/** Provided by every query; invalidating it rereads all that is on screen. */
-export const RECORDS_TAG = 'Records';
-
-/** Provided by the record of a screen that covers the lists, to be reread first. */
+/** Provided by the one record that a screen is about, which is reread first. */
 export const DETAIL_TAG = 'Detail';
+
+/** Provided by every other query. */
+export const LIST_TAG = 'List';
 
 const PRELOAD_MAX_AGE_MS = 250;
 const PRELOAD_RETENTION_MS = 1000;
@@ -27,10 +27,10 @@ async function runRead(
   }
 }
 
-export function defineQuery(build, operation, otherTags = []) {
+export function defineQuery(build, operation, tags = [LIST_TAG]) {
   return build.query({
     query: argument => ({ operation, argument }),
-    providesTags: [RECORDS_TAG, ...otherTags],
+    providesTags: tags,
   });
 }
 
@@ -65,7 +65,7 @@ export function definePagedQuery(build, operation) {
         nextCursor && { cursor: nextCursor },
       refetchCachedPages: false,
     },
-    providesTags: [RECORDS_TAG],
+    providesTags: [LIST_TAG],
   });
 }
 
@@ -117,11 +117,16 @@ const createApi = buildCreateApi(
 export const queries = createApi({
   reducerPath: 'queries',
   baseQuery: runRead,
-  tagTypes: [RECORDS_TAG, DETAIL_TAG],
+  tagTypes: [LIST_TAG, DETAIL_TAG],
   // SQLite is local, so a result is kept only while a screen shows it.
   keepUnusedDataFor: 0,
   endpoints: () => ({}),
 });
+
+/** The action that rereads every query. */
+export function invalidateRecords() {
+  return queries.util.invalidateTags([DETAIL_TAG, LIST_TAG]);
+}
 
 /**
  * Reads a query for a screen that is about to open, so its first render has

@@ -7,9 +7,9 @@ import { getToday } from '../api/support/time';
 import { getDueAt } from '../domain/dueDates';
 import { attemptTask } from '../utils/async';
 import { deviceSlice, updateDeviceState } from './deviceSlice';
-import { invalidateRecords, requestNotificationPermission } from './effects';
+import { requestNotificationPermission } from './effects';
 import { bindOperations } from './operations';
-import { queries } from './queries';
+import { invalidateRecords, queries } from './queries';
 
 export { getDatabaseErrorType } from '../api/context';
 
@@ -78,11 +78,11 @@ export async function startRuntime(services, onFatalError) {
   const store = createStore(context);
   const { dispatch } = store;
   context.onStateChange = state => dispatch(updateDeviceState(state));
-  context.onRecordsChange = () => invalidateRecords({ dispatch });
+  context.onRecordsChange = () => dispatch(invalidateRecords());
 
   const unsubscribe = subscribeToRefresh(context, () => {
     dispatch(updateDeviceState({ today: getToday(context) }));
-    invalidateRecords({ dispatch });
+    dispatch(invalidateRecords());
     refreshDeviceState(context);
   });
 

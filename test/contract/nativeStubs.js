@@ -108,6 +108,8 @@ export function installNativeStubs(platform, { apiLevel = 36 } = {}) {
   const { AppRegistry, AppState, NativeModules } = require('react-native');
   const modules = createNativeModules({ platform, apiLevel, rootDirectory });
   Object.assign(NativeModules, modules);
+  // React Native installs this from a C++ module, which its Jest preset omits.
+  global.requestIdleCallback = callback => setTimeout(callback);
 
   const nativeStubs = {
     modules,

@@ -53,6 +53,7 @@ export function createFakeClock(startTime) {
     getTime: () => currentTime,
     scheduleCallback,
     scheduleTimeout,
+    waitUntilIdle: () => Promise.resolve(),
     setTime,
     advanceTime: durationMs => setTime(currentTime + durationMs),
   };

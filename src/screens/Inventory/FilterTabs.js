@@ -44,17 +44,19 @@ export const FilterTabs = memo(function FilterTabs({
 }) {
   const { data: counts } = useItemCountsQuery();
   return (
-    <View role="tablist" style={[cardStyles.surface, styles.tabs]}>
-      {FILTERS.map(filter => (
-        <FilterTab
-          key={filter}
-          filter={filter}
-          count={counts[filter]}
-          isSelected={filter === selectedFilter}
-          {...tabProps}
-        />
-      ))}
-    </View>
+    counts && (
+      <View role="tablist" style={[cardStyles.surface, styles.tabs]}>
+        {FILTERS.map(filter => (
+          <FilterTab
+            key={filter}
+            filter={filter}
+            count={counts[filter]}
+            isSelected={filter === selectedFilter}
+            {...tabProps}
+          />
+        ))}
+      </View>
+    )
   );
 });
 

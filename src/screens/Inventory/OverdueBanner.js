@@ -15,7 +15,11 @@ const PROBLEM_MESSAGES = {
 export function OverdueBanner({ onSelectFilter }) {
   const { data: counts } = useItemCountsQuery();
   const problem = useSelector(selectReminderProblem);
-  if (!problem || (problem === 'denied' && counts.checked_out === 0)) {
+  if (
+    !counts ||
+    !problem ||
+    (problem === 'denied' && counts.checked_out === 0)
+  ) {
     return null;
   }
   const sentences = [

@@ -4,7 +4,7 @@ import { checkInItems, checkOutItems } from '../../api/carts/cartCommits';
 import * as carts from '../../api/carts/carts';
 import { getBorrowerHints } from '../../api/loans/borrowers';
 import { LOAN_CHANGE_EFFECTS, LOAN_START_EFFECTS } from '../effects';
-import { defineQuery, queries } from '../queries';
+import { defineQuery, LIST_TAG, queries } from '../queries';
 
 const CART_TAG = 'Cart';
 const CART_SUMMARY_TAG = 'CartSummary';
@@ -14,7 +14,7 @@ function invalidateCarts({ dispatch }) {
 }
 
 /** Patches the cached cart, so that a scan rereads and re-renders no other row. */
-function applyCartChange({ dispatch, result }) {
+async function applyCartChange({ dispatch, context, result }) {
   if (!result) {
     return;
   }
@@ -33,6 +33,7 @@ function applyCartChange({ dispatch, result }) {
       };
     }),
   );
+  await context.services.clock.waitUntilIdle();
   dispatch(queries.util.invalidateTags([CART_SUMMARY_TAG]));
 }
 
@@ -64,9 +65,13 @@ export const {
   .enhanceEndpoints({ addTagTypes: [CART_TAG, CART_SUMMARY_TAG] })
   .injectEndpoints({
     endpoints: build => ({
-      cart: defineQuery(build, carts.getCart, [CART_TAG]),
-      cartCounts: defineQuery(build, carts.getCartCounts, [CART_SUMMARY_TAG]),
+      cart: defineQuery(build, carts.getCart, [LIST_TAG, CART_TAG]),
+      cartCounts: defineQuery(build, carts.getCartCounts, [
+        LIST_TAG,
+        CART_SUMMARY_TAG,
+      ]),
       remainingLoans: defineQuery(build, carts.getRemainingLoans, [
+        LIST_TAG,
         CART_SUMMARY_TAG,
       ]),
       borrowerHints: defineQuery(build, getBorrowerHints),

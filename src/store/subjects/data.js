@@ -3,11 +3,7 @@ import { createBackup, getLastBackupAt } from '../../api/data/backups';
 import { deleteAllData } from '../../api/data/dataDeletion';
 import * as dataExports from '../../api/data/dataExports';
 import * as inventoryImport from '../../api/data/inventoryImport';
-import {
-  invalidateRecords,
-  LOAN_START_EFFECTS,
-  resetScreens,
-} from '../effects';
+import { refreshQueries, LOAN_START_EFFECTS, resetScreens } from '../effects';
 import { defineQuery, queries } from '../queries';
 
 // These take `services`, because a damaged database gives no context.
@@ -28,12 +24,12 @@ export const DATA_OPERATIONS = {
   exportInventory: [dataExports.exportInventory],
   exportHistory: [dataExports.exportHistory],
   deleteOldExports: [dataExports.deleteOldExports],
-  createBackup: [createBackup, invalidateRecords],
+  createBackup: [createBackup, refreshQueries],
   restoreBackup: [
     restoreBackup,
     ...[resetScreens, ...LOAN_START_EFFECTS].map(skipUnlessRestored),
   ],
-  deleteAllData: [deleteAllData, invalidateRecords, resetScreens],
+  deleteAllData: [deleteAllData, refreshQueries, resetScreens],
 };
 
 export const { useLastBackupAtQuery } = queries.injectEndpoints({

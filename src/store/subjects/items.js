@@ -2,18 +2,18 @@ import * as items from '../../api/items/items';
 import { lookUpCode } from '../../api/items/scanning';
 import * as corrections from '../../api/loans/corrections';
 import { listUndoableItems, undoCommit } from '../../api/loans/undo';
-import { invalidateRecords, LOAN_CHANGE_EFFECTS } from '../effects';
+import { refreshQueries, LOAN_CHANGE_EFFECTS } from '../effects';
 import { definePagedQuery, defineQuery, DETAIL_TAG, queries } from '../queries';
 
 export const ITEM_OPERATIONS = {
   saveItem: [items.saveItem, ...LOAN_CHANGE_EFFECTS],
-  retireItem: [items.retireItem, invalidateRecords],
-  restoreItem: [items.restoreItem, invalidateRecords],
-  deleteItem: [items.deleteItem, invalidateRecords],
+  retireItem: [items.retireItem, refreshQueries],
+  restoreItem: [items.restoreItem, refreshQueries],
+  deleteItem: [items.deleteItem, refreshQueries],
   lookUpCode: [lookUpCode],
   changeDueDate: [corrections.changeDueDate, ...LOAN_CHANGE_EFFECTS],
   changeBorrower: [corrections.changeBorrower, ...LOAN_CHANGE_EFFECTS],
-  changeCondition: [corrections.changeCondition, invalidateRecords],
+  changeCondition: [corrections.changeCondition, refreshQueries],
   markItemLost: [corrections.markItemLost, ...LOAN_CHANGE_EFFECTS],
   undoLoss: [corrections.undoLoss, ...LOAN_CHANGE_EFFECTS],
   listUndoableItems: [listUndoableItems],

@@ -3,7 +3,7 @@ import * as draftSheets from '../../api/sheets/draftSheets';
 import * as sheetExports from '../../api/sheets/sheetExports';
 import * as sheetLists from '../../api/sheets/sheetLists';
 import {
-  invalidateRecords,
+  refreshQueries,
   LOAN_CHANGE_EFFECTS,
   LOAN_START_EFFECTS,
 } from '../effects';
@@ -14,15 +14,15 @@ export const SHEET_OPERATIONS = {
   createDraftSheet: [draftSheets.createDraftSheet, ...LOAN_CHANGE_EFFECTS],
   loadDraftIntoCart: [draftSheets.loadDraftIntoCart],
   updateDraftSheet: [draftSheets.updateDraftSheet, ...LOAN_CHANGE_EFFECTS],
-  discardDraftSheet: [draftSheets.discardDraftSheet, invalidateRecords],
-  submitSheet: [draftSheets.submitSheet, invalidateRecords],
-  removeSheetItems: [approvals.removeSheetItems, invalidateRecords],
-  approveSheet: [approvals.approveSheet, invalidateRecords],
-  rejectSheet: [approvals.rejectSheet, invalidateRecords],
-  releaseSheet: [approvals.releaseSheet, invalidateRecords],
+  discardDraftSheet: [draftSheets.discardDraftSheet, refreshQueries],
+  submitSheet: [draftSheets.submitSheet, refreshQueries],
+  removeSheetItems: [approvals.removeSheetItems, refreshQueries],
+  approveSheet: [approvals.approveSheet, refreshQueries],
+  rejectSheet: [approvals.rejectSheet, refreshQueries],
+  releaseSheet: [approvals.releaseSheet, refreshQueries],
   fulfillSheet: [approvals.fulfillSheet, ...LOAN_START_EFFECTS],
   createRequest: [sheetExports.createRequest, ...LOAN_CHANGE_EFFECTS],
-  exportRequests: [sheetExports.exportRequests, invalidateRecords],
+  exportRequests: [sheetExports.exportRequests, refreshQueries],
   shareSheetPdf: [sheetExports.shareSheetPdf],
 };
 
