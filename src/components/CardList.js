@@ -1,12 +1,12 @@
 import {
   memo,
   useCallback,
-  useDeferredValue,
   useImperativeHandle,
   useRef,
   useState,
 } from 'react';
 import { FlatList } from 'react-native';
+import { useIsFirstFrame } from '../hooks/useIsFirstFrame';
 import { AppText } from './AppText';
 import { CardSegment, SegmentHeading } from './CardSegment';
 import { layoutStyles, Stack } from './layout';
@@ -51,8 +51,7 @@ export function CardList({
     Boolean(panel) && rows.length > INITIAL_ROW_COUNT,
   );
 
-  // The panel that ends the page is rendered after the first frame.
-  const hasFooter = useDeferredValue(!isPanelFirst && Boolean(panel), false);
+  const hasFooter = !useIsFirstFrame() && !isPanelFirst;
 
   useImperativeHandle(ref, () => ({
     scrollToOffset: options => listRef.current.scrollToOffset(options),

@@ -4,10 +4,12 @@ import { joinDetails } from '../utils/text';
 import { AppText } from './AppText';
 import { IconButton } from './buttons';
 import { Row } from './layout';
+import { Touchable } from './Touchable';
 
 /**
  * The content of a CardSegment: `title` over `details` and colored `highlights`
  * (`{ text, tone }`), then the controls in `children`. Falsy entries are skipped.
+ * With `pressProps`, the whole segment is one control, which `mark` precedes.
  */
 export function ListRow({
   title,
@@ -16,28 +18,45 @@ export function ListRow({
   highlights = [],
   removeLabel,
   onRemove,
+  pressProps,
+  mark,
   children,
 }) {
   const { fontScale } = useWindowDimensions();
   const detailText = joinDetails(details);
+  const summary = (
+    <View style={[styles.text, { flexBasis: sizes.column * fontScale }]}>
+      <AppText variant="strong" style={titleStyle}>
+        {title}
+      </AppText>
+      <AppText variant="detail" color="secondary">
+        {detailText}
+        {highlights
+          .filter(highlight => highlight?.text)
+          .map(({ text, tone }, index) => [
+            (detailText || index > 0) && ' · ',
+            <AppText key={text} variant="detailStrong" color={tone}>
+              {text}
+            </AppText>,
+          ])}
+      </AppText>
+    </View>
+  );
+  if (pressProps) {
+    return (
+      <Touchable
+        style={[styles.row, styles.control, !mark && styles.wrap]}
+        {...pressProps}
+      >
+        {mark}
+        {summary}
+        {children}
+      </Touchable>
+    );
+  }
   const content = (
     <Row canWrap style={onRemove ? styles.content : styles.row}>
-      <View style={[styles.text, { flexBasis: sizes.column * fontScale }]}>
-        <AppText variant="strong" style={titleStyle}>
-          {title}
-        </AppText>
-        <AppText variant="detail" color="secondary">
-          {detailText}
-          {highlights
-            .filter(highlight => highlight?.text)
-            .map(({ text, tone }, index) => [
-              (detailText || index > 0) && ' · ',
-              <AppText key={text} variant="detailStrong" color={tone}>
-                {text}
-              </AppText>,
-            ])}
-        </AppText>
-      </View>
+      {summary}
       {children}
     </Row>
   );
@@ -64,6 +83,14 @@ const styles = StyleSheet.create({
     minHeight: sizes.listRow - sizes.border,
     marginVertical: -spacing.xs,
   },
+  control: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    marginHorizontal: -spacing.md,
+    paddingHorizontal: spacing.md,
+  },
+  wrap: { flexWrap: 'wrap', alignContent: 'center' },
   removableRow: { columnGap: 0 },
   content: { flex: 1 },
   text: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },

@@ -12,7 +12,6 @@ import { QueryFallback } from '../EmptyState';
 import { ListRow } from '../ListRow';
 import { SearchSummary } from '../SearchSummary';
 import { SectionTitle } from '../SectionTitle';
-import { SegmentTouchable } from '../SegmentTouchable';
 import { useCartEditor } from './CartContext';
 import { MessageRow, SegmentList } from './SegmentList';
 
@@ -20,28 +19,26 @@ function ChecklistRow({ item, cartRow }) {
   const { editCart } = useCartEditor();
   const isChecked = Boolean(cartRow);
   return (
-    <SegmentTouchable
-      role="checkbox"
-      aria-checked={isChecked}
-      onPress={() =>
-        isChecked
-          ? editCart('removeCartItems', { itemIds: [item.id] })
-          : editCart('addItemToCart', { itemId: item.id })
-      }
-    >
-      <Checkbox isChecked={isChecked} />
-      <ListRow
-        title={item.name}
-        details={[
-          item.assetTag,
-          item.borrower ?? item.homeLocation,
-          formatNotesPreview(item),
-        ]}
-        highlights={[
-          { tone: 'warning', text: describeRowDefect(cartRow ?? item) },
-        ]}
-      />
-    </SegmentTouchable>
+    <ListRow
+      pressProps={{
+        role: 'checkbox',
+        'aria-checked': isChecked,
+        onPress: () =>
+          isChecked
+            ? editCart('removeCartItems', { itemIds: [item.id] })
+            : editCart('addItemToCart', { itemId: item.id }),
+      }}
+      mark={<Checkbox isChecked={isChecked} />}
+      title={item.name}
+      details={[
+        item.assetTag,
+        item.borrower ?? item.homeLocation,
+        formatNotesPreview(item),
+      ]}
+      highlights={[
+        { tone: 'warning', text: describeRowDefect(cartRow ?? item) },
+      ]}
+    />
   );
 }
 

@@ -37,16 +37,16 @@ function renderSegment({ item: { key, ...props } }) {
 /**
  * A virtualized list of `cards`. A card is an array of segments, `{ key,
  * Component, tone, ...props }`; each re-renders only when a prop changes.
- * The list returns to its top when `scrollKey` changes.
+ * The list returns to its top for each new `scrollKey`.
  */
 export function SegmentList({ cards, scrollKey, ...listProps }) {
   const listRef = useRef(null);
   const appliedScrollKey = useRef(scrollKey);
   useEffect(() => {
-    if (appliedScrollKey.current !== scrollKey) {
-      appliedScrollKey.current = scrollKey;
+    if (scrollKey !== undefined && scrollKey !== appliedScrollKey.current) {
       listRef.current.scrollToOffset({ offset: 0, animated: false });
     }
+    appliedScrollKey.current = scrollKey;
   }, [scrollKey]);
 
   const { height } = useWindowDimensions();

@@ -20,7 +20,7 @@ export function useCartForm({ cartType, details }, readTime, schema) {
     defaultValues: details,
     context: { today, defaultDueDate },
     resolver: (values, context, options) =>
-      yupResolver(schema)(
+      yupResolver(schema, undefined, { mode: 'sync' })(
         { ...values, dueDate: values.dueDate ?? context.defaultDueDate },
         context,
         options,

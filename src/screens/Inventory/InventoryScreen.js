@@ -21,7 +21,7 @@ import { sizes, spacing } from '../../theme';
 import { ActionCards } from './ActionCards';
 import { EmptyInventory, EmptyResults } from './EmptyInventory';
 import { FilterTabs } from './FilterTabs';
-import { ItemRow } from './ItemRow';
+import { ItemCell, ItemRow } from './ItemRow';
 import { OverdueBanner } from './OverdueBanner';
 import { ScanButton } from './ScanButton';
 
@@ -133,6 +133,7 @@ export function InventoryScreen({ navigation, route }) {
         ref={listRef}
         data={rows}
         renderItem={renderItem}
+        CellRendererComponent={ItemCell}
         keyExtractor={getIndexKey}
         strictMode
         windowSize={3}

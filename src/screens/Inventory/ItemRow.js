@@ -5,7 +5,6 @@ import { CardSegment, SegmentHeading } from '../../components/CardSegment';
 import { StatusChip } from '../../components/chips';
 import { layoutStyles } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
-import { SegmentTouchable } from '../../components/SegmentTouchable';
 import { describeDefect } from '../../domain/conditions';
 import { describeDueDate } from '../../domain/dateLabels';
 import { formatSectionTitle } from '../../domain/itemSections';
@@ -32,10 +31,11 @@ function truncateDetail(detail) {
   return detail && truncateText(detail, MAX_DETAIL_LENGTH);
 }
 
-function ItemSummary({ item, today }) {
+function ItemSummary({ item, today, ...pressProps }) {
   const status = getDisplayStatus(item, today);
   return (
     <ListRow
+      pressProps={pressProps}
       title={item.name}
       details={[item.assetTag, ...listDetails(item)].map(truncateDetail)}
       highlights={[
@@ -57,6 +57,19 @@ function ItemSummary({ item, today }) {
   );
 }
 
+/** The list's own view around each ItemRow, which sets the row's width. */
+export function ItemCell({ onLayout, onFocusCapture, children }) {
+  return (
+    <View
+      onLayout={onLayout}
+      onFocusCapture={onFocusCapture}
+      style={layoutStyles.content}
+    >
+      {children}
+    </View>
+  );
+}
+
 /** One row of a section's card. The first also draws the heading. */
 export const ItemRow = memo(function ItemRow({
   item,
@@ -68,7 +81,7 @@ export const ItemRow = memo(function ItemRow({
   const { section, isSectionStart } = item;
   const hasHeading = isSectionStart && Boolean(section.title);
   return (
-    <View style={layoutStyles.content}>
+    <>
       {hasHeading && (
         <CardSegment isFirst>
           <SegmentHeading title={formatSectionTitle(section)}>
@@ -80,14 +93,14 @@ export const ItemRow = memo(function ItemRow({
         isFirst={isSectionStart && !hasHeading}
         isLast={isSectionEnd}
       >
-        <SegmentTouchable
+        <ItemSummary
+          item={item}
+          today={today}
           onPressIn={() => preloadData('item', item.id)}
           onPress={() => onOpen(item.id)}
-        >
-          <ItemSummary item={item} today={today} />
-        </SegmentTouchable>
+        />
       </CardSegment>
-    </View>
+    </>
   );
 });
 
