@@ -1,12 +1,12 @@
 import {
   memo,
   useCallback,
+  useDeferredValue,
   useImperativeHandle,
   useRef,
   useState,
 } from 'react';
 import { FlatList } from 'react-native';
-import { useIsFirstFrame } from '../hooks/useIsFirstFrame';
 import { AppText } from './AppText';
 import { CardSegment, SegmentHeading } from './CardSegment';
 import { layoutStyles, Stack } from './layout';
@@ -47,11 +47,10 @@ export function CardList({
   const listRef = useRef(null);
   const panelOffset = useRef(0);
   // Decided once, because moving the panel would remount it.
-  const [isPanelFirst] = useState(
-    Boolean(panel) && rows.length > INITIAL_ROW_COUNT,
-  );
+  const [isPanelFirst] = useState(rows.length > INITIAL_ROW_COUNT);
 
-  const hasFooter = !useIsFirstFrame() && !isPanelFirst;
+  // The panel that ends the page is rendered a frame after the rest.
+  const hasFooter = useDeferredValue(!isPanelFirst && Boolean(panel), false);
 
   useImperativeHandle(ref, () => ({
     scrollToOffset: options => listRef.current.scrollToOffset(options),
@@ -95,7 +94,9 @@ export function CardList({
       ListHeaderComponent={
         <Stack>
           {header}
-          {isPanelFirst && <Stack onLayout={recordPanelOffset}>{panel}</Stack>}
+          {isPanelFirst && panel && (
+            <Stack onLayout={recordPanelOffset}>{panel}</Stack>
+          )}
           <CardSegment isFirst>
             <SegmentHeading title={title}>{titleAction}</SegmentHeading>
           </CardSegment>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useBusyState } from '../hooks/useBusyState';
 import { Button } from './buttons';
 
 /**
@@ -13,13 +13,12 @@ export function TaskButton({
   task,
   ...props
 }) {
-  const [isBusy, setIsBusy] = useState(false);
+  const { isBusy, trackTask } = useBusyState();
 
   async function runAfterPrompt() {
     const answer = await prompt();
     if (answer) {
-      setIsBusy(true);
-      await task(answer).finally(() => setIsBusy(false));
+      await trackTask(() => task(answer));
     }
   }
 

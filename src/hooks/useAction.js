@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { BUSY_DELAY_MS } from '../config/timing';
 import { showErrorToast } from '../shell/toasts';
+import { useBusyState } from './useBusyState';
 import { useServices } from './useRuntime';
 
 /**
@@ -12,7 +12,7 @@ import { useServices } from './useRuntime';
 export function useAction({ hasBusyState = true } = {}) {
   const { logger } = useServices();
   const isLocked = useRef(false);
-  const [isBusy, setIsBusy] = useState(false);
+  const { isBusy, trackTask } = useBusyState();
   const [error, setError] = useState(null);
   const reportError = useRef(null);
 
@@ -32,23 +32,17 @@ export function useAction({ hasBusyState = true } = {}) {
         return;
       }
       isLocked.current = true;
-      const timeoutId = setTimeout(
-        () => setIsBusy(hasBusyState),
-        BUSY_DELAY_MS,
-      );
       setError(null);
       try {
-        await task();
+        await (hasBusyState ? trackTask(task) : task());
       } catch (taskError) {
         logger.logError('runAction', taskError);
         reportError.current(taskError);
       } finally {
         isLocked.current = false;
-        clearTimeout(timeoutId);
-        setIsBusy(false);
       }
     },
-    [logger, hasBusyState],
+    [logger, hasBusyState, trackTask],
   );
 
   return { runTask, isRunning, isBusy, error, clearError };

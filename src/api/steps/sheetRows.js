@@ -13,7 +13,11 @@ import { indexById } from '../../utils/arrays';
 export async function attachRows(execute, sheet) {
   const rows = (await selectSheetItems(execute, [sheet.id])).get(sheet.id);
   const items = indexById(await selectListedItems(execute, sheet.id));
-  const checkouts = indexById(await selectSheetCheckouts(execute, sheet.id));
+  const checkouts = indexById(
+    sheet.checkoutCount > 0
+      ? await selectSheetCheckouts(execute, sheet.id)
+      : [],
+  );
 
   function completeRow(row) {
     const item = items.get(row.id) ?? null;

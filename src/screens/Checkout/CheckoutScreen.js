@@ -9,6 +9,7 @@ import { useCartCommit } from '../../components/cart/useCartCommit';
 import { ROUTES } from '../../config/routes';
 import { checkoutSchema } from '../../domain/schemas';
 import { useDialogs } from '../../hooks/useDialogs';
+import { usePreloadData } from '../../hooks/usePreloadData';
 import { useOperations } from '../../hooks/useRuntime';
 import { closeScreen, replaceScreen } from '../../shell/routing';
 import { showToast, showUndoToast } from '../../shell/toasts';
@@ -32,6 +33,7 @@ const APPROVAL_OPTIONS = [
 function CheckoutContent({ session }) {
   const navigation = useNavigation();
   const operations = useOperations();
+  const preloadData = usePreloadData();
   const { chooseOption } = useDialogs();
   const createHandler = useCartCommit(session);
   const [isApproving, setIsApproving] = useState(false);
@@ -45,6 +47,11 @@ function CheckoutContent({ session }) {
       `Checked out ${formatCount(loanCount, 'item')} to ${borrower}`,
       () => operations.undoCommit({ commitId }),
     );
+  }
+
+  async function openSheet(sheetId) {
+    await preloadData('sheet', sheetId);
+    replaceScreen(navigation, ROUTES.sheetDetail, { sheetId });
   }
 
   async function createRequest(values) {
@@ -63,12 +70,11 @@ function CheckoutContent({ session }) {
         'danger',
       );
     }
-    replaceScreen(navigation, ROUTES.sheetDetail, { sheetId });
+    await openSheet(sheetId);
   }
 
   async function createDraft(values) {
-    const sheetId = await operations.createDraftSheet(values);
-    replaceScreen(navigation, ROUTES.sheetDetail, { sheetId });
+    await openSheet(await operations.createDraftSheet(values));
   }
 
   async function requestApproval(values) {

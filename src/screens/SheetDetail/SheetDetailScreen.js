@@ -1,22 +1,79 @@
+import { useRef, useState } from 'react';
+import { ActionBar } from '../../components/ActionBar';
 import { RecordLoader } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { canApplySheetAction } from '../../domain/sheetState';
+import { useAction } from '../../hooks/useAction';
+import { useOperations } from '../../hooks/useRuntime';
 import { useSheetQuery } from '../../store/subjects/sheets';
-import { DraftSheet } from './DraftSheet';
-import { PendingSheet } from './PendingSheet';
-import { RejectedSheet } from './RejectedSheet';
-import { SignedSheet } from './SignedSheet';
+import { ApprovalCard } from './ApprovalCard';
+import { CopyToCartButton } from './CopyToCartButton';
+import { DraftActions } from './DraftActions';
+import { ExportRequestButton } from './ExportRequestButton';
+import { PendingActions } from './PendingActions';
+import { RejectionDetails } from './RejectionDetails';
+import { SheetBody } from './SheetBody';
+import { SignedActions } from './SignedActions';
+import { SignOffCard } from './SignOffCard';
+import { useRowRemoval } from './useRowRemoval';
 
-const CONTENT_BY_STATE = {
-  draft: DraftSheet,
-  pending: PendingSheet,
-  approved: SignedSheet,
-  fulfilled: SignedSheet,
-  rejected: RejectedSheet,
+const ACTIONS_BY_STATE = {
+  draft: DraftActions,
+  pending: PendingActions,
+  approved: SignedActions,
+  fulfilled: SignedActions,
+  rejected: CopyToCartButton,
 };
 
+function SheetContent({ sheet }) {
+  const { removeSheetItems } = useOperations();
+  const action = useAction({ hasBusyState: false });
+  const removeRow = useRowRemoval(sheet.id, action.runTask);
+  const listRef = useRef(null);
+  const signOffRef = useRef(null);
+  const [isDrawing, setIsDrawing] = useState(false);
+  const isPending = sheet.state === 'pending';
+  const canRemove = canApplySheetAction('removeItems', sheet);
+  const removeItems = itemIds =>
+    removeSheetItems({ sheetId: sheet.id, itemIds });
+  const Actions = ACTIONS_BY_STATE[sheet.state];
+  return (
+    <>
+      <SheetBody
+        ref={listRef}
+        sheet={sheet}
+        progressAction={
+          isPending && <ExportRequestButton sheet={sheet} action={action} />
+        }
+        onRemoveRow={canRemove && removeRow}
+        panel={
+          isPending ? (
+            <SignOffCard
+              ref={signOffRef}
+              sheet={sheet}
+              onDrawingChange={setIsDrawing}
+            />
+          ) : (
+            sheet.signedAt && <ApprovalCard sheet={sheet} />
+          )
+        }
+        scrollEnabled={!(isPending && isDrawing)}
+      >
+        {sheet.rejectedAt && <RejectionDetails sheet={sheet} />}
+      </SheetBody>
+      <ActionBar action={action} onRemoveItems={canRemove && removeItems}>
+        <Actions
+          sheet={sheet}
+          action={action}
+          {...(isPending && { listRef, signOffRef })}
+        />
+      </ActionBar>
+    </>
+  );
+}
+
 function renderSheet(sheet) {
-  const Content = CONTENT_BY_STATE[sheet.state];
-  return <Content key={sheet.id} sheet={sheet} />;
+  return <SheetContent key={sheet.id} sheet={sheet} />;
 }
 
 export function SheetDetailScreen({ route }) {

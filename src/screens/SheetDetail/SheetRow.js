@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/buttons';
@@ -9,36 +10,46 @@ import { ROUTES } from '../../config/routes';
 import { listRowRemarks } from '../../domain/sheetLabels';
 import { sizes, spacing } from '../../theme';
 
-/** A row that opens its item, unless the item has been deleted. */
-export function SheetRow({ row, sheet, today, onRemove }) {
-  const navigation = useNavigation();
+const NO_REMARKS = [];
 
+/** Opens its item, unless that has been deleted. */
+const ItemLink = memo(function ItemLink({ itemId, name, assetTag, remarks }) {
+  const navigation = useNavigation();
   const content = (
     <>
       <SplitRow canWrap>
-        <AppText variant="strong">{row.name}</AppText>
+        <AppText variant="strong">{name}</AppText>
         <AppText variant="detail" color="secondary">
-          {row.assetTag}
+          {assetTag}
         </AppText>
       </SplitRow>
-      {listRowRemarks(sheet, row, today).map(remark => (
+      {remarks.map(remark => (
         <SheetRemark key={remark.text} remark={remark} />
       ))}
     </>
   );
+  return itemId ? (
+    <Touchable
+      style={styles.content}
+      onPress={() => navigation.push(ROUTES.itemEdit, { itemId })}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.content}>{content}</View>
+  );
+});
 
+export function SheetRow({ row, sheet, today, onRemove }) {
+  const remarks = listRowRemarks(sheet, row, today);
   return (
     <Row style={styles.row}>
-      {row.item ? (
-        <Touchable
-          style={styles.content}
-          onPress={() => navigation.push(ROUTES.itemEdit, { itemId: row.id })}
-        >
-          {content}
-        </Touchable>
-      ) : (
-        <View style={styles.content}>{content}</View>
-      )}
+      <ItemLink
+        itemId={row.item?.id}
+        name={row.name}
+        assetTag={row.assetTag}
+        remarks={remarks.length > 0 ? remarks : NO_REMARKS}
+      />
       {onRemove && (
         <IconButton
           label={`Remove ${row.name}`}

@@ -1,32 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
-import { ActionBar } from '../../components/ActionBar';
 import { ButtonRow } from '../../components/buttons';
 import { TaskButton } from '../../components/TaskButton';
 import { ROUTES } from '../../config/routes';
-import { useAction } from '../../hooks/useAction';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useOperations } from '../../hooks/useRuntime';
 import { closeScreen } from '../../shell/routing';
 import { showToast } from '../../shell/toasts';
-import { SheetBody } from './SheetBody';
 
-export function DraftSheet({ sheet }) {
+export function DraftActions({ sheet, action }) {
   const navigation = useNavigation();
   const operations = useOperations();
   const { confirmAction } = useDialogs();
-  const action = useAction();
-  const { runTask } = action;
   const { id: sheetId, number } = sheet;
-
-  const removeItems = useCallback(
-    itemIds => operations.removeSheetItems({ sheetId, itemIds }),
-    [operations, sheetId],
-  );
-  const removeRow = useCallback(
-    row => runTask(() => removeItems([row.id])),
-    [runTask, removeItems],
-  );
 
   async function submitDraft() {
     await operations.submitSheet(sheetId);
@@ -63,25 +48,22 @@ export function DraftSheet({ sheet }) {
 
   return (
     <>
-      <SheetBody sheet={sheet} onRemoveRow={removeRow} />
-      <ActionBar action={action} onRemoveItems={removeItems}>
-        <TaskButton label="Submit" action={action} task={submitDraft} />
-        <ButtonRow>
-          <TaskButton
-            label="Discard"
-            variant="secondary"
-            action={action}
-            prompt={confirmDiscard}
-            task={discardDraft}
-          />
-          <TaskButton
-            label="Edit"
-            variant="secondary"
-            action={action}
-            task={editDraft}
-          />
-        </ButtonRow>
-      </ActionBar>
+      <TaskButton label="Submit" action={action} task={submitDraft} />
+      <ButtonRow>
+        <TaskButton
+          label="Discard"
+          variant="secondary"
+          action={action}
+          prompt={confirmDiscard}
+          task={discardDraft}
+        />
+        <TaskButton
+          label="Edit"
+          variant="secondary"
+          action={action}
+          task={editDraft}
+        />
+      </ButtonRow>
     </>
   );
 }

@@ -1,0 +1,55 @@
+import { useRef } from 'react';
+import { Button, ButtonRow } from '../../components/buttons';
+import { TaskButton } from '../../components/TaskButton';
+import { useDialogs } from '../../hooks/useDialogs';
+import { useOperations } from '../../hooks/useRuntime';
+import { showToast } from '../../shell/toasts';
+import { RejectDialog } from './RejectDialog';
+
+/** `signOffRef` is the SignOffCard, and `listRef` the list that holds it. */
+export function PendingActions({ sheet, action, listRef, signOffRef }) {
+  const operations = useOperations();
+  const { openDialog } = useDialogs();
+  const rejectionValues = useRef({ approverName: '', rejectionReason: '' });
+  const { id: sheetId, number } = sheet;
+
+  async function saveApproval(values) {
+    await operations.approveSheet({ sheetId, values });
+    showToast(`${number} approved.`);
+  }
+
+  function approveSheet() {
+    return signOffRef.current?.submitForm(saveApproval, () => {
+      showToast('Not approved yet. Check the marked fields.', 'warning');
+      listRef.current.scrollToPanel();
+    });
+  }
+
+  async function saveRejection(values) {
+    await operations.rejectSheet({ sheetId, values });
+    showToast(`${number} rejected. Its items are available.`);
+  }
+
+  function openRejectDialog() {
+    const approverName = signOffRef.current?.getApproverName();
+    if (approverName) {
+      rejectionValues.current.approverName = approverName;
+    }
+    return openDialog(RejectDialog, {
+      number,
+      valuesRef: rejectionValues,
+      onReject: saveRejection,
+    });
+  }
+
+  return (
+    <ButtonRow>
+      <Button
+        label="Reject"
+        variant="secondary"
+        onPress={() => action.runTask(openRejectDialog)}
+      />
+      <TaskButton label="Approve" action={action} task={approveSheet} />
+    </ButtonRow>
+  );
+}
