@@ -13,12 +13,19 @@ import { getScanOutcome } from '../../domain/carts';
 import { indexById } from '../../utils/arrays';
 
 /** What the store needs to update a cached cart after an edit of `itemIds`. */
-export async function readCartChange(execute, cartType, itemIds) {
+export async function readCartChange(
+  execute,
+  cartType,
+  itemIds,
+  { hasRejectedScans = true } = {},
+) {
   return {
     cartType,
     itemIds,
     rows: await selectCartRowsByItem(execute, cartType, itemIds),
-    rejectedScans: await selectRejectedScans(execute, cartType),
+    rejectedScans: hasRejectedScans
+      ? await selectRejectedScans(execute, cartType)
+      : [],
   };
 }
 
@@ -59,12 +66,15 @@ export async function storeScans(execute, { cartType, scans, timestamp }) {
   await deleteCartRows(execute, cartType, evictedIds);
   await insertCartRows(execute, cartType, addedItems, timestamp);
   await insertRejectedScans(execute, cartType, rejectedScans, timestamp);
-  if (rejectedCount + rejectedScans.length > 0) {
+  const hasRejectedScans = rejectedCount + rejectedScans.length > 0;
+  if (hasRejectedScans) {
     await pruneRejectedScans(execute, cartType);
   }
   return {
     ...result,
     addedCount: addedItems.length,
-    change: await readCartChange(execute, cartType, itemIds),
+    change: await readCartChange(execute, cartType, itemIds, {
+      hasRejectedScans,
+    }),
   };
 }

@@ -28,7 +28,9 @@ export function CartProvider({ cartType, sheetId, children }) {
   useFocusEffect(useCallback(() => () => setResult(null), []));
 
   const editor = useMemo(() => {
+    let pendingEditCount = 0;
     async function editCart(operationName, argument) {
+      pendingEditCount += 1;
       try {
         const edit = await operations[operationName]({ cartType, ...argument });
         const today = selectToday(store.getState());
@@ -39,9 +41,12 @@ export function CartProvider({ cartType, sheetId, children }) {
       } catch (error) {
         setResult({ tone: 'danger', message: getUserMessage(error) });
         return null;
+      } finally {
+        pendingEditCount -= 1;
       }
     }
-    return { cartType, sheetId, editCart };
+    const hasPendingEdit = () => pendingEditCount > 0;
+    return { cartType, sheetId, editCart, hasPendingEdit };
   }, [operations, store, cartType, sheetId]);
 
   function handleBurst(code) {
@@ -60,8 +65,9 @@ export function CartProvider({ cartType, sheetId, children }) {
 }
 
 /**
- * The enclosing CartProvider's `cartType` and `sheetId`, and `editCart(operationName,
- * argument)`, which runs an operation on that cart and shows its result.
+ * The enclosing CartProvider's `cartType` and `sheetId`; `editCart(operationName,
+ * argument)`, which runs an operation on that cart and shows its result; and
+ * `hasPendingEdit()`, which is true while one runs.
  */
 export function useCartEditor() {
   return useContext(EditorContext);

@@ -4,6 +4,7 @@ import { formatItemLabel } from '../../domain/itemStatus';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useOperations } from '../../hooks/useRuntime';
 import { formatCount, formatList } from '../../utils/text';
+import { useCartEditor } from './CartContext';
 
 /**
  * Returns `createHandler(task)`, which gives a press handler that validates
@@ -12,11 +13,15 @@ import { formatCount, formatList } from '../../utils/text';
 export function useCartCommit({ cart, form, action }) {
   const { clearError } = action;
   const { getCart, getRejectedScans } = useOperations();
+  const { hasPendingEdit } = useCartEditor();
   const { confirmAction } = useDialogs();
 
   useEffect(clearError, [clearError, cart.rows.length]);
 
   async function confirmRejectedScans() {
+    if (cart.rejectedScans.length === 0 && !hasPendingEdit()) {
+      return true;
+    }
     // Read from the database, behind any scan that is still being stored.
     const scans = await getRejectedScans(cart.cartType);
     const names = scans.map(scan =>
