@@ -123,15 +123,14 @@ export async function reopenLoans(
   const itemsById = indexById(items);
   const checkouts = await selectLatestTransactions(execute, getIds(items));
   const lentItems = checkouts.map(checkout => {
-    const item = itemsById.get(checkout.itemId);
     const { condition, conditionNote, reportedCondition, reportedNote } =
       checkout;
     return {
-      ...item,
+      ...itemsById.get(checkout.itemId),
       borrower: checkout.borrower,
       loanLocationText: checkout.locationText,
       ...(reportedCondition
-        ? applyConditionReport(item, reportedCondition, reportedNote)
+        ? applyConditionReport({}, reportedCondition, reportedNote)
         : { condition, conditionNote }),
     };
   });

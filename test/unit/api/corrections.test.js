@@ -119,6 +119,19 @@ describe('undo', () => {
     expect(await getItem(context, itemId)).toMatchObject(report);
   });
 
+  test('of a check-in drops its note, also after a report without one', async () => {
+    await checkOutTags(context, ['A']);
+    const checkin = await checkInTags(context, ['A']);
+    await changeCondition(context, { itemId, condition: 'damaged' });
+    await undoCommit(context, checkin);
+    await addReturnRow(context, 'A', 'damaged', 'Meant for another item');
+    await undoCommit(context, await checkInItems(context));
+    expect(await getItem(context, itemId)).toMatchObject({
+      condition: 'damaged',
+      conditionNote: null,
+    });
+  });
+
   test('goes back one commit at a time, once each', async () => {
     const checkout = await checkOutTags(context, ['A']);
     const checkin = await checkInTags(context, ['A']);

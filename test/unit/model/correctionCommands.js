@@ -70,6 +70,7 @@ function restoreCondition(model, item, checkout) {
     .slice(model.history.indexOf(checkout))
     .findLast(entry => entry.item === item && entry.type === 'condition');
   if (report) {
+    item.conditionNote = null;
     reportCondition(item, report.value, report.note);
   } else {
     item.condition = checkout.condition;
