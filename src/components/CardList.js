@@ -46,8 +46,13 @@ export function CardList({
 }) {
   const listRef = useRef(null);
   const panelOffset = useRef(0);
-  // Decided once, because moving the panel would remount it.
-  const [isPanelFirst] = useState(rows.length > INITIAL_ROW_COUNT);
+  const isLong = rows.length > INITIAL_ROW_COUNT;
+  // Fixed while there is a panel, because moving it would remount it.
+  const [isPanelFirst, setIsPanelFirst] = useState(isLong);
+  if (!panel && isPanelFirst !== isLong) {
+    setIsPanelFirst(isLong);
+  }
+  const hasLeadingPanel = isPanelFirst && Boolean(panel);
 
   // The panel that ends the page is rendered a frame after the rest.
   const hasFooter = useDeferredValue(!isPanelFirst && Boolean(panel), false);
@@ -79,6 +84,8 @@ export function CardList({
 
   return (
     <FlatList
+      // The list starts again from its top when a panel appears there.
+      key={hasLeadingPanel}
       ref={listRef}
       data={rows}
       initialNumToRender={INITIAL_ROW_COUNT}
@@ -94,7 +101,7 @@ export function CardList({
       ListHeaderComponent={
         <Stack>
           {header}
-          {isPanelFirst && panel && (
+          {hasLeadingPanel && (
             <Stack onLayout={recordPanelOffset}>{panel}</Stack>
           )}
           <CardSegment isFirst>

@@ -12,12 +12,15 @@ import {
   pressControl,
   restartApp,
   runInApp,
+  scanCodes,
+  startApp,
 } from '../support/app';
 import {
   createTags,
   getItemId,
   getStatuses,
   queryRows,
+  seedSheet,
 } from '../support/operations';
 import {
   getSheetCard,
@@ -187,4 +190,18 @@ test('a rejection needs neither a name nor a reason', async () => {
 
   expectText(/^Today 10:00/);
   expectNoText('Reason');
+});
+
+test('a draft that has grown long has its sign-off above its rows after Submit', async () => {
+  const items = createTags(12);
+  const context = await startApp({
+    items,
+    seedRecords: seedContext => seedSheet(seedContext, 'draft', [items[0]]),
+  });
+  await openFirstSheet();
+  await pressControl('Edit');
+  await scanCodes(context, ...items.slice(1));
+  await pressButtons(/^Save draft/, 'Submit');
+  const [firstText] = screen.getAllByText(/^(Approver name|Items · 12)$/);
+  expect(firstText).toHaveTextContent('Approver name');
 });
