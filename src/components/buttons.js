@@ -1,7 +1,8 @@
 import { Children } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { colors, glosses, radii, sizes, spacing } from '../theme';
+import { colors, radii, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
+import { Gloss } from './Gloss';
 import { Icon } from './Icon';
 import { Column, Columns } from './layout';
 import { Touchable } from './Touchable';
@@ -26,6 +27,7 @@ export function Button({
       style={[styles.pill, styles[variant]]}
       {...props}
     >
+      <Gloss variant={variant} style={styles.gloss} />
       {isBusy && (
         <ActivityIndicator
           aria-hidden
@@ -105,13 +107,13 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
   },
-  primary: { backgroundColor: colors.primary, boxShadow: glosses.primary },
-  danger: { backgroundColor: colors.danger, boxShadow: glosses.danger },
+  gloss: { borderRadius: radii.pill },
+  primary: { backgroundColor: colors.primary },
+  danger: { backgroundColor: colors.danger },
   secondary: {
     borderWidth: sizes.border,
     borderColor: colors.primary,
     backgroundColor: colors.card,
-    boxShadow: glosses.secondary,
   },
   pillLabel: { textAlign: 'center' },
   // A compact button has no room for the indicator beside its label.

@@ -85,7 +85,7 @@ export const shadows = {
   floating: '0 4px 12px rgba(16, 24, 40, 0.25)',
 };
 
-// Inset shadows, which need no view of their own. Android draws them from version 10.
+// Android draws inset shadows from version 10; before it, a button is flat.
 export const glosses = {
   primary: 'inset 0 16px 16px -4px #4A6378, inset 0 -16px 16px -4px #1B3144',
   secondary: 'inset 0 -28px 24px -6px #EBF5F4',

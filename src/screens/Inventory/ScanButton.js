@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import { Gloss } from '../../components/Gloss';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { ROUTES } from '../../config/routes';
-import { colors, glosses, shadows, sizes, spacing } from '../../theme';
+import { colors, shadows, sizes, spacing } from '../../theme';
 
 export const ScanButton = memo(function ScanButton() {
   const navigation = useNavigation();
@@ -12,8 +13,9 @@ export const ScanButton = memo(function ScanButton() {
     <Touchable
       aria-label="Scan item"
       onPress={() => navigation.navigate(ROUTES.lookup)}
-      style={styles.button}
+      style={[styles.button, styles.round]}
     >
+      <Gloss variant="primary" style={styles.round} />
       <Icon name="ScanBarcode" color="onPrimary" size={sizes.featureIcon} />
     </Touchable>
   );
@@ -27,8 +29,8 @@ const styles = StyleSheet.create({
     width: sizes.floatingButton,
     height: sizes.floatingButton,
     alignItems: 'center',
-    borderRadius: sizes.floatingButton / 2,
     backgroundColor: colors.primary,
-    boxShadow: `${shadows.floating}, ${glosses.primary}`,
+    boxShadow: shadows.floating,
   },
+  round: { borderRadius: sizes.floatingButton / 2 },
 });
