@@ -8,6 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { describeDueDate } from '../../domain/dateLabels';
 import { isOverdue } from '../../domain/dueDates';
 import { selectToday } from '../../store/deviceSlice';
+import { selectScreenState } from '../../store/queries';
 import { useRemainingLoansQuery } from '../../store/subjects/carts';
 import { formatCount, formatNumber } from '../../utils/text';
 
@@ -84,14 +85,19 @@ function createCard({ borrowerKey, borrower, loanCount, items }) {
   ].filter(Boolean);
 }
 
+/** `data` would keep the previous list's borrowers through a skip. */
+function selectCurrentState(query) {
+  return selectScreenState({ ...query, data: query.currentData });
+}
+
 /** For a SegmentList: a card of what else each borrower on the return list has out. */
 export function useRemainingLoanCards(hasRows) {
   const { data: borrowers, isError } = useRemainingLoansQuery(undefined, {
     skip: !hasRows,
+    selectFromResult: selectCurrentState,
   });
-  const cards = useMemo(
+  return useMemo(
     () => (isError ? [ERROR_CARD] : borrowers?.map(createCard)),
     [borrowers, isError],
   );
-  return hasRows ? cards : undefined;
 }

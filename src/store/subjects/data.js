@@ -3,14 +3,25 @@ import { createBackup, getLastBackupAt } from '../../api/data/backups';
 import { deleteAllData } from '../../api/data/dataDeletion';
 import * as dataExports from '../../api/data/dataExports';
 import * as inventoryImport from '../../api/data/inventoryImport';
-import { refreshQueries, LOAN_START_EFFECTS, resetScreens } from '../effects';
-import { defineQuery, queries } from '../queries';
+import {
+  refreshQueries,
+  LOAN_START_EFFECTS,
+  requestNotificationPermission,
+  resetScreens,
+  updateReminders,
+} from '../effects';
+import { defineQuery, invalidateRecords, queries } from '../queries';
 
 // These take `services`, because a damaged database gives no context.
 export {
   archiveDamagedDatabase,
   prepareRestore,
 } from '../../api/data/backupRestore';
+
+/** Does not wait for an idle thread, since nothing on screen is stored any more. */
+function invalidateQueries({ dispatch }) {
+  dispatch(invalidateRecords());
+}
 
 function skipUnlessRestored(runEffect) {
   return call => call.result?.isRestored && runEffect(call);
@@ -27,9 +38,14 @@ export const DATA_OPERATIONS = {
   createBackup: [createBackup, refreshQueries],
   restoreBackup: [
     restoreBackup,
-    ...[resetScreens, ...LOAN_START_EFFECTS].map(skipUnlessRestored),
+    ...[
+      invalidateQueries,
+      resetScreens,
+      updateReminders,
+      requestNotificationPermission,
+    ].map(skipUnlessRestored),
   ],
-  deleteAllData: [deleteAllData, refreshQueries, resetScreens],
+  deleteAllData: [deleteAllData, invalidateQueries, resetScreens],
 };
 
 export const { useLastBackupAtQuery } = queries.injectEndpoints({
