@@ -1,5 +1,5 @@
 import { MAX_TEXT_LENGTH } from '../config/limits';
-import { listLetterVariants } from '../domain/search';
+import { foldText, listLetterVariants } from '../domain/search';
 import { toBorrowerKey } from '../domain/textKeys';
 import { executeWhereIn, insertRows } from './statements';
 
@@ -86,7 +86,7 @@ export async function deleteUnusedBorrower(execute, name) {
   }
 }
 
-/** A GLOB pattern that matches `key` literally, but for accents. */
+/** A GLOB pattern that matches `key` literally, but for precomposed accents. */
 function createNamePattern(key) {
   return key.replace(
     /[\p{L}*?[]/gu,
@@ -94,21 +94,21 @@ function createNamePattern(key) {
   );
 }
 
-/**
- * Names that contain `typedText`, whatever their accents; those with a word that
- * starts with it come first.
- */
+/** Names that match `typedText`; those with a word that starts with it come first. */
 export async function selectRecentBorrowers(execute, typedText) {
   // SQLite limits the length of a pattern.
   const key = toBorrowerKey(typedText).slice(0, MAX_TEXT_LENGTH);
   const pattern = createNamePattern(key);
+  // Character classes are slow, and an ASCII name needs none.
   const clauses = key
-    ? `WHERE borrower_key GLOB ?1
+    ? `WHERE CASE length(CAST(borrower_key AS BLOB))
+        WHEN length(borrower_key) THEN instr(borrower_key, ?3)
+        ELSE borrower_key GLOB ?1 END
       ORDER BY ' ' || borrower_key NOT GLOB ?2, sequence DESC`
     : 'ORDER BY sequence DESC';
   const rows = await execute(
     `SELECT name FROM borrowers ${clauses} LIMIT ${RECENT_BORROWER_COUNT}`,
-    key ? [`*${pattern}*`, `* ${pattern}*`] : [],
+    key ? [`*${pattern}*`, `* ${pattern}*`, foldText(key)] : [],
   );
   return rows.map(row => row.name);
 }

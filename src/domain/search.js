@@ -37,7 +37,7 @@ const FUSE_OPTIONS = {
 };
 
 /** Removes the differences that a search ignores. */
-function foldText(text) {
+export function foldText(text) {
   // NFKD would split an acute accent or a double prime, so they are folded first.
   const quotedText = text.replace(APOSTROPHE, "'").replace(QUOTATION_MARK, '"');
   if (!NON_ASCII_CHARACTER.test(quotedText)) {
