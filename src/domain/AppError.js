@@ -27,7 +27,7 @@ function isStorageError(error) {
 /** The sentence that tells the custodian what to do about an unexpected `error`. */
 export function describeRemedy(error) {
   return isStorageError(error)
-    ? "Check the phone's free storage and try again."
+    ? "Check the device's free storage and try again."
     : 'Try again, and if it keeps happening, close and reopen LendTag.';
 }
 
@@ -36,7 +36,7 @@ function describeFailure(error) {
     return "That couldn't be saved, so nothing was changed.";
   }
   return error instanceof TimeoutError
-    ? "The phone didn't answer in time."
+    ? "The device didn't answer in time."
     : 'Something went wrong.';
 }
 

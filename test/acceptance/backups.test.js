@@ -124,10 +124,10 @@ describe('"Restore a backup" on Import', () => {
     await chooseBackup(context, bytes);
     expectText(/^Backed up .*2027, 10:00/);
     for (const label of [
-      `Items: Backup ${tables.items.length}, This phone 2`,
-      `Checked out: Backup ${tables.active_loans.length}, This phone 0`,
-      `History: Backup ${tables.item_transactions.length}, This phone 0`,
-      `Sheets: Backup ${tables.approval_sheets.length}, This phone 0`,
+      `Items: Backup ${tables.items.length}, This device 2`,
+      `Checked out: Backup ${tables.active_loans.length}, This device 0`,
+      `History: Backup ${tables.item_transactions.length}, This device 0`,
+      `Sheets: Backup ${tables.approval_sheets.length}, This device 0`,
     ]) {
       expect(screen.getByLabelText(label)).toBeVisible();
     }

@@ -18,7 +18,7 @@ export function RestoreBackupCard() {
   }
 
   return (
-    <Card title="Moving from another phone?">
+    <Card title="Moving from another device?">
       {!action.error && (
         <AppText>
           A backup brings back every item, loan, sheet and setting, with the

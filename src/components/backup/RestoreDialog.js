@@ -56,7 +56,7 @@ function CountRow({ label, cells, variant, color, ...props }) {
 export function RestoreDialog({ backup, currentCounts, onClose }) {
   const columns = [
     { title: 'Backup', counts: backup.counts },
-    { title: 'This phone', counts: currentCounts },
+    { title: 'This device', counts: currentCounts },
   ].filter(column => column.counts);
   const cancelDialog = () => onClose(false);
 

@@ -23,7 +23,7 @@ const APP_FILE_MESSAGES = {
   backup:
     'This looks like a backup, not an equipment list. Tap Restore a backup and choose it there.',
   history: `This is LendTag's history export, which lists check-outs and check-ins. ${INVENTORY_FILE_INSTRUCTION}`,
-  request: `This is a check-out request, for an approver to read; its sheet is on the Requests tab of the phone that made it. ${INVENTORY_FILE_INSTRUCTION}`,
+  request: `This is a check-out request, for an approver to read; its sheet is on the Requests tab of the device that made it. ${INVENTORY_FILE_INSTRUCTION}`,
 };
 
 /** Refuses one of the app's other files: `backup`, `history` or `request`. */

@@ -17,7 +17,7 @@ const DATABASE_ERRORS = {
     message: 'Nothing has been changed. Check that LendTag is open only once.',
   },
   unresponsive: {
-    title: "The phone's storage stopped answering",
+    title: "The device's storage stopped answering",
     message:
       'Your last change may or may not have been saved. Retry, or close and reopen LendTag, then check it.',
   },
