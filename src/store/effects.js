@@ -7,11 +7,22 @@ import { DETAIL_TAG, LIST_TAG, queries } from './queries';
 // An effect runs after its operation, with `{ dispatch, context, argument,
 // result, hasSucceeded }`. It is not awaited, so it never delays a commit.
 
+async function waitUntilRendered({ dispatch, context }) {
+  const { clock } = context.services;
+  await clock.waitUntilIdle();
+  // The thread is also idle while a screen waits for the read of its record.
+  const runningQueries = dispatch(queries.util.getRunningQueriesThunk());
+  if (runningQueries.length > 0) {
+    await Promise.all(runningQueries);
+    await clock.waitUntilIdle();
+  }
+}
+
 /** Rereads the screen's own record now, and the lists once the result is shown. */
-export async function refreshQueries({ dispatch, context }) {
-  dispatch(queries.util.invalidateTags([DETAIL_TAG]));
-  await context.services.clock.waitUntilIdle();
-  dispatch(queries.util.invalidateTags([LIST_TAG]));
+export async function refreshQueries(call) {
+  call.dispatch(queries.util.invalidateTags([DETAIL_TAG]));
+  await waitUntilRendered(call);
+  call.dispatch(queries.util.invalidateTags([LIST_TAG]));
 }
 
 export function updateReminders({ context }) {
@@ -32,7 +43,7 @@ export async function requestNotificationPermission({ context }) {
 /** Lets the screen show the operation's result before `runEffect` starts. */
 function deferEffect(runEffect) {
   return async call => {
-    await call.context.services.clock.waitUntilIdle();
+    await waitUntilRendered(call);
     await runEffect(call);
   };
 }

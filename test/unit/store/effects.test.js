@@ -191,26 +191,36 @@ test.each(
   },
 );
 
-test('a commit rereads the open item at once, and the lists when the thread is idle', async () => {
-  const context = await createSeededContext(['A']);
-  await scanTags(context, 'check_out', ['A']);
-  const { screens, runOperation } = await launchApp(context);
-  const [itemQuery] = screens.openItem(getItemId(context, 'A'));
-  const [listQuery] = screens.openList('checked_out', '');
-  const listRows = () => listQuery.getCachedData().pages[0].rows;
-  await waitUntilIdle();
-  let resolveIdle;
-  const idlePromise = new Promise(resolve => {
-    resolveIdle = resolve;
-  });
-  context.services.clock.waitUntilIdle = () => idlePromise;
+test.each([
+  ['busy', false],
+  ['idle', true],
+])(
+  'a commit rereads the open item with the thread %s, and the lists in the next idle period',
+  async (_, isIdleDuringRead) => {
+    const context = await createSeededContext(['A']);
+    await scanTags(context, 'check_out', ['A']);
+    const { screens, runOperation } = await launchApp(context);
+    const [itemQuery] = screens.openItem(getItemId(context, 'A'));
+    const [listQuery] = screens.openList('checked_out', '');
+    const listRows = () => listQuery.getCachedData().pages[0].rows;
+    await waitUntilIdle();
+    let resolveIdle;
+    const idlePromise = new Promise(resolve => {
+      resolveIdle = resolve;
+    });
+    let isIdle = isIdleDuringRead;
+    context.services.clock.waitUntilIdle = async () => {
+      await (isIdle || idlePromise);
+      isIdle = false;
+    };
 
-  await runOperation('checkOutItems', DEFAULT_DETAILS);
-  expect(itemQuery.getCachedData().status).toBe('checked_out');
-  expect(listRows()).toEqual([]);
+    await runOperation('checkOutItems', DEFAULT_DETAILS);
+    expect(itemQuery.getCachedData().status).toBe('checked_out');
+    expect(listRows()).toEqual([]);
 
-  resolveIdle();
-  await waitUntilIdle();
-  expect(listRows()).toMatchObject([{ assetTag: 'A' }]);
-  expect(context.services.notifications.listScheduled()).not.toEqual([]);
-});
+    resolveIdle();
+    await waitUntilIdle();
+    expect(listRows()).toMatchObject([{ assetTag: 'A' }]);
+    expect(context.services.notifications.listScheduled()).not.toEqual([]);
+  },
+);
