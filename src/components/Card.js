@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, shadows, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
@@ -21,7 +22,11 @@ export function Card({ title, style, children }) {
 }
 
 /** A Column with a grey label over a bold `value`, or over `children`. */
-export function LabeledValue({ label, value, children }) {
+export const LabeledValue = memo(function LabeledValue({
+  label,
+  value,
+  children,
+}) {
   return (
     <Column minWidth={sizes.narrowColumn}>
       <AppText variant="label" color="secondary">
@@ -30,7 +35,7 @@ export function LabeledValue({ label, value, children }) {
       {children ?? <AppText variant="strong">{value}</AppText>}
     </Column>
   );
-}
+});
 
 export const cardStyles = StyleSheet.create({
   surface: {

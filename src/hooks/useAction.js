@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { showErrorToast } from '../shell/toasts';
 import { useBusyState } from './useBusyState';
 import { useServices } from './useRuntime';
@@ -45,5 +45,8 @@ export function useAction({ hasBusyState = true } = {}) {
     [logger, hasBusyState, trackTask],
   );
 
-  return { runTask, isRunning, isBusy, error, clearError };
+  return useMemo(
+    () => ({ runTask, isRunning, isBusy, error, clearError }),
+    [runTask, isRunning, isBusy, error, clearError],
+  );
 }

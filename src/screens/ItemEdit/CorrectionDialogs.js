@@ -8,6 +8,7 @@ import { DialogFrame } from '../../components/dialogs/DialogFrame';
 import { FormTextField } from '../../components/fields';
 import { Stack } from '../../components/layout';
 import { OptionGroup } from '../../components/OptionGroup';
+import { withForm } from '../../components/withForm';
 import { CONDITION_LABELS } from '../../domain/conditions';
 import { borrowerSchema, conditionSchema } from '../../domain/schemas';
 import { useBorrowerHintsQuery } from '../../store/subjects/carts';
@@ -29,11 +30,14 @@ function FormDialog({ title, form, onClose, children }) {
   );
 }
 
-export function BorrowerDialog({ borrower, onClose }) {
-  const form = useForm({
+function useBorrowerForm({ borrower }) {
+  return useForm({
     defaultValues: { borrower },
     resolver: yupResolver(borrowerSchema),
   });
+}
+
+function BorrowerForm({ borrower, form, onClose }) {
   const typedName = useWatch({ control: form.control, name: 'borrower' });
   const { names = [] } =
     useBorrowerHintsQuery(typedName === borrower ? '' : typedName).data ?? {};
@@ -59,11 +63,16 @@ export function BorrowerDialog({ borrower, onClose }) {
   );
 }
 
-export function ConditionDialog({ condition, onClose }) {
-  const form = useForm({
+export const BorrowerDialog = withForm(useBorrowerForm, BorrowerForm);
+
+function useConditionForm({ condition }) {
+  return useForm({
     defaultValues: { condition, note: '' },
     resolver: yupResolver(conditionSchema),
   });
+}
+
+function ConditionForm({ form, onClose }) {
   return (
     <FormDialog title="Change condition" form={form} onClose={onClose}>
       <OptionGroup
@@ -83,5 +92,7 @@ export function ConditionDialog({ condition, onClose }) {
     </FormDialog>
   );
 }
+
+export const ConditionDialog = withForm(useConditionForm, ConditionForm);
 
 const styles = StyleSheet.create({ body: { padding: spacing.lg } });

@@ -3,6 +3,7 @@ import { ActionBar } from '../../components/ActionBar';
 import { Button, ButtonRow } from '../../components/buttons';
 import { RecordLoader } from '../../components/EmptyState';
 import { Screen, ScrollBody } from '../../components/Screen';
+import { withForm } from '../../components/withForm';
 import { useItemQuery } from '../../store/subjects/items';
 import { HistoryList } from './HistoryList';
 import { ItemFields } from './ItemFields';
@@ -32,7 +33,7 @@ const ItemBody = memo(function ItemBody({ item, runTask, ...fieldProps }) {
   );
 });
 
-const ItemEditor = memo(function ItemEditor({ item, form }) {
+function ItemEditor({ item, form }) {
   const { action, hasChanges, exitScreen, submitForm } = useItemSave(form, {
     itemId: item.id,
   });
@@ -62,12 +63,13 @@ const ItemEditor = memo(function ItemEditor({ item, form }) {
       </ActionBar>
     </>
   );
-});
-
-/** Keeps the renders of `useForm`, at mount and on submit, from reaching the editor. */
-function ItemForm({ item }) {
-  return <ItemEditor item={item} form={useItemForm(item)} />;
 }
+
+function useStoredItemForm({ item }) {
+  return useItemForm(item);
+}
+
+const ItemForm = withForm(useStoredItemForm, ItemEditor);
 
 function StoredItemScreen({ itemId }) {
   const query = useItemQuery(itemId);

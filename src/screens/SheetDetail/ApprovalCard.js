@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Card, LabeledValue } from '../../components/Card';
@@ -7,7 +8,7 @@ import { selectToday } from '../../store/deviceSlice';
 import { sizes } from '../../theme';
 import { capitalizeText } from '../../utils/text';
 
-function SignatureImage({ label, png }) {
+const SignatureImage = memo(function SignatureImage({ label, png }) {
   return (
     png && (
       <LabeledValue label={label}>
@@ -21,7 +22,7 @@ function SignatureImage({ label, png }) {
       </LabeledValue>
     )
   );
-}
+});
 
 export function ApprovalCard({ sheet }) {
   const today = useSelector(selectToday);

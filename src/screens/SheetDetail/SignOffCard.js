@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useImperativeHandle, useRef, useState } from 'react';
+import { memo, useImperativeHandle, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { TextButton } from '../../components/buttons';
 import { Card } from '../../components/Card';
@@ -10,26 +10,20 @@ import { signOffSchema } from '../../domain/sheetSchemas';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { SignatureField } from './SignatureField';
 
-/**
- * The approver's name and the signatures. `ref.submitForm(onValid, onInvalid)`
- * reads the pads and validates, and `ref.getApproverName()` gives what is typed.
- */
-export function SignOffCard({ ref, sheet, onDrawingChange }) {
+const SignOffFields = memo(function SignOffFields({
+  ref,
+  form,
+  hasName,
+  signatureError,
+  borrowerSignatureError,
+  damageWarning,
+  onDrawingChange,
+}) {
   const approverFieldRef = useRef(null);
   const borrowerFieldRef = useRef(null);
   const [hasBorrowerPad, setHasBorrowerPad] = useState(false);
   const [signedFields, setSignedFields] = useState({});
-  const form = useForm({
-    defaultValues: { approverName: '' },
-    resolver: yupResolver(signOffSchema),
-    shouldFocusError: false,
-  });
-  const { dirtyFields, errors } = form.formState;
-  const damageWarning = describeDamagedRows(sheet.items);
-  useUnsavedChangesGuard(
-    Boolean(dirtyFields.approverName) ||
-      Object.values(signedFields).includes(true),
-  );
+  useUnsavedChangesGuard(hasName || Object.values(signedFields).includes(true));
 
   useImperativeHandle(ref, () => ({
     getApproverName: () => form.getValues('approverName'),
@@ -51,7 +45,6 @@ export function SignOffCard({ ref, sheet, onDrawingChange }) {
     }
 
     return {
-      errorMessage: errors[fieldName]?.message,
       // A pad that restarts during a stroke never reports that stroke's end.
       onClear() {
         onDrawingChange(false);
@@ -78,6 +71,7 @@ export function SignOffCard({ ref, sheet, onDrawingChange }) {
       <SignatureField
         ref={approverFieldRef}
         label="Signature"
+        errorMessage={signatureError}
         {...getSignatureProps('signaturePng')}
       />
       {hasBorrowerPad ? (
@@ -86,6 +80,7 @@ export function SignOffCard({ ref, sheet, onDrawingChange }) {
           label="Borrower's signature (optional)"
           activateLabel="Tap to sign as the borrower"
           clearLabel="Clear borrower's signature"
+          errorMessage={borrowerSignatureError}
           {...getSignatureProps('borrowerSignaturePng')}
         />
       ) : (
@@ -95,5 +90,28 @@ export function SignOffCard({ ref, sheet, onDrawingChange }) {
         />
       )}
     </Card>
+  );
+});
+
+/**
+ * The approver's name and the signatures. `ref.submitForm(onValid, onInvalid)`
+ * reads the pads and validates, and `ref.getApproverName()` gives what is typed.
+ */
+export function SignOffCard({ sheet, ...props }) {
+  const form = useForm({
+    defaultValues: { approverName: '' },
+    resolver: yupResolver(signOffSchema),
+    shouldFocusError: false,
+  });
+  const { dirtyFields, errors } = form.formState;
+  return (
+    <SignOffFields
+      form={form}
+      hasName={Boolean(dirtyFields.approverName)}
+      signatureError={errors.signaturePng?.message}
+      borrowerSignatureError={errors.borrowerSignaturePng?.message}
+      damageWarning={describeDamagedRows(sheet.items)}
+      {...props}
+    />
   );
 }
