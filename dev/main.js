@@ -12,6 +12,14 @@ const { requestIdleCallback } = window;
 window.requestIdleCallback &&= (callback, options) =>
   requestIdleCallback(callback, { timeout: IDLE_TIMEOUT_MS, ...options });
 
+// A phone has no caret outside a focused field. Chromium keeps one, and searches
+// the document for its position after each layout once its field is removed.
+document.addEventListener('focusout', ({ target }) => {
+  if (target !== document.activeElement) {
+    document.getSelection().removeAllRanges();
+  }
+});
+
 const services = createBrowserServices();
 let appRoot;
 
