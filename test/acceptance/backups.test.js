@@ -9,6 +9,7 @@ import {
   launchApp,
   pressButtons,
   pressControl,
+  queryBusyButton,
   restartApp,
   runInApp,
   startApp,
@@ -254,4 +255,11 @@ describe('the damaged-database screen', () => {
     expectText('No items yet');
     expect(queryRows(context, 'SELECT id FROM items')).toEqual([]);
   });
+});
+
+test('"Restore a backup" is not busy while its dialog is open', async () => {
+  await chooseBackup(await startApp({ items }), bytes);
+
+  expect(screen.getByRole('button', { name: 'Restore' })).toBeVisible();
+  expect(queryBusyButton()).toBeNull();
 });

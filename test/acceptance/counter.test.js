@@ -10,6 +10,7 @@ import {
   fillCart,
   pressButtons,
   pressControl,
+  queryBusyButton,
   restartApp,
   runInApp,
   scanCodes,
@@ -228,18 +229,46 @@ test('the camera is collapsed and paused while the keyboard is open', async () =
   expect(isCameraPaused()).toBe(false);
 });
 
-test('"Get approval" is the only busy button while its dialog is open', async () => {
-  const context = await startApp({ items });
-  const queryBusyButton = () =>
-    screen.queryByRole('button', { busy: true, includeHiddenElements: true });
-  await fillCart(context, TAG_A);
+test.each([
+  ['Get approval', [], 'Create approval sheet'],
+  [CHECK_OUT_NOW, ['UNKNOWN-1'], '1 scan was not added'],
+])(
+  '%s is not busy while its dialog is open',
+  async (buttonName, codes, dialogText) => {
+    const context = await startApp({ items });
+    await fillCart(context, TAG_A, ...codes);
 
-  await pressControl('Get approval');
+    await pressControl(buttonName);
 
-  expect(queryBusyButton()).toHaveTextContent('Get approval');
-  await pressControl('Close');
-  expect(queryBusyButton()).toBeNull();
-});
+    expectText(dialogText);
+    expect(queryBusyButton()).toBeNull();
+  },
+);
+
+test.each([
+  ['Get approval', ['Create approval sheet']],
+  [CHECK_OUT_NOW, []],
+])(
+  'only %s is busy until its commit fails',
+  async (buttonName, optionNames) => {
+    const context = await startApp({ items });
+    const { databaseFile } = context.services;
+    await fillCart(context, TAG_A);
+    let rejectStatement;
+    databaseFile.beforeExecute = () =>
+      new Promise((_, reject) => {
+        databaseFile.beforeExecute = null;
+        rejectStatement = reject;
+      });
+
+    await pressButtons(buttonName, ...optionNames);
+    expect(queryBusyButton()).toHaveTextContent(buttonName);
+    await runInApp(() => rejectStatement(new Error('disk I/O error')));
+
+    expect(queryBusyButton()).toBeNull();
+    expectText('Cart · 1 item');
+  },
+);
 
 test('the camera adds nothing under a question about the cart', async () => {
   const context = await startApp({ items: ['T-1', 'T-2'] });

@@ -138,6 +138,14 @@ export async function fillCart(context, ...codes) {
   await scanCodes(context, ...codes);
 }
 
+/** Also finds a button that a dialog covers. */
+export function queryBusyButton() {
+  return screen.queryByRole('button', {
+    busy: true,
+    includeHiddenElements: true,
+  });
+}
+
 export function expectText(text) {
   expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
 }

@@ -1,11 +1,12 @@
 import { useEffect, useRef } from 'react';
-import { useDialogs } from '../../hooks/useDialogs';
+import { useDialogs, useIsDialogOpen } from '../../hooks/useDialogs';
 import { Button } from '../buttons';
 import { RestoreDialog } from './RestoreDialog';
 
 /** Runs `onRestore(confirmRestore)` as a task of `action`. */
 export function RestoreButton({ action, variant, onRestore }) {
   const { openDialog } = useDialogs();
+  const isDialogOpen = useIsDialogOpen();
   const isMounted = useRef(false);
 
   useEffect(() => {
@@ -23,7 +24,7 @@ export function RestoreButton({ action, variant, onRestore }) {
     <Button
       label="Restore a backup"
       variant={variant}
-      isBusy={action.isBusy}
+      isBusy={action.isBusy && !isDialogOpen}
       onPress={() => action.runTask(() => onRestore(confirmRestore))}
     />
   );

@@ -1,4 +1,4 @@
-import { memo, useCallback, useState } from 'react';
+import { memo, useCallback, useEffect, useState } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -90,7 +90,9 @@ function DetailsPanel({ details, isCameraDenied }) {
  */
 export function CartBody({ session, details, children, ...listProps }) {
   const { cart, mode, isCameraDenied, action } = session;
+  const { clearError } = action;
   const { editCart } = useCartEditor();
+  useEffect(clearError, [clearError, cart.rows.length]);
   // Manual opens on rows that were in the cart before this visit.
   const [hasUnseenRows] = useState(mode === 'manual' && isCartWaiting(cart));
   const cartList = <CartList cart={cart} {...listProps} />;

@@ -54,7 +54,7 @@ function CartForm({ schema, readTime, ...props }) {
  */
 export function CartScreen({ cartType, sheetId, title, schema, Content }) {
   const query = useCartQuery(cartType, { selectFromResult: selectCartState });
-  const action = useAction();
+  const action = useAction({ hasBusyState: false });
   const isCameraDenied = useSelector(selectPermissions).camera === 'denied';
   const [chosenMode, setChosenMode] = useState(null);
   const mode = isCameraDenied ? 'manual' : chosenMode ?? query.data?.inputMode;

@@ -4,11 +4,11 @@ import { useWatch } from 'react-hook-form';
 import { Button } from '../../components/buttons';
 import { CartBody } from '../../components/cart/CartBody';
 import { CartScreen } from '../../components/cart/CartScreen';
+import { CommitButton } from '../../components/cart/CommitButton';
 import {
   LocationField,
   useLocationHint,
 } from '../../components/cart/LocationField';
-import { useCartCommit } from '../../components/cart/useCartCommit';
 import { IconText } from '../../components/IconText';
 import { locationSchema } from '../../domain/schemas';
 import { useOperations } from '../../hooks/useRuntime';
@@ -23,7 +23,6 @@ const MAX_BUTTON_LOCATION_LENGTH = 10;
 function CheckinContent({ session }) {
   const navigation = useNavigation();
   const operations = useOperations();
-  const createHandler = useCartCommit(session);
   const { control } = session.form;
   const rowCount = session.cart.rows.length;
   const remainingLoanCards = useRemainingLoanCards(rowCount > 0);
@@ -65,12 +64,12 @@ function CheckinContent({ session }) {
         aria-expanded={hasField}
         onPress={() => setIsLocationOpen(!isLocationOpen)}
       />
-      <Button
+      <CommitButton
         label={`Check in ${
           rowCount > 0 ? formatCount(rowCount, 'item') : 'items'
         }`}
-        isBusy={session.action.isBusy}
-        onPress={createHandler(checkInList)}
+        session={session}
+        task={checkInList}
       />
     </CartBody>
   );

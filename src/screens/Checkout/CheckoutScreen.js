@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { Button } from '../../components/buttons';
 import { CartBody } from '../../components/cart/CartBody';
 import { CartItemRow } from '../../components/cart/CartItemRow';
 import { CartScreen } from '../../components/cart/CartScreen';
+import { CommitButton } from '../../components/cart/CommitButton';
 import { LoanDetailsCard } from '../../components/cart/LoanDetailsCard';
-import { useCartCommit } from '../../components/cart/useCartCommit';
 import { ROUTES } from '../../config/routes';
 import { checkoutSchema } from '../../domain/schemas';
 import { useDialogs } from '../../hooks/useDialogs';
@@ -35,8 +33,6 @@ function CheckoutContent({ session }) {
   const operations = useOperations();
   const preloadData = usePreloadData();
   const { chooseOption } = useDialogs();
-  const createHandler = useCartCommit(session);
-  const [isApproving, setIsApproving] = useState(false);
 
   async function checkOutCart(values) {
     const { commitId, loanCount, borrower } = await operations.checkOutItems(
@@ -77,22 +73,12 @@ function CheckoutContent({ session }) {
     await openSheet(await operations.createDraftSheet(values));
   }
 
-  async function requestApproval(values) {
-    const choice = await chooseOption({
-      title: 'Get approval',
-      options: APPROVAL_OPTIONS,
-    });
-    if (choice) {
-      await (choice === 'request' ? createRequest : createDraft)(values);
-    }
+  function chooseApproval() {
+    return chooseOption({ title: 'Get approval', options: APPROVAL_OPTIONS });
   }
 
-  async function startApproval() {
-    if (!session.action.isRunning()) {
-      setIsApproving(true);
-      await createHandler(requestApproval)();
-      setIsApproving(false);
-    }
+  function requestApproval(values, choice) {
+    return choice === 'request' ? createRequest(values) : createDraft(values);
   }
 
   return (
@@ -107,17 +93,18 @@ function CheckoutContent({ session }) {
         />
       }
     >
-      <Button
+      <CommitButton
         label="Get approval"
         variant="secondary"
         isCompact
-        isBusy={session.action.isBusy && isApproving}
-        onPress={startApproval}
+        session={session}
+        prompt={chooseApproval}
+        task={requestApproval}
       />
-      <Button
+      <CommitButton
         label={joinDetails(['Check out now', session.cart.rows.length])}
-        isBusy={session.action.isBusy && !isApproving}
-        onPress={createHandler(checkOutCart)}
+        session={session}
+        task={checkOutCart}
       />
     </CartBody>
   );

@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
-import { Button } from '../../components/buttons';
 import { CartBody } from '../../components/cart/CartBody';
 import { useCartEditor } from '../../components/cart/CartContext';
 import { CartItemRow } from '../../components/cart/CartItemRow';
 import { CartScreen } from '../../components/cart/CartScreen';
+import { CommitButton } from '../../components/cart/CommitButton';
 import { LoanDetailsCard } from '../../components/cart/LoanDetailsCard';
-import { useCartCommit } from '../../components/cart/useCartCommit';
 import { checkoutSchema } from '../../domain/schemas';
 import { useOperations } from '../../hooks/useRuntime';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
@@ -18,7 +17,6 @@ function DraftEditContent({ session }) {
   const { rows, rejectedScans } = session.cart;
   const { sheetId } = useCartEditor();
   const { updateDraftSheet } = useOperations();
-  const createHandler = useCartCommit(session);
   const { control } = session.form;
   const { isDirty } = useFormState({ control });
   const idList = getIds([...rows, ...rejectedScans]).join();
@@ -43,10 +41,10 @@ function DraftEditContent({ session }) {
         />
       }
     >
-      <Button
+      <CommitButton
         label={joinDetails(['Save draft', rows.length])}
-        isBusy={session.action.isBusy}
-        onPress={createHandler(saveDraft)}
+        session={session}
+        task={saveDraft}
       />
     </CartBody>
   );

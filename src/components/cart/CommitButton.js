@@ -1,22 +1,23 @@
-import { useEffect } from 'react';
 import { getRejectedScanName } from '../../domain/cartLabels';
 import { formatItemLabel } from '../../domain/itemStatus';
+import { useBusyState } from '../../hooks/useBusyState';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useOperations } from '../../hooks/useRuntime';
 import { formatCount, formatList } from '../../utils/text';
+import { Button } from '../buttons';
 import { useCartEditor } from './CartContext';
 
 /**
- * Returns `createHandler(task)`, which gives a press handler that validates
- * `form`, asks about scans that were not added, and runs `task(values)`.
+ * Validates the form of `session`, asks about scans that were not added, and
+ * runs `task(values, answer)` unless the `answer` of `prompt` is falsy. It is
+ * busy only while `task` runs.
  */
-export function useCartCommit({ cart, form, action }) {
-  const { clearError } = action;
+export function CommitButton({ session, prompt = () => true, task, ...props }) {
+  const { cart, form, action } = session;
+  const { isBusy, trackTask } = useBusyState();
   const { getCart, getRejectedScans } = useOperations();
   const { hasPendingEdit } = useCartEditor();
   const { confirmAction } = useDialogs();
-
-  useEffect(clearError, [clearError, cart.rows.length]);
 
   async function confirmRejectedScans() {
     if (cart.rejectedScans.length === 0 && !hasPendingEdit()) {
@@ -44,12 +45,18 @@ export function useCartCommit({ cart, form, action }) {
     );
   }
 
-  return function createHandler(task) {
-    const submitForm = form.handleSubmit(async values => {
-      if (await confirmRejectedScans()) {
-        await task(values);
-      }
-    });
-    return () => action.runTask(submitForm);
-  };
+  const submitForm = form.handleSubmit(async values => {
+    const answer = (await confirmRejectedScans()) && (await prompt());
+    if (answer) {
+      await trackTask(() => task(values, answer));
+    }
+  });
+
+  return (
+    <Button
+      isBusy={isBusy}
+      onPress={() => action.runTask(submitForm)}
+      {...props}
+    />
+  );
 }
