@@ -13,8 +13,8 @@ export const ITEM_VIEW_COLUMNS = `items.id AS id, items.name AS name,
   borrowers.name AS borrower, checkouts.location_text AS loanLocationText,
   ${ITEM_SHEET_COLUMNS}`;
 
-const ITEMS_WITH_LOANS = `items
-  LEFT JOIN active_loans loans ON loans.item_id = items.id`;
+export const LOAN_JOIN =
+  'LEFT JOIN active_loans loans ON loans.item_id = items.id';
 
 /** Follows a FROM clause that has `items` and `loans`. */
 export const ITEM_VIEW_JOINS = `
@@ -24,4 +24,4 @@ export const ITEM_VIEW_JOINS = `
   LEFT JOIN sheet_assignments assignments ON assignments.item_id = items.id
   LEFT JOIN approval_sheets sheets ON sheets.id = assignments.sheet_id`;
 
-export const ITEM_VIEW_TABLES = `${ITEMS_WITH_LOANS} ${ITEM_VIEW_JOINS}`;
+export const ITEM_VIEW_TABLES = `items ${LOAN_JOIN} ${ITEM_VIEW_JOINS}`;

@@ -1,10 +1,14 @@
-import { ITEM_VIEW_COLUMNS, ITEM_VIEW_TABLES } from './itemView';
+import {
+  ITEM_VIEW_COLUMNS,
+  ITEM_VIEW_JOINS,
+  ITEM_VIEW_TABLES,
+  LOAN_JOIN,
+} from './itemView';
 import { listPositionColumns, toPositionColumns } from './positions';
 import { executeWhereIn, insertRows } from './statements';
 
-/** Replaces the sheet's rows with copies of `items`, and assigns those to it. */
-export async function replaceSheetItems(execute, sheetId, items) {
-  await execute('DELETE FROM sheet_items WHERE sheet_id = ?', [sheetId]);
+/** Adds copies of `items` as the sheet's rows, and assigns those items to it. */
+export async function insertSheetItems(execute, sheetId, items) {
   await insertRows(
     execute,
     'sheet_items',
@@ -21,6 +25,11 @@ export async function replaceSheetItems(execute, sheetId, items) {
     'sheet_assignments',
     items.map(item => ({ item_id: item.id, sheet_id: sheetId })),
   );
+}
+
+export async function replaceSheetItems(execute, sheetId, items) {
+  await execute('DELETE FROM sheet_items WHERE sheet_id = ?', [sheetId]);
+  await insertSheetItems(execute, sheetId, items);
 }
 
 export function deleteSheetItems(execute, sheetId, itemIds) {
@@ -72,12 +81,26 @@ export function selectAssignedItems(execute, sheetId) {
   );
 }
 
-/** Current views of the items that the sheet lists and that still exist. */
-export function selectListedItems(execute, sheetId) {
-  return execute(
-    `SELECT ${ITEM_VIEW_COLUMNS} FROM sheet_items CROSS JOIN ${ITEM_VIEW_TABLES}
-      WHERE sheet_items.sheet_id = ? AND items.id = sheet_items.item_id`,
+/** The sheet's rows in order, each with the view of its `item`, or null if deleted. */
+export async function selectSheetRows(execute, sheetId) {
+  const rows = await execute(
+    `SELECT sheet_items.item_id AS listedId, sheet_items.item_name AS listedName,
+        sheet_items.asset_tag AS listedTag,
+        assignments.sheet_id IS sheet_items.sheet_id AS isAssigned,
+        ${ITEM_VIEW_COLUMNS}
+      FROM sheet_items LEFT JOIN items ON items.id = sheet_items.item_id
+        ${LOAN_JOIN} ${ITEM_VIEW_JOINS}
+      WHERE sheet_items.sheet_id = ? ORDER BY sheet_items.sequence`,
     [sheetId],
+  );
+  return rows.map(
+    ({ listedId, listedName, listedTag, isAssigned, ...item }) => ({
+      id: listedId,
+      name: listedName,
+      assetTag: listedTag,
+      isAssigned,
+      item: item.id && item,
+    }),
   );
 }
 

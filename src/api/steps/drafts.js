@@ -1,5 +1,9 @@
 import { recordBorrower } from '../../db/borrowers';
-import { replaceSheetItems, selectAssignedItems } from '../../db/sheetItems';
+import {
+  insertSheetItems,
+  replaceSheetItems,
+  selectAssignedItems,
+} from '../../db/sheetItems';
 import { insertSheet } from '../../db/sheets';
 import { AppError } from '../../domain/AppError';
 import { isOverdue } from '../../domain/dueDates';
@@ -39,7 +43,7 @@ export async function insertDraft(context, execute, { items, details }) {
     borrower: await recordBorrower(execute, details.borrower),
     createdAt: getTimestamp(context),
   });
-  await replaceSheetItems(execute, sheetId, items);
+  await insertSheetItems(execute, sheetId, items);
   return sheetId;
 }
 

@@ -1,8 +1,4 @@
-import {
-  selectListedItems,
-  selectSheetCheckouts,
-  selectSheetItems,
-} from '../../db/sheetItems';
+import { selectSheetCheckouts, selectSheetRows } from '../../db/sheetItems';
 import { indexById } from '../../utils/arrays';
 
 /**
@@ -11,8 +7,7 @@ import { indexById } from '../../utils/arrays';
  * null once that is deleted; and its `checkout`, or null.
  */
 export async function attachRows(execute, sheet) {
-  const rows = (await selectSheetItems(execute, [sheet.id])).get(sheet.id);
-  const items = indexById(await selectListedItems(execute, sheet.id));
+  const rows = await selectSheetRows(execute, sheet.id);
   const checkouts = indexById(
     sheet.checkoutCount > 0
       ? await selectSheetCheckouts(execute, sheet.id)
@@ -20,10 +15,9 @@ export async function attachRows(execute, sheet) {
   );
 
   function completeRow(row) {
-    const item = items.get(row.id) ?? null;
     const checkout = checkouts.get(row.id) ?? null;
-    const { name, assetTag } = sheet.state === 'draft' ? item : row;
-    return { ...row, name, assetTag, item, checkout };
+    const { name, assetTag } = sheet.state === 'draft' ? row.item : row;
+    return { ...row, name, assetTag, checkout };
   }
 
   return { ...sheet, items: rows.map(completeRow) };
