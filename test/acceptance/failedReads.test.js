@@ -50,6 +50,7 @@ test('a failed read after Submit shows Retry in place of the draft', async () =>
   expect(queryRows(context, 'SELECT state FROM approval_sheets')).toEqual([
     { state: 'pending' },
   ]);
+  expectText('SH-0001 submitted. Its items are reserved.');
   expectText("This couldn't be loaded");
   expect(screen.queryByRole('button', { name: /^Submit/ })).toBeNull();
   expect(listLogLines(context)).toContain('sheetQuery: disk I/O error');

@@ -3,13 +3,14 @@ import { formatWeekdayDate } from '../../domain/dateLabels';
 import { formatItemLabel } from '../../domain/itemStatus';
 import { toBorrowerKey } from '../../domain/textKeys';
 import { useDialogs } from '../../hooks/useDialogs';
+import { useResultToast } from '../../hooks/useResultToast';
 import { useOperations } from '../../hooks/useRuntime';
-import { showToast } from '../../shell/toasts';
 import { BorrowerDialog, ConditionDialog } from './CorrectionDialogs';
 
 /** The async tasks that correct `item` or its loan, each with its dialogs. */
 export function useCorrections(item) {
   const operations = useOperations();
+  const showResult = useResultToast();
   const { chooseOption, confirmAction, openDialog, pickDueDate } = useDialogs();
   const itemId = item.id;
 
@@ -42,7 +43,7 @@ export function useCorrections(item) {
         ...scope,
       });
       if (changeCount > 0) {
-        showToast(`Due date changed to ${formatWeekdayDate(dueDate)}.`);
+        await showResult(`Due date changed to ${formatWeekdayDate(dueDate)}.`);
       }
     }
   }
@@ -65,7 +66,7 @@ export function useCorrections(item) {
         ...values,
         ...scope,
       });
-      showToast(`Borrower changed to ${borrower}.`);
+      await showResult(`Borrower changed to ${borrower}.`);
     }
   }
 
@@ -75,7 +76,9 @@ export function useCorrections(item) {
     });
     if (values && (values.note || values.condition !== item.condition)) {
       await operations.changeCondition({ itemId, ...values });
-      showToast(`Condition set to ${CONDITION_LABELS[values.condition]}.`);
+      await showResult(
+        `Condition set to ${CONDITION_LABELS[values.condition]}.`,
+      );
     }
   }
 
@@ -98,13 +101,13 @@ export function useCorrections(item) {
     });
     if (isConfirmed) {
       await operations.markItemLost({ itemId, ...scope });
-      showToast(`Marked ${allItems || item.name} as lost.`);
+      await showResult(`Marked ${allItems || item.name} as lost.`);
     }
   }
 
   async function undoLoss() {
     await operations.undoLoss(itemId);
-    showToast(`${item.name} is with ${item.lostBy} again.`);
+    await showResult(`${item.name} is with ${item.lostBy} again.`);
   }
 
   return { changeDueDate, changeBorrower, changeCondition, markLost, undoLoss };

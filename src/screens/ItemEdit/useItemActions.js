@@ -11,6 +11,7 @@ import {
 } from '../../domain/sheetLabels';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useOpenCart } from '../../hooks/useOpenCart';
+import { useResultToast } from '../../hooks/useResultToast';
 import { useOperations } from '../../hooks/useRuntime';
 import { showToast } from '../../shell/toasts';
 import { mapValues } from '../../utils/objects';
@@ -65,6 +66,7 @@ function listMoreOptions(item) {
 export function useItemActions({ item, runTask, exitScreen }) {
   const navigation = useNavigation();
   const operations = useOperations();
+  const showResult = useResultToast();
   const openCart = useOpenCart();
   const corrections = useCorrections(item);
   const { chooseOption, confirmAction } = useDialogs();
@@ -84,13 +86,13 @@ export function useItemActions({ item, runTask, exitScreen }) {
       }));
     if (isConfirmed) {
       await operations.retireItem(itemId);
-      showToast(`Retired ${item.name}.`);
+      await showResult(`Retired ${item.name}.`);
     }
   }
 
   async function restoreItem() {
     await operations.restoreItem(itemId);
-    showToast(`${item.name} is available again.`);
+    await showResult(`${item.name} is available again.`);
   }
 
   async function deleteItem() {

@@ -1,7 +1,7 @@
 import { formatItemLabel } from '../../domain/itemStatus';
 import { useDialogs } from '../../hooks/useDialogs';
+import { useResultToast } from '../../hooks/useResultToast';
 import { useOperations } from '../../hooks/useRuntime';
-import { showToast } from '../../shell/toasts';
 import { getIds } from '../../utils/arrays';
 import { formatCount, formatList } from '../../utils/text';
 
@@ -14,6 +14,7 @@ function describeUndo({ name, returnedBy }) {
 /** Returns `undoTransaction(row)`, which asks what to undo of a history row's commit. */
 export function useUndo() {
   const { listUndoableItems, undoCommit } = useOperations();
+  const showResult = useResultToast();
   const { chooseOption, confirmAction } = useDialogs();
 
   async function chooseItemIds({ commitId, itemId, type }) {
@@ -54,7 +55,7 @@ export function useUndo() {
     const itemIds = await chooseItemIds(row);
     if (itemIds) {
       await undoCommit({ commitId: row.commitId, itemIds });
-      showToast(`Undone for ${formatCount(itemIds.length, 'item')}.`);
+      await showResult(`Undone for ${formatCount(itemIds.length, 'item')}.`);
     }
   };
 }

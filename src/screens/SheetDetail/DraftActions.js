@@ -3,6 +3,7 @@ import { ButtonRow } from '../../components/buttons';
 import { TaskButton } from '../../components/TaskButton';
 import { ROUTES } from '../../config/routes';
 import { useDialogs } from '../../hooks/useDialogs';
+import { useResultToast } from '../../hooks/useResultToast';
 import { useOperations } from '../../hooks/useRuntime';
 import { closeScreen } from '../../shell/routing';
 import { showToast } from '../../shell/toasts';
@@ -10,12 +11,13 @@ import { showToast } from '../../shell/toasts';
 export function DraftActions({ sheet, action }) {
   const navigation = useNavigation();
   const operations = useOperations();
+  const showResult = useResultToast();
   const { confirmAction } = useDialogs();
   const { id: sheetId, number } = sheet;
 
   async function submitDraft() {
     await operations.submitSheet(sheetId);
-    showToast(`${number} submitted. Its items are reserved.`);
+    await showResult(`${number} submitted. Its items are reserved.`);
   }
 
   async function editDraft() {

@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { Button, ButtonRow } from '../../components/buttons';
 import { TaskButton } from '../../components/TaskButton';
 import { useDialogs } from '../../hooks/useDialogs';
+import { useResultToast } from '../../hooks/useResultToast';
 import { useOperations } from '../../hooks/useRuntime';
 import { showToast } from '../../shell/toasts';
 import { RejectDialog } from './RejectDialog';
@@ -9,13 +10,14 @@ import { RejectDialog } from './RejectDialog';
 /** `signOffRef` is the SignOffCard, and `listRef` the list that holds it. */
 export function PendingActions({ sheet, action, listRef, signOffRef }) {
   const operations = useOperations();
+  const showResult = useResultToast();
   const { openDialog } = useDialogs();
   const rejectionValues = useRef({ approverName: '', rejectionReason: '' });
   const { id: sheetId, number } = sheet;
 
   async function saveApproval(values) {
     await operations.approveSheet({ sheetId, values });
-    showToast(`${number} approved.`);
+    await showResult(`${number} approved.`);
   }
 
   function approveSheet() {
@@ -27,7 +29,7 @@ export function PendingActions({ sheet, action, listRef, signOffRef }) {
 
   async function saveRejection(values) {
     await operations.rejectSheet({ sheetId, values });
-    showToast(`${number} rejected. Its items are available.`);
+    await showResult(`${number} rejected. Its items are available.`);
   }
 
   function openRejectDialog() {

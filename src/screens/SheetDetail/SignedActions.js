@@ -6,14 +6,15 @@ import { isOverdue } from '../../domain/dueDates';
 import { describeCheckout } from '../../domain/loanLabels';
 import { canApplySheetAction } from '../../domain/sheetState';
 import { useDialogs } from '../../hooks/useDialogs';
+import { useResultToast } from '../../hooks/useResultToast';
 import { useOperations } from '../../hooks/useRuntime';
-import { showToast } from '../../shell/toasts';
 import { selectDefaultDueDate, selectToday } from '../../store/deviceSlice';
 import { CopyToCartButton } from './CopyToCartButton';
 
 /** For an approved, released or fulfilled sheet. */
 export function SignedActions({ sheet, action }) {
   const operations = useOperations();
+  const showResult = useResultToast();
   const { confirmAction, pickDueDate } = useDialogs();
   const today = useSelector(selectToday);
   const defaultDueDate = useSelector(selectDefaultDueDate);
@@ -40,7 +41,7 @@ export function SignedActions({ sheet, action }) {
       dueDate,
     });
     const tone = result.skippedItems.length > 0 ? 'warning' : 'success';
-    showToast(describeCheckout(result, today), tone);
+    await showResult(describeCheckout(result, today), tone);
   }
 
   const confirmRelease = () =>
@@ -53,7 +54,7 @@ export function SignedActions({ sheet, action }) {
 
   async function releaseItems() {
     await operations.releaseSheet(sheet.id);
-    showToast(`The items of ${sheet.number} are released.`);
+    await showResult(`The items of ${sheet.number} are released.`);
   }
 
   return (

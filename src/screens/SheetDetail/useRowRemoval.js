@@ -4,12 +4,13 @@ import {
   isLastSheetItem,
 } from '../../domain/sheetLabels';
 import { useDialogs } from '../../hooks/useDialogs';
+import { useResultToast } from '../../hooks/useResultToast';
 import { useOperations } from '../../hooks/useRuntime';
-import { showToast } from '../../shell/toasts';
 
 /** Returns `removeRow(row)`, which asks first if that would withdraw the sheet. */
 export function useRowRemoval(sheetId, runTask) {
   const { removeSheetItems } = useOperations();
+  const showResult = useResultToast();
   const { confirmAction } = useDialogs();
   return useCallback(
     row =>
@@ -26,10 +27,10 @@ export function useRowRemoval(sheetId, runTask) {
         if (isConfirmed) {
           await removeSheetItems({ sheetId, itemIds: [row.id] });
           if (isReserved) {
-            showToast(`${row.name} is available again.`);
+            await showResult(`${row.name} is available again.`);
           }
         }
       }),
-    [runTask, confirmAction, removeSheetItems, sheetId],
+    [runTask, confirmAction, removeSheetItems, showResult, sheetId],
   );
 }
