@@ -1,4 +1,4 @@
-import { useContext } from 'react';
+import { useContext, useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { WedgeContext } from '../hooks/useWedgeScanner';
 import { opacities, sizes } from '../theme';
@@ -10,23 +10,31 @@ export function Touchable({
   disabled,
   style,
   onPress,
+  onPressIn,
   ...props
 }) {
   const blockSecondTap = useContext(DoubleTapContext);
   const wedgeScope = useContext(WedgeContext);
+  // A style function would also render on each change of hover and focus.
+  const [isPressed, setIsPressed] = useState(false);
   return (
     <Pressable
       role={role}
       disabled={disabled}
+      onPressIn={() => {
+        setIsPressed(true);
+        onPressIn?.();
+      }}
+      onPressOut={() => setIsPressed(false)}
       onPress={event => {
         blockSecondTap(event);
         wedgeScope?.ensureFocus();
         onPress();
       }}
-      style={({ pressed }) => [
+      style={[
         styles.target,
         style,
-        pressed && styles.pressed,
+        isPressed && styles.pressed,
         disabled && styles.disabled,
       ]}
       {...props}

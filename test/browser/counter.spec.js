@@ -146,3 +146,16 @@ test('a phone in landscape shows the details, the result and the rows', async ({
     'Field team B',
   );
 });
+
+test('a control dims only while it is pressed', async ({ app, page }) => {
+  const tab = app.getControl(/^Available/, 'tab');
+  await tab.hover();
+  await expect(tab).toHaveCSS('opacity', '1');
+
+  await page.mouse.down();
+  await expect(tab).not.toHaveCSS('opacity', '1');
+  await page.mouse.move(0, 0);
+  await page.mouse.up();
+
+  await expect(tab).toHaveCSS('opacity', '1');
+});
