@@ -4,7 +4,7 @@ import { getUserMessage } from '../domain/AppError';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { colors, radii, shadows } from '../theme';
-import { layoutStyles, Stack } from './layout';
+import { layoutStyles } from './layout';
 import { Notice } from './Notice';
 
 /**
@@ -44,13 +44,16 @@ export function ActionBar({ action, onRemoveItems, isAboveTabs, children }) {
       <ScrollView
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
+        contentContainerStyle={[
+          layoutStyles.content,
+          layoutStyles.page,
+          layoutStyles.stack,
+        ]}
       >
-        <Stack style={[layoutStyles.content, layoutStyles.page]}>
-          {action && (
-            <ActionError action={action} onRemoveItems={onRemoveItems} />
-          )}
-          {children}
-        </Stack>
+        {action && (
+          <ActionError action={action} onRemoveItems={onRemoveItems} />
+        )}
+        {children}
       </ScrollView>
     </View>
   );

@@ -10,7 +10,7 @@ import { colors, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './buttons';
 import { Icon } from './Icon';
-import { Fill, Row } from './layout';
+import { Row } from './layout';
 
 const MENU_OPTIONS = [
   { label: 'Import', icon: 'FileDown', value: ROUTES.import },
@@ -26,11 +26,9 @@ export function BrandRow({ isCollapsed, children }) {
       {!isCollapsed && (
         <Row style={styles.row}>
           <Icon name="Tag" color="onPrimary" size={sizes.largeIcon} />
-          <Fill>
-            <AppText variant="brand" color="onPrimary">
-              LendTag
-            </AppText>
-          </Fill>
+          <AppText variant="brand" color="onPrimary" style={styles.title}>
+            LendTag
+          </AppText>
           {children}
         </Row>
       )}
@@ -57,16 +55,15 @@ function TitleRow({
           style={styles.back}
         />
       )}
-      <Fill>
-        <AppText
-          role="heading"
-          variant={variant}
-          color="onPrimary"
-          numberOfLines={1}
-        >
-          {title}
-        </AppText>
-      </Fill>
+      <AppText
+        role="heading"
+        variant={variant}
+        color="onPrimary"
+        numberOfLines={1}
+        style={styles.title}
+      >
+        {title}
+      </AppText>
       {children}
     </Row>
   );
@@ -101,7 +98,7 @@ export const AppHeader = memo(function AppHeader({ title, hasBackButton }) {
   }
 
   return (
-    <View>
+    <>
       <BrandRow isCollapsed={isKeyboardVisible && Boolean(title)}>
         <IconButton
           label="Menu"
@@ -118,7 +115,7 @@ export const AppHeader = memo(function AppHeader({ title, hasBackButton }) {
           style={styles.titleRow}
         />
       )}
-    </View>
+    </>
   );
 });
 
@@ -129,6 +126,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
   },
+  title: { flex: 1 },
   titleRow: { minHeight: sizes.button, backgroundColor: colors.titleRow },
   back: { marginLeft: -spacing.md, marginRight: -spacing.sm },
 });

@@ -4,11 +4,15 @@ import { colors, radii, shadows, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Column } from './layout';
 
-export function CardTitle({ color = 'primary', children }) {
+export function CardTitle({ color = 'primary', ...props }) {
   return (
-    <AppText role="heading" aria-level={2} variant="strong" color={color}>
-      {children}
-    </AppText>
+    <AppText
+      role="heading"
+      aria-level={2}
+      variant="strong"
+      color={color}
+      {...props}
+    />
   );
 }
 

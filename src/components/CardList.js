@@ -20,11 +20,16 @@ const MemoizedRow = memo(function MemoizedRow({
   isLast,
 }) {
   return (
-    <CardSegment isLast={isLast}>
+    <CardSegment isLast={isLast} style={RowComponent.segmentStyle}>
       <RowComponent row={row} {...rowProps} />
     </CardSegment>
   );
 });
+
+/** Mounts and replaces `panel` in a render that follows the rest of the page. */
+function DeferredPanel({ panel }) {
+  return useDeferredValue(panel, null);
+}
 
 /**
  * A scrolling page: `header`, a card of virtualized `rows`, and `panel`, which
@@ -53,9 +58,6 @@ export function CardList({
     setIsPanelFirst(isLong);
   }
   const hasLeadingPanel = isPanelFirst && Boolean(panel);
-
-  // The panel that ends the page is rendered a frame after the rest.
-  const hasFooter = useDeferredValue(!isPanelFirst && Boolean(panel), false);
 
   useImperativeHandle(ref, () => ({
     scrollToOffset: options => listRef.current.scrollToOffset(options),
@@ -99,7 +101,7 @@ export function CardList({
       removeClippedSubviews={false}
       contentContainerStyle={[layoutStyles.content, layoutStyles.page]}
       ListHeaderComponent={
-        <Stack>
+        <>
           {header}
           {hasLeadingPanel && (
             <Stack onLayout={recordPanelOffset}>{panel}</Stack>
@@ -107,14 +109,18 @@ export function CardList({
           <CardSegment isFirst>
             <SegmentHeading title={title}>{titleAction}</SegmentHeading>
           </CardSegment>
-        </Stack>
+        </>
       }
+      ListHeaderComponentStyle={layoutStyles.stack}
       ListEmptyComponent={
         <CardSegment isLast>
           {emptyContent ?? <AppText color="secondary">{emptyText}</AppText>}
         </CardSegment>
       }
-      ListFooterComponent={<Stack>{hasFooter && panel}</Stack>}
+      ListFooterComponent={
+        panel && !isPanelFirst ? <DeferredPanel panel={panel} /> : null
+      }
+      ListFooterComponentStyle={layoutStyles.stack}
       {...listProps}
     />
   );

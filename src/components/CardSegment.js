@@ -4,8 +4,11 @@ import { CardTitle } from './Card';
 import { toneBackgrounds } from './chips';
 import { SplitRow } from './layout';
 
-/** One row of a card that a virtualized list draws row by row. */
-export function CardSegment({ isFirst, isLast, tone, children }) {
+/**
+ * One row of a card that a virtualized list draws row by row. `style` is the
+ * `segmentStyle` of the row's component, which then needs no view of its own.
+ */
+export function CardSegment({ isFirst, isLast, tone, style, children }) {
   return (
     <View
       style={[
@@ -13,6 +16,7 @@ export function CardSegment({ isFirst, isLast, tone, children }) {
         toneBackgrounds[tone],
         isFirst && styles.first,
         isLast && styles.last,
+        style,
       ]}
     >
       {children}
@@ -24,9 +28,9 @@ export function CardSegment({ isFirst, isLast, tone, children }) {
 export function SegmentHeading({ title, tone, children }) {
   return (
     <SplitRow canWrap style={styles.heading}>
-      <View style={styles.title}>
-        <CardTitle color={tone}>{title}</CardTitle>
-      </View>
+      <CardTitle color={tone} style={styles.title}>
+        {title}
+      </CardTitle>
       {children}
     </SplitRow>
   );
@@ -48,7 +52,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
   },
-  title: { flexShrink: 1, paddingVertical: spacing.sm },
+  title: { paddingVertical: spacing.sm },
   heading: {
     minHeight: sizes.touchTarget,
     marginVertical: -spacing.xs - spacing.xxs,

@@ -92,12 +92,13 @@ export const Icon = memo(function Icon({
   name,
   color = 'primary',
   size = sizes.icon,
+  style,
 }) {
   const Glyph = ICONS[name];
   // Each stroke is a view, so a new glyph mounts after the text around it.
   const hasGlyph = !useIsFirstFrame();
   return (
-    <View aria-hidden style={{ width: size, height: size }}>
+    <View aria-hidden style={[{ width: size, height: size }, style]}>
       {hasGlyph && <Glyph color={TEXT_COLORS[color]} size={size} />}
     </View>
   );

@@ -62,7 +62,7 @@ export function ListRow({
   );
   return onRemove ? (
     <Row style={[styles.row, styles.removableRow]}>
-      {content}
+      {children ? content : summary}
       <IconButton
         label={removeLabel}
         icon="X"

@@ -21,9 +21,12 @@ export function OptionGroup({ label, labels, optionTones, value, onChange }) {
             style={[styles.option, isChecked && toneBackgrounds[tone]]}
           >
             {isChecked && (
-              <View style={styles.mark}>
-                <Icon name="Check" color={tone} size={sizes.smallIcon} />
-              </View>
+              <Icon
+                name="Check"
+                color={tone}
+                size={sizes.smallIcon}
+                style={styles.mark}
+              />
             )}
             <AppText variant="detailStrong" color={isChecked ? tone : 'text'}>
               {optionLabel}

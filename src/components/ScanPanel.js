@@ -14,7 +14,12 @@ import { Touchable } from './Touchable';
 const ZOOM_FACTOR = 2;
 
 /** Shows `icon`, or `label` if there is none. */
-function CameraToggle({ label, icon, isOn, onChange }) {
+const CameraToggle = memo(function CameraToggle({
+  label,
+  icon,
+  isOn,
+  onChange,
+}) {
   const color = isOn ? 'primary' : 'onPrimary';
   return (
     <Touchable
@@ -35,7 +40,7 @@ function CameraToggle({ label, icon, isOn, onChange }) {
       </View>
     </Touchable>
   );
-}
+});
 
 /**
  * The camera of every screen that scans. It asks for its own permission. While

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { sizes, spacing } from '../theme';
@@ -8,7 +9,7 @@ import { Row } from './layout';
 import { TONE_ICONS } from './Notice';
 
 /** Shows and announces a read's `{ tone, message }`, or shows `hint` before any. */
-export function ScanResult({ result, hint }) {
+export const ScanResult = memo(function ScanResult({ result, hint }) {
   const { tone, message } = result ?? { tone: 'neutral', message: hint };
   useAnnouncement(result, message);
   return (
@@ -20,7 +21,7 @@ export function ScanResult({ result, hint }) {
       </AppText>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   strip: {

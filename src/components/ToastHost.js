@@ -8,7 +8,7 @@ import { colors, radii, shadows, sizes, spacing, tones } from '../theme';
 import { AppText } from './AppText';
 import { TextButton } from './buttons';
 import { Icon } from './Icon';
-import { Fill, Row } from './layout';
+import { Row } from './layout';
 import { TONE_ICONS } from './Notice';
 
 function UndoButton({ routeKey, onUndo }) {
@@ -38,15 +38,14 @@ function renderMessage({ isVisible, text1, props: { tone, ...undoProps } }) {
           ]}
         >
           <Icon name={TONE_ICONS[tone]} color={tone} />
-          <Fill style={styles.text}>
-            {/* Two lines keep a toast that takes taps within the brand row. */}
-            <AppText
-              variant="detailStrong"
-              numberOfLines={hasUndo ? 2 : undefined}
-            >
-              {text1}
-            </AppText>
-          </Fill>
+          {/* Two lines keep a toast that takes taps within the brand row. */}
+          <AppText
+            variant="detailStrong"
+            numberOfLines={hasUndo ? 2 : undefined}
+            style={styles.text}
+          >
+            {text1}
+          </AppText>
           {hasUndo && <UndoButton {...undoProps} />}
         </Row>
       </View>
@@ -80,7 +79,7 @@ const styles = StyleSheet.create({
   },
   // Taps pass through to the header, so a toast never has to be dismissed.
   passive: { pointerEvents: 'none' },
-  text: { paddingVertical: spacing.xs },
+  text: { flex: 1, marginVertical: spacing.xs },
   toast: {
     minHeight: sizes.touchTarget,
     marginRight: sizes.touchTarget,

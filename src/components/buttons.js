@@ -1,5 +1,6 @@
 import { Children } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useIsFirstFrame } from '../hooks/useIsFirstFrame';
 import { colors, radii, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Gloss } from './Gloss';
@@ -67,8 +68,11 @@ export function ButtonRow({ isPrimaryWide, children }) {
   );
 }
 
+/** It is invisible without its glyph, so it mounts in the same deferred render. */
 export function IconButton({ label, icon, color, size, style, ...props }) {
-  return (
+  return useIsFirstFrame() ? (
+    <View style={[styles.iconPlaceholder, style]} />
+  ) : (
     <Touchable aria-label={label} style={[styles.icon, style]} {...props}>
       <Icon name={icon} color={color} size={size} />
     </Touchable>
@@ -119,6 +123,10 @@ const styles = StyleSheet.create({
   // A compact button has no room for the indicator beside its label.
   hiddenLabel: { color: 'transparent' },
   icon: { alignItems: 'center' },
+  iconPlaceholder: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+  },
   text: {
     flexDirection: 'row',
     alignItems: 'center',

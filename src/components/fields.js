@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
@@ -32,7 +32,7 @@ function FieldFrame({ label, errorMessage, children }) {
 }
 
 /** `accessory` is a control inside the field's trailing edge. */
-export function TextField({
+export const TextField = memo(function TextField({
   label,
   isLabelHidden,
   icon,
@@ -69,7 +69,7 @@ export function TextField({
       </View>
     </FieldFrame>
   );
-}
+});
 
 /** For tags, serials and searches, which the keyboard must not rewrite. */
 export const VERBATIM_INPUT_PROPS = {

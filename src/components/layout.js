@@ -13,7 +13,7 @@ export function SplitRow({ style, ...props }) {
 }
 
 export function Stack({ style, ...props }) {
-  return <View style={[styles.stack, style]} {...props} />;
+  return <View style={[layoutStyles.stack, style]} {...props} />;
 }
 
 /** Takes the space that its siblings leave. */
@@ -36,7 +36,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
   wrap: { flexWrap: 'wrap', alignContent: 'center' },
   split: { justifyContent: 'space-between' },
-  stack: { gap: spacing.sm },
   fill: { flex: 1 },
   columns: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   column: { flexShrink: 1, gap: spacing.xxs },
@@ -50,5 +49,6 @@ export const layoutStyles = StyleSheet.create({
     alignSelf: 'center',
     paddingHorizontal: spacing.md,
   },
+  stack: { gap: spacing.sm },
   page: { paddingVertical: spacing.sm },
 });

@@ -18,12 +18,13 @@ export function SheetStateChip({ sheet }) {
 }
 
 /** Shows a remark of domain/sheetLabels.js, or nothing for null. */
-export function SheetRemark({ remark }) {
+export function SheetRemark({ remark, style }) {
   return (
     remark && (
       <AppText
         variant={remark.isWarning ? 'detailStrong' : 'detail'}
         color={remark.isWarning ? 'warning' : 'secondary'}
+        style={style}
       >
         {remark.text}
       </AppText>

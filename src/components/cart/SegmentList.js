@@ -24,7 +24,12 @@ const Segment = memo(function Segment({
   ...props
 }) {
   return (
-    <CardSegment tone={tone} isFirst={isFirst} isLast={isLast}>
+    <CardSegment
+      tone={tone}
+      isFirst={isFirst}
+      isLast={isLast}
+      style={Component.segmentStyle}
+    >
       <Component {...props} />
     </CardSegment>
   );

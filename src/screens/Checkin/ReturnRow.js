@@ -5,7 +5,6 @@ import { IconButton } from '../../components/buttons';
 import { useRowProps } from '../../components/cart/CartItemRow';
 import { CONDITION_TONES } from '../../components/chips';
 import { TextField } from '../../components/fields';
-import { Stack } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
 import { OptionGroup } from '../../components/OptionGroup';
 import { describeRowSource, formatNotesPreview } from '../../domain/cartLabels';
@@ -43,7 +42,7 @@ export function ReturnRow({ row }) {
   }
 
   return (
-    <Stack style={styles.row}>
+    <>
       <ListRow
         {...useRowProps(row)}
         details={[row.assetTag, row.borrower, formatNotesPreview(row)]}
@@ -81,10 +80,12 @@ export function ReturnRow({ row }) {
           errorMessage={findValidationMessage(returnNoteSchema, { note })}
         />
       )}
-    </Stack>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { gap: spacing.xs, paddingBottom: spacing.xs },
+  segment: { gap: spacing.xs, paddingBottom: spacing.sm },
 });
+
+ReturnRow.segmentStyle = styles.segment;

@@ -3,7 +3,6 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/buttons';
-import { Row, SplitRow } from '../../components/layout';
 import { SheetRemark } from '../../components/sheetStatus';
 import { Touchable } from '../../components/Touchable';
 import { ROUTES } from '../../config/routes';
@@ -17,14 +16,12 @@ const ItemLink = memo(function ItemLink({ itemId, name, assetTag, remarks }) {
   const navigation = useNavigation();
   const content = (
     <>
-      <SplitRow canWrap>
-        <AppText variant="strong">{name}</AppText>
-        <AppText variant="detail" color="secondary">
-          {assetTag}
-        </AppText>
-      </SplitRow>
+      <AppText variant="strong">{name}</AppText>
+      <AppText variant="detail" color="secondary">
+        {assetTag}
+      </AppText>
       {remarks.map(remark => (
-        <SheetRemark key={remark.text} remark={remark} />
+        <SheetRemark key={remark.text} remark={remark} style={styles.remark} />
       ))}
     </>
   );
@@ -43,7 +40,7 @@ const ItemLink = memo(function ItemLink({ itemId, name, assetTag, remarks }) {
 export function SheetRow({ row, sheet, today, onRemove }) {
   const remarks = listRowRemarks(sheet, row, today);
   return (
-    <Row style={styles.row}>
+    <>
       <ItemLink
         itemId={row.item?.id}
         name={row.name}
@@ -60,17 +57,30 @@ export function SheetRow({ row, sheet, today, onRemove }) {
           style={styles.remove}
         />
       )}
-    </Row>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { marginVertical: -spacing.xs },
+  segment: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    paddingVertical: 0,
+  },
   content: {
     flex: 1,
-    justifyContent: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.sm,
   },
+  remark: { width: '100%' },
   remove: { marginHorizontal: -spacing.sm },
 });
+
+SheetRow.segmentStyle = styles.segment;

@@ -100,7 +100,7 @@ const SignOffFields = memo(function SignOffFields({
 export function SignOffCard({ sheet, ...props }) {
   const form = useForm({
     defaultValues: { approverName: '' },
-    resolver: yupResolver(signOffSchema),
+    resolver: yupResolver(signOffSchema, undefined, { mode: 'sync' }),
     shouldFocusError: false,
   });
   const { dirtyFields, errors } = form.formState;
