@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { closeScreen } from '../shell/routing';
 import { useDialogs } from './useDialogs';
 
-/** Asks before a changed form is left. Returns a function that leaves at once. */
+/** Asks before a changed form is left, until `allowExit` or `exitScreen` is called. */
 export function useUnsavedChangesGuard(hasChanges) {
   const navigation = useNavigation();
   const { confirmAction } = useDialogs();
@@ -24,8 +24,14 @@ export function useUnsavedChangesGuard(hasChanges) {
     }
   });
 
-  return function exitScreen() {
+  function allowExit() {
     isExitAllowed.current = true;
+  }
+
+  function exitScreen() {
+    allowExit();
     closeScreen(navigation);
-  };
+  }
+
+  return { allowExit, exitScreen };
 }

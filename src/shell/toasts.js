@@ -9,6 +9,8 @@ const UNDO_DURATION_MS = 8000;
 
 function openToast(message, visibilityTime, props) {
   AccessibilityInfo.announceForAccessibility(message);
+  // `show` leaves the previous toast's timer running until its effects run.
+  Toast.hide();
   Toast.show({ type: 'message', text1: message, props, visibilityTime });
 }
 

@@ -21,7 +21,9 @@ function DraftEditContent({ session }) {
   const { isDirty } = useFormState({ control });
   const idList = getIds([...rows, ...rejectedScans]).join();
   const [savedIdList] = useState(idList);
-  const exitScreen = useUnsavedChangesGuard(isDirty || idList !== savedIdList);
+  const { exitScreen } = useUnsavedChangesGuard(
+    isDirty || idList !== savedIdList,
+  );
 
   async function saveDraft(values) {
     await updateDraftSheet({ sheetId, values });

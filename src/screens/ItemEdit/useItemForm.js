@@ -40,7 +40,7 @@ export function useItemSave(form, { itemId, cartTarget }) {
   const action = useAction({ hasBusyState: false });
   const { dirtyFields } = useFormState({ control: form.control });
   const hasChanges = Object.keys(dirtyFields).length > 0;
-  const exitScreen = useUnsavedChangesGuard(hasChanges);
+  const { exitScreen } = useUnsavedChangesGuard(hasChanges);
 
   async function saveItem(values) {
     try {

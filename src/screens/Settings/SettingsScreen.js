@@ -47,7 +47,7 @@ export function SettingsScreen() {
     resolver: yupResolver(settingsSchema),
   });
   const { dirtyFields, isDirty } = form.formState;
-  const exitScreen = useUnsavedChangesGuard(isDirty);
+  const { exitScreen } = useUnsavedChangesGuard(isDirty);
 
   async function saveSettings(values) {
     // After a failed read, an untouched field shows a default, not what is stored.

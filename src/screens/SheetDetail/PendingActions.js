@@ -15,21 +15,25 @@ export function PendingActions({ sheet, action, listRef, signOffRef }) {
   const rejectionValues = useRef({ approverName: '', rejectionReason: '' });
   const { id: sheetId, number } = sheet;
 
-  async function saveApproval(values) {
-    await operations.approveSheet({ sheetId, values });
-    await showResult(`${number} approved.`);
+  function showInvalidFields() {
+    showToast('Not approved yet. Check the marked fields.', 'warning');
+    listRef.current.scrollToPanel();
   }
 
-  function approveSheet() {
-    return signOffRef.current?.submitForm(saveApproval, () => {
-      showToast('Not approved yet. Check the marked fields.', 'warning');
-      listRef.current.scrollToPanel();
-    });
+  async function approveSheet() {
+    const isApproved = await signOffRef.current?.submitForm(
+      values => operations.approveSheet({ sheetId, values }),
+      showInvalidFields,
+    );
+    if (isApproved) {
+      await showResult(`${number} approved.`);
+    }
   }
 
   async function saveRejection(values) {
     await operations.rejectSheet({ sheetId, values });
-    await showResult(`${number} rejected. Its items are available.`);
+    // Not awaited, so that the dialog closes at the commit.
+    showResult(`${number} rejected. Its items are available.`);
   }
 
   function openRejectDialog() {

@@ -23,7 +23,9 @@ const SignOffFields = memo(function SignOffFields({
   const borrowerFieldRef = useRef(null);
   const [hasBorrowerPad, setHasBorrowerPad] = useState(false);
   const [signedFields, setSignedFields] = useState({});
-  useUnsavedChangesGuard(hasName || Object.values(signedFields).includes(true));
+  const { allowExit } = useUnsavedChangesGuard(
+    hasName || Object.values(signedFields).includes(true),
+  );
 
   useImperativeHandle(ref, () => ({
     getApproverName: () => form.getValues('approverName'),
@@ -34,7 +36,11 @@ const SignOffFields = memo(function SignOffFields({
         'borrowerSignaturePng',
         await borrowerFieldRef.current?.readPng(),
       );
-      await form.handleSubmit(onValid, onInvalid)();
+      return form.handleSubmit(async values => {
+        await onValid(values);
+        allowExit();
+        return true;
+      }, onInvalid)();
     },
   }));
 
@@ -95,7 +101,8 @@ const SignOffFields = memo(function SignOffFields({
 
 /**
  * The approver's name and the signatures. `ref.submitForm(onValid, onInvalid)`
- * reads the pads and validates, and `ref.getApproverName()` gives what is typed.
+ * reads the pads, validates, and resolves to true once `onValid` has saved them.
+ * `ref.getApproverName()` gives what is typed.
  */
 export function SignOffCard({ sheet, ...props }) {
   const form = useForm({

@@ -27,6 +27,7 @@ export function useRowRemoval(sheetId, runTask) {
         if (isConfirmed) {
           await removeSheetItems({ sheetId, itemIds: [row.id] });
           if (isReserved) {
+            // Until the reread, the last row would not be known as the last.
             await showResult(`${row.name} is available again.`);
           }
         }
