@@ -40,7 +40,6 @@ export function CardList({
   ref,
   header,
   title,
-  titleAction,
   rows,
   RowComponent,
   rowProps,
@@ -107,7 +106,7 @@ export function CardList({
             <Stack onLayout={recordPanelOffset}>{panel}</Stack>
           )}
           <CardSegment isFirst>
-            <SegmentHeading title={title}>{titleAction}</SegmentHeading>
+            <SegmentHeading title={title} />
           </CardSegment>
         </>
       }
